@@ -1,0 +1,24 @@
+import { accountRoutes } from './routes/account';
+import { addressRoutes } from './routes/addresses';
+import { catalogueRoutes } from './routes/catalogue';
+import { deliveryNoteRoutes } from './routes/delivery-notes';
+import { implantRoutes } from './routes/implants';
+import { orderRoutes } from './routes/orders';
+import { planRoutes } from './routes/plans';
+import { scanRoutes } from './routes/scans';
+import { signInRoutes } from './routes/sign-in';
+import { surgeryRoutes } from './routes/surgeries';
+
+/** The routes that the app calls. They stand apart so that its bundle leaves out the supplier's. */
+export const appRoutes = {
+  ...accountRoutes,
+  ...addressRoutes,
+  ...catalogueRoutes,
+  ...deliveryNoteRoutes,
+  ...implantRoutes,
+  ...orderRoutes,
+  ...planRoutes,
+  ...scanRoutes,
+  ...signInRoutes,
+  ...surgeryRoutes,
+};
