@@ -1,0 +1,41 @@
+-- A row rather than a sequence, because a sequence leaves a gap when a transaction fails.
+create table delivery_note_counter (
+  year integer primary key,
+  last_sequence integer not null
+);
+grant select, insert, update on delivery_note_counter to iol_member, iol_supplier;
+
+create table delivery_note (
+  id uuid primary key default gen_random_uuid(),
+  client_id uuid not null references client,
+  year integer not null,
+  sequence integer not null,
+  number text not null unique generated always as (
+    'DN-' || year::text || '-' || lpad(sequence::text, greatest(5, length(sequence::text)), '0')
+  ) stored,
+  implant_id uuid unique, -- Null on a note that bills a wasted or missing unit.
+  parties jsonb not null,
+  created_at timestamptz not null,
+  voided_at timestamptz,
+  unique (client_id, id),
+  foreign key (client_id, implant_id) references implant (client_id, id)
+);
+create index on delivery_note (client_id, created_at);
+call tenant_table('delivery_note', 'select, insert, update (voided_at)', 'select, insert, update (voided_at)');
+
+create table delivery_note_line (
+  id uuid primary key default gen_random_uuid(),
+  client_id uuid not null,
+  delivery_note_id uuid not null,
+  stock_item_id uuid not null references stock_item,
+  product_id uuid not null references product,
+  serial text,
+  lot text,
+  expiry date not null,
+  live boolean not null default true, -- False once the note is void.
+  unique (client_id, id),
+  foreign key (client_id, delivery_note_id) references delivery_note (client_id, id)
+);
+create index on delivery_note_line (delivery_note_id);
+create unique index one_live_note_a_unit on delivery_note_line (stock_item_id) where live;
+call tenant_table('delivery_note_line', 'select, insert, update (live)', 'select, insert, update (live)');

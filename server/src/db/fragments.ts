@@ -1,0 +1,26 @@
+import type { AddressKind, PostalAddress, Product } from '@iol/domain';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/** `= any($1)` keeps one statement for lists of every length, where `in` would make one for each. */
+export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql<Value>`any(${values})`;
+
+/** The product that a column such as `line.productId` names, as the API sends it. */
+export const productOf = (idColumn: string): RawBuilder<Product> =>
+  sql<Product>`(select product_json(p) from product p where p.id = ${sql.ref(idColumn)})`;
+
+/** Whether a live recall covers a row that has `product_id`, `lot`, `serial` and `expiry`. */
+export function isRecalled(alias: string): RawBuilder<boolean> {
+  const row = sql.table(alias);
+  return sql<boolean>`exists (select from recall r
+    where r.lifted_at is null and recall_covers(r, ${row}.product_id, ${row}.lot, ${row}.serial, ${row}.expiry))`;
+}
+
+/** The copy of an `address` row that orders and notes keep. */
+export const addressCopy = sql<PostalAddress>`jsonb_build_object(
+  'line1', address.line1, 'city', address.city, 'postalCode', address.postal_code, 'country', address.country)`;
+
+export const defaultAddressOf = (
+  clientId: string | Expression<string>,
+  kind: AddressKind,
+): RawBuilder<PostalAddress | null> =>
+  sql`(select ${addressCopy} from address where address.client_id = ${clientId} and kind = ${sql.lit(kind)} and is_default)`;

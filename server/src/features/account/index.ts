@@ -1,0 +1,4 @@
+import { getMe } from './get-me';
+import { updateMe } from './update-me';
+
+export const accountHandlers = { getMe, updateMe };

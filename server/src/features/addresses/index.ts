@@ -1,0 +1,3 @@
+import { listAddresses } from './list-addresses';
+
+export const addressHandlers = { listAddresses };

@@ -1,0 +1,45 @@
+import { checkImplant } from '@iol/domain';
+import type { Answer, Given } from '../../http/handler';
+import { lockUnitsOrTwins, moveUnits, releaseHolds } from '../../ledger';
+import { accept, refuse, type ClientScope } from '../../scope';
+import { raiseDeliveryNote } from '../delivery-notes';
+import { orderRestock } from '../orders';
+import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
+import { recordImplant } from './record-implant';
+import { amongLocked, resolveUnit } from './resolve-unit';
+
+export async function confirmImplant(scope: ClientScope, input: Given<'confirmImplant'>): Answer<'confirmImplant'> {
+  const surgery = await lockSurgery(scope, input.surgeryId);
+  const lensRef = await resolveUnit(scope, 'lens', { id: input.lensItemId, serial: input.lensSerial });
+  const injectorRef = await resolveUnit(scope, 'injector', { id: input.injectorItemId, serial: input.injectorSerial });
+  if (!surgery || !lensRef) return refuse('not_found');
+
+  const ids = [lensRef.id, injectorRef?.id, ...heldUnitIds(surgery.plan)].filter((id) => id !== undefined);
+  const locked = await lockUnitsOrTwins(scope, ids);
+  const lens = amongLocked(lensRef, locked);
+  const injector = injectorRef && amongLocked(injectorRef, locked);
+  if (lens === undefined || injector === undefined) return refuse('not_found');
+
+  const overrides = input.overrideReason ? input.overrides : [];
+  const verdict = checkImplant({ lens, injector, overrides }, { today: scope.today, surgery });
+  if (!verdict.ok || !lens.item) return accept({ ok: false, reason: verdict.reason, deliveryNoteId: null });
+  if ((input.surgeryVersion ?? surgery.version) !== surgery.version) return refuse('surgery_changed');
+
+  const used = injector?.item ? [lens.item, injector.item] : [lens.item];
+  const unused = [...locked.values()].filter((unit) => !used.includes(unit));
+  await moveUnits(scope, used, { event: 'implanted', to: 'implanted' });
+  await releaseHolds(scope, unused, surgery.id);
+  await changeSurgery(scope, surgery.id, { status: 'done' });
+
+  const override = { refusals: verdict.overridable, reason: input.overrideReason };
+  const implantId = await recordImplant(scope, { surgery, lens: lens.item, injector: injector?.item, override });
+  if (input.restock ?? scope.client.autoRestock) {
+    await orderRestock(scope, {
+      implantId,
+      productId: lens.item.product.id,
+      injectorProductId: injector?.item?.product.id,
+    });
+  }
+  const deliveryNoteId = await raiseDeliveryNote(scope, { clientId: scope.client.id, implantId, units: used });
+  return accept({ ok: true, reason: null, deliveryNoteId });
+}

@@ -1,0 +1,4 @@
+import { checkScan } from './check-scan';
+import { confirmImplant } from './confirm-implant';
+
+export const implantHandlers = { checkScan, confirmImplant };

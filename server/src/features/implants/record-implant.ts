@@ -1,0 +1,40 @@
+import type { Surgery } from '@iol/contract';
+import type { OverridableReason, Unit } from '@iol/domain';
+import type { ClientScope } from '../../scope';
+
+interface NewImplant {
+  surgery: Surgery;
+  lens: Unit;
+  injector?: Unit | null;
+  override: { refusals: OverridableReason[]; reason?: string | null };
+}
+
+export async function recordImplant(
+  scope: ClientScope,
+  { surgery, lens, injector, override }: NewImplant,
+): Promise<string> {
+  const clientId = scope.client.id;
+  const { id } = await scope.db
+    .insertInto('implant')
+    .values({
+      clientId,
+      surgeryId: surgery.id,
+      lensItemId: lens.id,
+      injectorItemId: injector?.id ?? null,
+      overrides: override.refusals,
+      surgeonName: surgery.surgeonName,
+      scannedBy: scope.actor.id,
+      scannedByName: scope.actor.name,
+      implantedAt: scope.now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  if (override.refusals.length > 0 && override.reason) {
+    await scope.db
+      .insertInto('typedReason')
+      .values({ clientId, implantId: id, kind: 'override', text: override.reason })
+      .execute();
+  }
+  return id;
+}

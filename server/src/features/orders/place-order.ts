@@ -1,0 +1,27 @@
+import { plusDays, type Day } from '@iol/domain';
+import type { InsertObject } from 'kysely';
+import { defaultAddressOf } from '../../db/fragments';
+import type { DB } from '../../db/schema.generated';
+import type { ClientScope } from '../../scope';
+
+type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'clientId' | 'createdAt'>;
+
+export const afterLeadTime = ({ today, settings }: ClientScope): Day => plusDays(today, settings.RESTOCK_LEAD_DAYS);
+
+/** Every order is made here. */
+export function placeOrder({ db, client, now }: ClientScope, order: NewOrder): Promise<{ id: string }> {
+  return db
+    .insertInto('lensOrder')
+    .values({ ...order, clientId: client.id, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+/** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */
+export function orderRestock(
+  scope: ClientScope,
+  used: Pick<NewOrder, 'productId' | 'injectorProductId' | 'implantId'>,
+): Promise<{ id: string }> {
+  const address = defaultAddressOf(scope.client.id, 'shipping');
+  return placeOrder(scope, { ...used, origin: 'restock', qty: 1, deliveryDate: afterLeadTime(scope), address });
+}

@@ -1,0 +1,55 @@
+import {
+  identifyUnit,
+  possibleSerials,
+  readLabel,
+  shelfStatuses,
+  type Identification,
+  type Label,
+  type Unit,
+} from '@iol/domain';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/fragments';
+import type { Answer, Given } from '../../http/handler';
+import { selectUnits } from '../../ledger';
+import { accept, type ClientScope } from '../../scope';
+
+async function unitsBySerial(scope: ClientScope, label: Label): Promise<Unit[]> {
+  const serials = possibleSerials(label);
+  return serials.length === 0 ? [] : selectUnits(scope).where('unit.serial', '=', anyOf(serials)).execute();
+}
+
+/** For readings with no serial: the boxes on the shelf, and one unit for each lot of those that have no serial. */
+async function unitsByProductOrLot(scope: ClientScope, label: Label): Promise<Unit[]> {
+  const partial = label.readings.filter((reading) => !reading.serial);
+  if (label.freeForm) partial.push({ lot: label.text, guessed: true });
+  const gtins = partial.flatMap(({ gtin }) => gtin ?? []);
+  const lots = partial.flatMap(({ gtin, lot }) => (lot && !gtin ? [lot, lot.toUpperCase()] : []));
+  if (gtins.length + lots.length === 0) return [];
+
+  const ofProduct = sql`product_id = any(array(select id from product where gtin = any(${gtins})))`;
+  const ids = sql<string>`any(array(
+    select distinct on (product_id, lot, expiry, serial) id from stock_item
+    where client_id = ${scope.client.id} and (serial is null or status = any(${shelfStatuses}))
+      and (${lots.length > 0 ? sql`${ofProduct} or lot = any(${lots})` : ofProduct})
+    order by product_id, lot, expiry, serial, status))`;
+  return selectUnits(scope).where('unit.id', '=', ids).execute();
+}
+
+async function knownGtins({ db }: ClientScope, label: Label, units: Unit[]): Promise<string[]> {
+  const gtins = label.readings.flatMap(({ gtin }) => gtin ?? []);
+  if (gtins.every((gtin) => units.some((unit) => unit.gtin === gtin))) return gtins;
+  const products = await db.selectFrom('product').select('gtin').where('gtin', '=', anyOf(gtins)).execute();
+  return products.map(({ gtin }) => gtin);
+}
+
+/** The one look-up behind every screen that scans. It knows nothing of plans. */
+export async function identify(scope: ClientScope, code: string): Promise<Identification> {
+  const label = readLabel(code, scope.today);
+  const units = (await Promise.all([unitsBySerial(scope, label), unitsByProductOrLot(scope, label)])).flat();
+  return identifyUnit(label, units, await knownGtins(scope, label, units));
+}
+
+export async function identifyScan(scope: ClientScope, { code }: Given<'identifyScan'>): Answer<'identifyScan'> {
+  const { reason, item, candidates } = await identify(scope, code);
+  return accept({ reason, item, candidates });
+}

@@ -1,0 +1,27 @@
+import type { PlanLine, Surgery } from '@iol/contract';
+import { sql, type Updateable } from 'kysely';
+import type { DB } from '../../db/schema.generated';
+import type { ClientScope } from '../../scope';
+import { findSurgery } from './read-surgeries';
+
+/** The first lock of any command on a surgery: units come after it, and the note counter last. */
+export async function lockSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
+  await scope.db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  // Read apart from the lock: a statement that had to wait would still see the old plan.
+  return findSurgery(scope, id);
+}
+
+/** Any change to a locked surgery or its plan raises the version, so what was seen before no longer counts. */
+export async function changeSurgery(
+  { db }: ClientScope,
+  id: string,
+  changes: Updateable<DB['surgery']> = {},
+): Promise<void> {
+  await db
+    .updateTable('surgery')
+    .set({ ...changes, version: sql`version + 1` })
+    .where('id', '=', id)
+    .execute();
+}
+
+export const heldUnitIds = (plan: PlanLine[]): string[] => plan.flatMap((line) => line.heldUnit?.id ?? []);

@@ -1,0 +1,73 @@
+import type { PlanLine, Surgery, SurgeryHeading } from '@iol/contract';
+import {
+  dayIn,
+  instantAt,
+  openOrderStatuses,
+  plusDays,
+  readinessOf,
+  type PlannedLens,
+  type SurgeryToCheck,
+} from '@iol/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { isRecalled, productOf } from '../../db/fragments';
+import type { DB } from '../../db/schema.generated';
+import type { Answer, Given } from '../../http/handler';
+import { accept, found, type ClientScope } from '../../scope';
+
+type SurgeryRow = SurgeryHeading & Pick<Surgery, 'status' | 'version' | 'planConfirmed'>;
+type SurgeryQuery = SelectQueryBuilder<DB, 'surgery' | 'surgeryPatient', SurgeryRow>;
+
+const plannedLenses = sql<PlannedLens[]>`(
+  select coalesce(json_agg(json_build_object('role', line.role, 'product', ${productOf('line.productId')})), '[]')
+  from plan_line line where line.surgery_id = surgery.id)`;
+
+const planWithSupply = sql<PlanLine[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', line.id, 'role', line.role, 'product', ${productOf('line.productId')},
+    'heldUnit', (
+      select json_build_object('id', unit.id, 'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry,
+        'recalled', ${isRecalled('unit')}, 'warehouseName', warehouse.name)
+      from stock_item unit join warehouse on warehouse.id = unit.warehouse_id where unit.plan_line_id = line.id),
+    'onOrder', (select count(*) > 0 from lens_order where plan_line_id = line.id and status = any(${openOrderStatuses}))
+  ) order by line.role, line.created_at), '[]')
+  from plan_line line where line.surgery_id = surgery.id)`;
+
+function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
+  return db
+    .selectFrom('surgery')
+    .innerJoin('surgeryPatient', 'surgeryPatient.surgeryId', 'surgery.id')
+    .select(['id', 'startsAt', 'room', 'patientRef', 'eye', 'status', 'version', 'planConfirmed'])
+    .where('surgery.clientId', '=', client.id);
+}
+
+async function readInFull({ client }: ClientScope, query: SurgeryQuery): Promise<Surgery[]> {
+  const surgeonName = sql<string | null>`(select full_name from app_user where id = surgery.surgeon_id)`;
+  const rows = await query
+    .select(['notes', 'surgeonId', surgeonName.as('surgeonName'), planWithSupply.as('plan')])
+    .execute();
+  return rows.map((row) => ({ ...row, readiness: readinessOf(row.plan, dayIn(row.startsAt, client.timeZone)) }));
+}
+
+export async function findSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
+  const [surgery] = await readInFull(scope, selectSurgeries(scope).where('id', '=', id));
+  return surgery;
+}
+
+/** Only what a verdict needs, because the nurse is waiting for it. */
+export function findSurgeryToCheck(scope: ClientScope, id: string): Promise<(SurgeryRow & SurgeryToCheck) | undefined> {
+  return selectSurgeries(scope).select(plannedLenses.as('plan')).where('id', '=', id).executeTakeFirst();
+}
+
+export async function getSurgery(scope: ClientScope, { id }: Given<'getSurgery'>): Answer<'getSurgery'> {
+  return found(await findSurgery(scope, id));
+}
+
+export async function listSurgeries(scope: ClientScope, { from, to }: Given<'listSurgeries'>): Answer<'listSurgeries'> {
+  const startOf = (day: string): string => instantAt(day, '00:00', scope.client.timeZone).toISOString();
+  const query = selectSurgeries(scope)
+    .where('startsAt', '>=', startOf(from))
+    .where('startsAt', '<', startOf(plusDays(to, 1)))
+    .orderBy('startsAt')
+    .orderBy('room');
+  return accept({ items: await readInFull(scope, query) });
+}

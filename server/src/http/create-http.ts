@@ -1,0 +1,67 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import { routes, type Route, type RouteName } from '@iol/contract';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import { refuse, type Runtime } from '../scope';
+import type { Handlers } from './handler';
+import { refusalFor, sendRefusal } from './send-answer';
+import { serveRoute, type ServedRoute } from './serve-route';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstance {
+  const http = fastify({
+    loggerInstance: runtime.ports.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: runtime.settings.TRUSTED_PROXIES,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 300_000,
+    exposeHeadRoutes: false,
+    frameworkErrors: (_error, _request, reply) => void sendRefusal(reply, refuse('invalid_input')),
+  });
+  http.decorateRequest('caller', null);
+  http.decorateRequest('language', null);
+
+  // The barcode decoder is WebAssembly. Upgrading requests would break an installation served over plain HTTP.
+  const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null };
+  http.register(helmet, { contentSecurityPolicy: { directives } });
+
+  // The route's pattern and not the URL, so that nothing a user typed reaches the log.
+  http.addHook('onResponse', ({ log, method, routeOptions, caller }, reply, next) => {
+    const ms = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms, actor: caller?.claims.sub }, 'request');
+    next();
+  });
+
+  http.setErrorHandler((err: FastifyError, request, reply) => {
+    const code = refusalFor(err);
+    if (code === 'internal_error' || code === 'unavailable') request.log.error({ err }, 'request failed');
+    return sendRefusal(reply, refuse(code));
+  });
+
+  const served = Object.entries<Route>(routes).map(
+    ([name, route]) => ({ ...route, name, handle: handlers[name as RouteName] }) as ServedRoute,
+  );
+
+  http.register(
+    async (api) => {
+      await api.register(cookie);
+      api.addHook('onRequest', (_request, reply, next) => {
+        reply.header('Cache-Control', 'no-store');
+        next();
+      });
+      api.setNotFoundHandler((_request, reply) => sendRefusal(reply, refuse('not_found')));
+      for (const route of served.filter(({ upload }) => !upload)) serveRoute(api, runtime, route);
+
+      await api.register((uploads, _options, done) => {
+        // curl labels a file as a form unless told otherwise, so the label is ignored.
+        uploads.removeAllContentTypeParsers();
+        uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, next) => next(null, body));
+        for (const route of served.filter(({ upload }) => upload)) serveRoute(uploads, runtime, route);
+        done();
+      });
+    },
+    { prefix: '/api' },
+  );
+  return http;
+}

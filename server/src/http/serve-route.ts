@@ -1,0 +1,90 @@
+import { isFileOutput, isWrite, type Access, type Route } from '@iol/contract';
+import { languageOf, type Language } from '@iol/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { refuse, type Outcome, type Runtime, type Scope } from '../scope';
+import { enterScope, type Caller } from './enter-scope';
+import type { FileAnswer, PublicScope } from './handler';
+import { readCaller, readInput } from './read-request';
+import { repeatably } from './repeatable-write';
+import { sendFile, sendRefusal } from './send-answer';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+    language: Language | null;
+  }
+}
+
+export interface ServedRoute extends Route {
+  name: string;
+  handle(scope: Scope | PublicScope, input: object): Promise<Outcome<unknown>>;
+}
+
+const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+async function runPublicly(runtime: Runtime, route: ServedRoute, reply: FastifyReply): Promise<Outcome<unknown>> {
+  const { request } = reply;
+  const language = languageOf(request.headers['accept-language']);
+  const input = readInput(request, route, language);
+  if (!input.ok) return input;
+
+  const secure = runtime.settings.PUBLIC_URL.startsWith('https:');
+  const scope: PublicScope = {
+    ...runtime,
+    now: runtime.ports.clock.now().toISOString(),
+    language,
+    ip: request.ip,
+    readCookie: (name) => request.cookies[name],
+    setCookie: (name, value, expires) =>
+      void reply.setCookie(name, value, { expires, secure, httpOnly: true, sameSite: 'strict', path: '/api/auth' }),
+  };
+  return route.handle(scope, input.value);
+}
+
+async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequest): Promise<Outcome<unknown>> {
+  const input = readInput(request, route, scope.language);
+  if (!input.ok) return input;
+
+  const file = route.upload && ((request.body as Buffer | undefined) ?? Buffer.alloc(0));
+  const run = (): Promise<Outcome<unknown>> => route.handle(scope, file ? { ...input.value, file } : input.value);
+
+  const key = request.headers['idempotency-key'];
+  if (!key || !isWrite(route) || route.secretAnswer) return run();
+  if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) return refuse('invalid_input');
+  return repeatably(scope, { key: String(key), routeName: route.name, input: input.value, file }, run);
+}
+
+function runAs(caller: Caller, runtime: Runtime, route: ServedRoute, reply: FastifyReply): Promise<Outcome<unknown>> {
+  return runtime.database.transact(
+    async (db) => {
+      const scope = await enterScope(runtime, db, route.access as Exclude<Access, 'public'>, caller);
+      if (!scope.ok) return scope;
+      reply.request.language = scope.value.language;
+
+      const outcome = await runInScope(scope.value, route, reply.request);
+      if (outcome.ok && isFileOutput(route.output))
+        await sendFile(reply, outcome.value as FileAnswer, route.output.mediaType);
+      return outcome;
+    },
+    (outcome) => outcome.ok,
+  );
+}
+
+export function serveRoute(api: FastifyInstance, runtime: Runtime, route: ServedRoute): void {
+  api.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.maxBodyBytes,
+    // Before the body is read, so that a stranger cannot make us take in a large file.
+    onRequest(request, reply, next) {
+      if (route.access === 'public') return next();
+      request.caller = readCaller(request, route, runtime.tokens);
+      return request.caller ? next() : void sendRefusal(reply, refuse('unauthenticated'));
+    },
+    async handler({ caller }, reply) {
+      const outcome = await (caller ? runAs(caller, runtime, route, reply) : runPublicly(runtime, route, reply));
+      if (!outcome.ok) return sendRefusal(reply, outcome);
+      return isFileOutput(route.output) ? reply : reply.code(route.status ?? 200).send(outcome.value);
+    },
+  });
+}

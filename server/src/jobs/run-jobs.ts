@@ -1,0 +1,33 @@
+import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import { openPool } from '../db/pool';
+import type { Mail } from '../ports';
+import type { Runtime } from '../scope';
+import { SEND_MAIL } from './queue';
+
+export interface ScheduledJob {
+  /** In UTC. Of several processes, one runs it. */
+  cron: string;
+  run(runtime: Runtime): Promise<void>;
+}
+
+/** Works the queue until the function it returns is called. */
+export async function runJobs(runtime: Runtime, scheduled: Record<string, ScheduledJob>): Promise<() => Promise<void>> {
+  const { log, mail } = runtime.ports;
+  const taskList: TaskList = { [SEND_MAIL]: (payload) => mail.send(payload as Mail) };
+  for (const [name, job] of Object.entries(scheduled)) taskList[name] = () => job.run(runtime);
+
+  const pgPool = openPool(runtime.settings.DATABASE_URL, { max: 3 }, log);
+  const runner = await run({
+    pgPool,
+    taskList,
+    parsedCronItems: parseCronItems(Object.entries(scheduled).map(([task, { cron }]) => ({ task, match: cron }))),
+    concurrency: 2,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => log[String(level) === 'error' ? 'error' : 'debug'](message)),
+  });
+
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+const isTimeZone = (name: string): boolean => Intl.supportedValuesOf('timeZone').includes(name);
+
+const settingsShape = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://user:password@host/database'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  TOKEN_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  FILES_DIR: z.string().min(1),
+  SUPPLIER_NAME: z.string().min(1),
+  SUPPLIER_TIME_ZONE: z.string().refine(isTimeZone, 'Expected a zone such as Europe/Madrid').default('Europe/Madrid'),
+  RESTOCK_LEAD_DAYS: z.coerce.number().int().min(0).max(60).default(2),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = z.infer<typeof settingsShape>;
+
+/** A fault that the operator can mend. Its message is all that gets printed. */
+export class SetupError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = settingsShape.safeParse(given, {
+    error: ({ input }) => (input === undefined ? 'Not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const faults = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new SetupError(['Mend these settings, in the environment or in .env:', ...faults].join('\n'));
+}
