@@ -1,0 +1,58 @@
+import type { Backend, SessionRequest, Tokens } from '@iol/contract';
+import { languageOf, type Language } from '@iol/domain';
+import { call, exchange, syncProfile } from './call';
+import { restoreReads } from './saved-reads';
+import { session, type SavedSession, type Thunk } from './session';
+import { unsent, unsentPrefix } from './unsent';
+
+export const SESSION_KEY = 'session';
+
+function restoreWorkOf(userId: string): Thunk {
+  return async (dispatch, _, { cache }) => {
+    dispatch(unsent.actions.loaded(await cache.read(unsentPrefix(userId))));
+    await dispatch(restoreReads(userId));
+  };
+}
+
+/** Opens the app from what is saved, without waiting for the network. */
+export function restoreSession(): Thunk {
+  return async (dispatch, _, { cache, backend, locale }) => {
+    const saved = (await cache.read<SavedSession>(SESSION_KEY))[SESSION_KEY];
+    if (saved?.me) {
+      backend.resumeSession(saved.me.id);
+      await dispatch(restoreWorkOf(saved.me.id));
+    }
+    dispatch(session.actions.restored(saved ?? { language: languageOf(locale.deviceLanguageTag()) }));
+    await dispatch(syncProfile());
+  };
+}
+
+/** `prove` is the call that trades a code or a passkey for tokens. */
+export function signIn(prove: (backend: Backend, request: SessionRequest) => Promise<Tokens>): Thunk {
+  return async (dispatch, getState, { backend }) => {
+    const request = { language: getState().session.language, cookie: backend.cookie };
+    await backend.startSession(await dispatch(exchange(() => prove(backend, request))));
+    const me = await dispatch(call('getMe', {}));
+    await dispatch(restoreWorkOf(me.id));
+    dispatch(session.actions.profileLoaded(me));
+    if (getState().session.languageUnsaved) await dispatch(syncProfile());
+  };
+}
+
+export function signOut(): Thunk {
+  return async (dispatch) => {
+    // With no connection the device still forgets the session, which then runs out on the server.
+    await dispatch(call('signOut', {})).catch(() => undefined);
+    dispatch(session.actions.ended({ wasRefused: false }));
+  };
+}
+
+export function chooseLanguage(language: Language): Thunk {
+  return async (dispatch) => {
+    dispatch(session.actions.languageChosen(language));
+    await dispatch(syncProfile());
+  };
+}
+
+/** Null goes back to the list of clients. */
+export const chooseClient = session.actions.clientChosen;

@@ -1,0 +1,36 @@
+import type { Me, Membership } from '@iol/contract';
+import { checkAccess, dayIn, type Day, type Permission } from '@iol/domain';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import type { Session } from './session';
+import type { AppDispatch, AppState } from './store';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+
+export function useSession<Part>(select: (session: Session) => Part): Part {
+  return useSelector((state: AppState) => select(state.session));
+}
+
+// A screen draws once more on its way out, after the session or the client has gone.
+function useLastKnown<Value>(value: Value | null | undefined): Value {
+  const [first] = useState(value);
+  const known = value ?? first;
+  if (!known) throw new Error('This screen needs a signed-in user and a chosen client');
+  return known;
+}
+
+export const useMe = (): Me => useLastKnown(useSession(({ me }) => me));
+
+export function useClient(): Membership {
+  return useLastKnown(useSession(({ me, clientId }) => me?.memberships.find((each) => each.clientId === clientId)));
+}
+
+export const useIsOnline = (): boolean => useSession(({ isOnline }) => isOnline);
+
+export const useIsAllowed = (permission: Permission): boolean => checkAccess(permission, useClient()) === null;
+
+/** In the client's time zone, whatever the device's. */
+export function useToday(): Day {
+  const { timeZone } = useClient();
+  return useSession(() => dayIn(new Date(), timeZone));
+}

@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { usePorts } from '../ports';
+import type { AppState } from './store';
+import { unsent, unsentPrefix } from './unsent';
+import { useClient, useMe } from './use-session';
+
+export interface UnsentShelf<Work> {
+  /** In the order first kept. */
+  all: Work[];
+  /** Adds the work, or replaces the one with its id. Resolves once it would survive a restart. */
+  keep(work: Work): Promise<void>;
+  drop(ids: string[]): Promise<void>;
+}
+
+let lastOrder = 0;
+
+/** One kind of this user's unsent work for this client. It outlives restarts and signing out. */
+export function useUnsent<Work extends { id: string }>(kind: string): UnsentShelf<Work> {
+  const { cache } = usePorts();
+  const store = useStore<AppState>();
+  const records = useSelector((state: AppState) => state.unsent);
+  const prefix = `${unsentPrefix(useMe().id)}${useClient().clientId}/${kind}/`;
+
+  const all = useMemo(() => {
+    const ofKind = Object.entries(records).filter(([key]) => key.startsWith(prefix));
+    return ofKind.sort(([, one], [, other]) => one.order - other.order).map(([, { work }]) => work as Work);
+  }, [records, prefix]);
+
+  const changes = useMemo(
+    () => ({
+      keep(work: Work) {
+        const key = prefix + work.id;
+        const record = {
+          work,
+          order: store.getState().unsent[key]?.order ?? (lastOrder = Math.max(Date.now(), lastOrder + 1)),
+        };
+        store.dispatch(unsent.actions.kept([key, record]));
+        return cache.write(key, record);
+      },
+      drop(ids: string[]) {
+        const keys = ids.map((id) => prefix + id);
+        store.dispatch(unsent.actions.dropped(keys));
+        return cache.erase(keys);
+      },
+    }),
+    [cache, store, prefix],
+  );
+  return { all, ...changes };
+}
+
+/** Of every kind and client. */
+export const useUnsentCount = (): number => useSelector((state: AppState) => Object.keys(state.unsent).length);

@@ -1,0 +1,27 @@
+import { appRoutes, createHttpBackend } from '@iol/contract';
+import { createRoot } from 'react-dom/client';
+import { browserHaptics, browserLocale, browserNetwork } from '../adapters/browser/device';
+import { downloadedDocuments } from '../adapters/browser/documents';
+import { indexedCache } from '../adapters/browser/indexed-cache';
+import { onKeyboardScan } from '../adapters/browser/keyboard-scanner';
+import { createCamera, openWebcam, type OpenStream } from '../adapters/browser/webcam';
+import type { Ports } from '../ports';
+import { createApp } from '../shell/create-app';
+
+export function browserPorts(openStream: OpenStream = openWebcam): Ports {
+  return {
+    backend: createHttpBackend({ routes: appRoutes, serverUrl: location.origin, cookie: 'app' }),
+    scanner: { Camera: createCamera(openStream), onKeyboardScan },
+    cache: indexedCache(),
+    documents: downloadedDocuments,
+    haptics: browserHaptics,
+    locale: browserLocale,
+    network: browserNetwork,
+    links: { prefixes: [location.origin] },
+  };
+}
+
+export function mountApp(ports: Ports): void {
+  const App = createApp(ports);
+  createRoot(document.getElementById('root') as HTMLElement).render(<App />);
+}

@@ -1,0 +1,25 @@
+import { checkAccess, spellDay, type Permission } from '@iol/domain';
+import { use, type ReactNode } from 'react';
+import { useClient, useToday } from '../../api';
+import { useLanguage } from '../../i18n';
+import { FeaturesContext, LanguageSwitch, Screen } from '../../ui';
+import { Menu } from './menu';
+
+export function HomeScreen(): ReactNode {
+  const client = useClient();
+  const features = use(FeaturesContext);
+  const isAllowed = (part?: { permission: Permission }): boolean =>
+    Boolean(part && !checkAccess(part.permission, client));
+
+  return (
+    <Screen
+      isRoot
+      overline={spellDay(useToday(), useLanguage())}
+      title={client.clientName}
+      actions={<LanguageSwitch />}
+    >
+      {features.map(({ homeCard }, index) => homeCard && isAllowed(homeCard) && <homeCard.Component key={index} />)}
+      <Menu tiles={features.flatMap(({ tile, screens }) => (tile && isAllowed(screens[tile.screen]) ? tile : []))} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { permissions, words } from '@iol/domain';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { Feature } from '../../ui';
+import { OpenSurgeriesCard, useImplantSummary } from './open-surgeries-card';
+
+declare module '../../ui/navigation' {
+  interface Screens {
+    ScanImplant: { surgeryId?: string } | undefined;
+  }
+}
+
+export const implants: Feature = {
+  screens: {
+    ScanImplant: {
+      path: 'implants',
+      permission: permissions.implants,
+      load: async () => (await import('./scan-implant-screen')).ScanImplantScreen,
+    },
+  },
+  tile: {
+    screen: 'ScanImplant',
+    icon: ScanLine,
+    title: (language) => words[language].module.implants,
+    useSummary: useImplantSummary,
+  },
+  homeCard: { permission: permissions.implants, Component: OpenSurgeriesCard },
+};

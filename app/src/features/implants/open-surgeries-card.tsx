@@ -1,0 +1,74 @@
+import { describeProduct, primaryOf, timeIn } from '@iol/domain';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useClient, useToday } from '../../api';
+import { useStrings, useWords } from '../../i18n';
+import {
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Stack,
+  SurgeryHeadingText,
+  Text,
+  useAppNavigation,
+  useColours,
+} from '../../ui';
+import { useSurgeriesOn } from '../surgeries';
+import { strings } from './strings';
+
+const MAX_LISTED = 4;
+
+export function useImplantSummary(): string | undefined {
+  const t = useStrings(strings);
+  const done = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'done');
+  return done && t.today(done.length);
+}
+
+/** One tap from the home screen to the scan. */
+export function OpenSurgeriesCard(): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  const { brand } = useColours();
+  const { timeZone } = useClient();
+  const navigation = useAppNavigation();
+  const open = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'scheduled') ?? [];
+  const scan = (surgeryId?: string): void => navigation.navigate('ScanImplant', surgeryId ? { surgeryId } : undefined);
+
+  const [first] = open;
+  if (!first) return null;
+  if (open.length === 1) {
+    const primary = primaryOf(first.plan);
+    return (
+      <Card brand>
+        <Stack gap="hair">
+          <Text variant="label" colour="onFill">
+            {t.nextSurgery}
+          </Text>
+          <SurgeryHeadingText surgery={first} onBrand />
+          {primary && <Text colour="onFill">{describeProduct(primary.product)}</Text>}
+        </Stack>
+        <Button look="onBrand" icon={ScanLine} label={t.scanLens} onPress={() => scan(first.id)} />
+      </Card>
+    );
+  }
+  return (
+    <Card brand gap="s">
+      <Text variant="label" colour="onFill">
+        {t.openToday}
+      </Text>
+      <ListCard>
+        {open.slice(0, MAX_LISTED).map(({ id, patientRef, eye, startsAt, room }) => (
+          <ListRow
+            key={id}
+            title={`${patientRef} · ${words.eye[eye]}`}
+            subtitle={`${timeIn(startsAt, timeZone)} · ${room}`}
+            trailing={<ScanLine size={24} color={brand} />}
+            onPress={() => scan(id)}
+          />
+        ))}
+        {open.length > MAX_LISTED && <ListRow title={t.seeAll(open.length)} onPress={() => scan()} />}
+      </ListCard>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { typedReason } from '@iol/contract';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState, type ReactNode } from 'react';
+import * as z from 'zod';
+import { useStrings } from '../../i18n';
+import { Button, Sheet, TextField, useForm } from '../../ui';
+import type { Checked } from './scan-flow';
+import { strings } from './strings';
+import type { ScanFlowControls } from './use-scan-flow';
+
+const shape = z.object({ reason: typedReason });
+
+function OverrideSheet({ onOverride, onClose }: { onOverride(reason: string): void; onClose(): void }): ReactNode {
+  const t = useStrings(strings);
+  const form = useForm(shape, { reason: '' });
+  return (
+    <Sheet
+      title={t.override}
+      onClose={onClose}
+      footer={<Button look="danger" label={t.useThisLens} onPress={form.submit(({ reason }) => onOverride(reason))} />}
+    >
+      <TextField label={t.overrideReason} hint={t.overrideHint} kind="paragraph" autoFocus {...form.field('reason')} />
+    </Sheet>
+  );
+}
+
+export function RefusalFooter({ flow: { lens, awaited }, send }: ScanFlowControls): ReactNode {
+  const t = useStrings(strings);
+  // Tied to one verdict, so that a scan behind the open sheet cannot inherit the reason.
+  const [overriding, setOverriding] = useState<Checked>();
+  const mayOverride = !awaited && Boolean(lens?.check.overridable.length);
+  return (
+    <>
+      {mayOverride && <Button look="plain" label={t.override} onPress={() => setOverriding(lens)} />}
+      <Button icon={ScanLine} label={t.scanAnother} onPress={() => send({ type: 'restarted' })} />
+      {mayOverride && overriding === lens && (
+        <OverrideSheet
+          onOverride={(reason) => send({ type: 'overridden', reason })}
+          onClose={() => setOverriding(undefined)}
+        />
+      )}
+    </>
+  );
+}

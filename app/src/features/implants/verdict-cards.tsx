@@ -1,0 +1,91 @@
+import type { ScanCheck } from '@iol/contract';
+import { colourOf, formatCylinder, formatPower, opticalDifferences, type Optics, type Unit } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { useStrings, useWords } from '../../i18n';
+import { SurgeryHeadingText, Text, useLabelText, VerdictCard, VerdictPart } from '../../ui';
+import { strings } from './strings';
+
+function OpticsText({ optics, wrong = [] }: { optics: Optics; wrong?: (keyof Optics)[] }): ReactNode {
+  const colourFor = (part: keyof Optics): 'red' | 'ink' => (wrong.includes(part) ? 'red' : 'ink');
+  const cylinder = formatCylinder(optics.cylinder);
+  return (
+    <>
+      <Text variant="strong" colour={colourFor('model')}>
+        {optics.model}
+      </Text>
+      {optics.dioptre !== null && (
+        <Text variant="power" colour={colourFor('dioptre')}>
+          {formatPower(optics.dioptre)}
+        </Text>
+      )}
+      {cylinder ? (
+        <Text variant="title" colour={colourFor('cylinder')}>
+          {cylinder}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function UnitText({ unit, check, wrong }: { unit: Unit; check: ScanCheck; wrong?: (keyof Optics)[] }): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  return (
+    <>
+      <OpticsText optics={unit.product} wrong={wrong} />
+      <Text variant="caption">{useLabelText()(unit)}</Text>
+      {check.reason === 'already_used' && <Text variant="label">{t.recordedAs(words.unitStatus[unit.status])}</Text>}
+    </>
+  );
+}
+
+function useHeadlines(check: ScanCheck, whenGreen: string): string[] {
+  const t = useStrings(strings);
+  const words = useWords();
+  if (check.reason) return [...new Set([check.reason, ...check.overridable])].map((reason) => words.reason[reason]);
+  return check.warnings.length > 0 ? check.warnings.map((warning) => t.warning[warning]) : [whenGreen];
+}
+
+export function LensVerdict({ check, overrideReason }: { check: ScanCheck; overrideReason?: string }): ReactNode {
+  const t = useStrings(strings);
+  const { item, planned, heldFor } = check;
+  const differences =
+    item && planned && check.overridable.includes('lens_differs') ? opticalDifferences(item.product, planned) : [];
+  return (
+    <VerdictCard colour={colourOf(check)} headlines={useHeadlines(check, t.rightLens)}>
+      {item && (
+        <VerdictPart>
+          {differences.length > 0 && (
+            <Text variant="caption">{`${t.scanned} · ${t.differsIn(differences.map((part) => t.optics[part]).join(', '))}`}</Text>
+          )}
+          <UnitText unit={item} check={check} wrong={differences} />
+          {overrideReason ? <Text variant="label">{`${t.overridden}: ${overrideReason}`}</Text> : null}
+        </VerdictPart>
+      )}
+      {planned && differences.length > 0 && !overrideReason && (
+        <VerdictPart>
+          <Text variant="caption">{t.planned}</Text>
+          <OpticsText optics={planned} />
+        </VerdictPart>
+      )}
+      {heldFor && (
+        <VerdictPart>
+          <Text variant="label">{t.heldFor}</Text>
+          <SurgeryHeadingText surgery={heldFor} />
+        </VerdictPart>
+      )}
+    </VerdictCard>
+  );
+}
+
+export function InjectorVerdict({ check }: { check: ScanCheck }): ReactNode {
+  return (
+    <VerdictCard colour={colourOf(check)} headlines={useHeadlines(check, useStrings(strings).rightInjector)}>
+      {check.item && (
+        <VerdictPart>
+          <UnitText unit={check.item} check={check} />
+        </VerdictPart>
+      )}
+    </VerdictCard>
+  );
+}

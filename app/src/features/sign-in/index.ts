@@ -1,0 +1,2 @@
+export { ChooseClientScreen } from './choose-client-screen';
+export { SignInScreen } from './sign-in-screen';

@@ -1,0 +1,77 @@
+import { signInRoutes } from '@iol/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState, type ReactNode } from 'react';
+import { signIn, useAppDispatch, useAttempt, useSession, useWrite } from '../../api';
+import { useStrings, useWords } from '../../i18n';
+import {
+  Button,
+  Card,
+  FailureNotice,
+  IconTile,
+  LanguageSwitch,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+  useForm,
+} from '../../ui';
+import { strings } from './strings';
+
+function Frame({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Screen isRoot title={t.title} actions={<LanguageSwitch />} footer={footer}>
+      <Card brand gap="s">
+        <IconTile icon={Eye} />
+        <Text variant="title" colour="onFill">
+          {useWords().appName}
+        </Text>
+        <Text colour="onFill">{t.tagline}</Text>
+      </Card>
+      {children}
+    </Screen>
+  );
+}
+
+function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
+  const t = useStrings(strings);
+  const wasRefused = useSession((session) => session.wasRefused);
+  const form = useForm(signInRoutes.sendCode.input, { email });
+  const sendCode = useWrite('sendCode');
+  const send = form.submit(async (input) => (await sendCode.run(input)).ok && onSent(input.email));
+
+  return (
+    <Frame footer={<Button label={t.sendCode} busy={sendCode.isPending} onPress={send} />}>
+      <TextField label={t.email} hint={t.emailHint} kind="email" onSubmit={send} {...form.field('email')} />
+      <FailureNotice failure={sendCode.failure ?? (wasRefused ? { code: 'unauthenticated' } : undefined)} />
+    </Frame>
+  );
+}
+
+function CodeStep({ email, onStartOver }: { email: string; onStartOver(): void }): ReactNode {
+  const t = useStrings(strings);
+  const dispatch = useAppDispatch();
+  const form = useForm(signInRoutes.verifyCode.input, { email, code: '' });
+  const verify = useAttempt((code: string) =>
+    dispatch(signIn((backend, request) => backend.call('verifyCode', { ...request, email, code }))),
+  );
+  const enter = form.submit(({ code }) => verify.run(code));
+
+  return (
+    <Frame footer={<Button label={t.enter} busy={verify.isPending} onPress={enter} />}>
+      <Notice message={t.codeSent(email)} />
+      <TextField label={t.code} kind="oneTimeCode" autoFocus onSubmit={enter} {...form.field('code')} />
+      <FailureNotice failure={verify.failure} />
+      <Button look="plain" label={t.startOver} onPress={onStartOver} />
+    </Frame>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+  return isSent ? (
+    <CodeStep email={email} onStartOver={() => setStep({ email, isSent: false })} />
+  ) : (
+    <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, isSent: true })} />
+  );
+}

@@ -1,0 +1,81 @@
+import type { Backend, FileRequest } from '@iol/contract';
+import type { Language, VerdictColour } from '@iol/domain';
+import { createContext, use, type ComponentType } from 'react';
+
+export interface SeenCode {
+  text: string;
+  /** A DataMatrix or QR code, as against a 1D barcode. */
+  isMatrix: boolean;
+}
+
+export type CameraState =
+  { kind: 'starting' | 'denied' | 'unavailable' } | { kind: 'ready'; hasTorch: boolean; canZoom: boolean };
+
+export interface CameraProps {
+  torch: boolean;
+  zoomed: boolean;
+  /** Fires for every frame that holds a code. */
+  onCodes(codes: SeenCode[]): void;
+  onState(state: CameraState): void;
+}
+
+export interface Scanner {
+  /** Fills its parent, and asks for permission when it mounts. */
+  Camera: ComponentType<CameraProps>;
+  /** Absent where the app cannot open the system's settings. */
+  openSettings?(): void;
+  /** Absent where there are no keyboard scanners. */
+  onKeyboardScan?(listener: (code: string) => void): () => void;
+}
+
+/** JSON values that outlive a restart. Operations take effect in the order they are asked. */
+export interface Cache {
+  /** The values whose keys start with the prefix, by key. */
+  read<Value>(prefix: string): Promise<Record<string, Value>>;
+  write(key: string, value: unknown): Promise<void>;
+  erase(keys: string[]): Promise<void>;
+}
+
+export interface Documents {
+  /** Downloads a file and shows or saves it. Rejects with an `ApiError`. */
+  open(request: FileRequest): Promise<void>;
+}
+
+export interface Haptics {
+  signal(verdict: VerdictColour): void;
+}
+
+export interface Locale {
+  deviceLanguageTag(): string | undefined;
+  /** Tells screen readers which language the app speaks. */
+  declare?(language: Language): void;
+}
+
+export interface Network {
+  onChange(listener: (connected: boolean) => void): () => void;
+}
+
+export interface Links {
+  prefixes: string[];
+  /** Where the browser build lives, when not at the root. */
+  basePath?: string;
+}
+
+export interface Ports {
+  backend: Backend;
+  scanner: Scanner;
+  cache: Cache;
+  documents: Documents;
+  haptics: Haptics;
+  locale: Locale;
+  network: Network;
+  links: Links;
+}
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  const ports = use(PortsContext);
+  if (!ports) throw new Error('Screens run inside createApp');
+  return ports;
+}

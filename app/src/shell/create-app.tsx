@@ -1,0 +1,34 @@
+import { useEffect, type ComponentType } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { restoreSession } from '../api/session-actions';
+import { createStore } from '../api/store';
+import { PortsContext, type Ports } from '../ports';
+import { FeaturesContext } from '../ui';
+import { features } from './features';
+import { keepInTouch } from './keep-in-touch';
+import { Root } from './root';
+
+/** The whole app, given the outside world by an entry point. */
+export function createApp(ports: Ports): ComponentType {
+  const store = createStore(ports);
+
+  return function App() {
+    useEffect(() => {
+      void store.dispatch(restoreSession());
+      return keepInTouch(store, ports.network);
+    }, []);
+
+    return (
+      <PortsContext value={ports}>
+        <FeaturesContext value={features}>
+          <Provider store={store}>
+            <SafeAreaProvider>
+              <Root />
+            </SafeAreaProvider>
+          </Provider>
+        </FeaturesContext>
+      </PortsContext>
+    );
+  };
+}

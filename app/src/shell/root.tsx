@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { useSession } from '../api';
+import { ChooseClientScreen, SignInScreen } from '../features/sign-in';
+import { useLanguage, useWords } from '../i18n';
+import { usePorts } from '../ports';
+import { useColours } from '../ui';
+import { ClientNavigator, linkingFor, Stack } from './client-navigator';
+
+export function Root(): ReactNode {
+  const { links, locale } = usePorts();
+  const { appName } = useWords();
+  const language = useLanguage();
+  const dark = useColorScheme() === 'dark';
+  const { page } = useColours();
+  const isRestored = useSession((session) => session.isRestored);
+  const isSignedIn = useSession(({ me }) => me !== null);
+  const clientId = useSession((session) => session.clientId);
+
+  const linking = useMemo(() => linkingFor(links), [links]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }),
+    [dark, page],
+  );
+  useEffect(() => locale.declare?.(language), [locale, language]);
+
+  if (!isRestored) return null;
+  // Linking stays off until a client is chosen, so a link opened before signing in is followed afterwards.
+  return (
+    <NavigationContainer
+      key={clientId}
+      theme={theme}
+      linking={clientId ? linking : undefined}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {clientId ? (
+        <ClientNavigator />
+      ) : (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Entrance">{() => (isSignedIn ? <ChooseClientScreen /> : <SignInScreen />)}</Stack.Screen>
+        </Stack.Navigator>
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Language, Permission } from '@iol/domain';
+import { createContext, type ComponentType } from 'react';
+import type { ScreenName, Screens } from './navigation';
+import type { Icon } from './theme';
+
+export interface ScreenDefinition<Params = object> {
+  /** Its URL in the browser, and its deep link on phones. */
+  path: string;
+  permission: Permission;
+  /** It gets the route's parameters as props. */
+  load(): Promise<ComponentType<Params>>;
+}
+
+/** A tile on the home screen. It shows when the user may open its screen. */
+export interface Tile {
+  screen: ScreenName;
+  icon: Icon;
+  title(language: Language): string;
+  useSummary(): string | undefined;
+}
+
+type PropsOf<Params> = [NonNullable<Params>] extends [never] ? object : NonNullable<Params>;
+
+/** What a feature adds to the app. */
+export interface Feature {
+  screens: { [Name in ScreenName]?: ScreenDefinition<PropsOf<Screens[Name]>> };
+  tile?: Tile;
+  /** Drawn on the home screen, above the tiles. */
+  homeCard?: { permission: Permission; Component: ComponentType };
+}
+
+export const FeaturesContext = createContext<Feature[]>([]);

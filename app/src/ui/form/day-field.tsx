@@ -1,0 +1,32 @@
+import { formatDay, type Day } from '@iol/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '../../api';
+import { MonthGrid } from '../month-grid';
+import { PickerField, type Binding, type FieldProps } from './field';
+
+export function DayField({
+  value,
+  onChange,
+  earliest,
+  ...field
+}: FieldProps & Binding<Day> & { earliest?: Day }): ReactNode {
+  const today = useToday();
+  const [browsedMonth, setBrowsedMonth] = useState<Day>();
+  return (
+    <PickerField {...field} icon={CalendarDays} shown={value && formatDay(value)}>
+      {(close) => (
+        <MonthGrid
+          month={browsedMonth ?? value ?? today}
+          onMonthChange={setBrowsedMonth}
+          selected={value}
+          earliest={earliest}
+          onSelect={(day) => {
+            onChange(day);
+            close();
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}

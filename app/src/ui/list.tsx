@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider, IconTile } from './card';
+import { Fill, Stack } from './layout';
+import { Text } from './text';
+import { space, useColours, type Icon } from './theme';
+import { Touchable } from './touchable';
+
+/** A card of rows with a line between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card flush>
+      {(Children.toArray(children) as ReactElement[]).map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  /** By default a chevron, when the row can be tapped. */
+  trailing?: ReactNode;
+  onPress?(): unknown;
+}
+
+export function ListRow({ title, subtitle, icon, trailing, onPress }: RowProps): ReactNode {
+  const { muted } = useColours();
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} />}
+      <Fill minWidth={96}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Fill>
+      {trailing ?? (onPress && <ChevronRight size={20} color={muted} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** A value under its label. With no value, nothing is drawn. */
+export function Detail({ label, value }: { label: string; value: string | null | undefined }): ReactNode {
+  if (!value) return null;
+  return (
+    <Stack gap="none">
+      <Text variant="caption">{label}</Text>
+      <Text selectable>{value}</Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+});

@@ -1,0 +1,104 @@
+import { plusMonths, spellDay, spellMonth, weeksOfMonth, type Day } from '@iol/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../api';
+import { useCommonStrings, useLanguage } from '../i18n';
+import { IconButton } from './button';
+import { Card } from './card';
+import { Fill } from './layout';
+import { Text } from './text';
+import { radius, space, TARGET, themed } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  /** Any day of the month to show. */
+  month: Day;
+  onMonthChange(month: Day): void;
+  selected: Day | undefined;
+  onSelect(day: Day): void;
+  earliest?: Day;
+  /** A day with a mark gets a dot; screen readers hear the mark's words. */
+  markOf?(day: Day): string | undefined;
+}
+
+function DayCell({ day, selected, onSelect, earliest = day, markOf }: Props & { day: Day }): ReactNode {
+  const styles = useStyles();
+  const isToday = day === useToday();
+  const isSelected = day === selected;
+  const mark = markOf?.(day);
+  const label = [spellDay(day, useLanguage()), mark].filter(Boolean).join(', ');
+  const colour = isSelected ? 'onFill' : day < earliest ? 'outline' : 'ink';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label}
+      disabled={day < earliest}
+      onPress={() => onSelect(day)}
+      style={[styles.cell, styles.day, isToday && styles.today, isSelected && styles.filled]}
+    >
+      <Text variant={isSelected || isToday ? 'strong' : 'body'} colour={colour}>
+        {Number(day.slice(8))}
+      </Text>
+      <View style={[styles.dot, Boolean(mark) && (isSelected ? styles.dotOnFill : styles.filled)]} />
+    </Touchable>
+  );
+}
+
+export function MonthSwitch({ month, onMonthChange }: Pick<Props, 'month' | 'onMonthChange'>): ReactNode {
+  const styles = useStyles();
+  const t = useCommonStrings();
+  return (
+    <View style={styles.header}>
+      <Fill>
+        <Text variant="strong" aria-live="polite">
+          {spellMonth(month, useLanguage())}
+        </Text>
+      </Fill>
+      <IconButton icon={ChevronLeft} label={t.previousMonth} onPress={() => onMonthChange(plusMonths(month, -1))} />
+      <IconButton icon={ChevronRight} label={t.nextMonth} onPress={() => onMonthChange(plusMonths(month, 1))} />
+    </View>
+  );
+}
+
+export function MonthGrid(props: Props): ReactNode {
+  const styles = useStyles();
+  const t = useCommonStrings();
+  const { month } = props;
+  const title = spellMonth(month, useLanguage());
+  return (
+    <Card flush>
+      <MonthSwitch {...props} />
+      <View aria-hidden style={styles.week}>
+        {t.weekdayInitials.map((initial, index) => (
+          <View key={index} style={styles.cell}>
+            <Text variant="caption">{initial}</Text>
+          </View>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={title} style={styles.weeks}>
+        {weeksOfMonth(month).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((day, index) =>
+              day ? <DayCell key={day} {...props} day={day} /> : <View key={index} style={styles.cell} />,
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
+  weeks: { paddingTop: space.xs, paddingBottom: space.s },
+  week: { flexDirection: 'row', paddingHorizontal: space.s },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  day: { minHeight: TARGET, paddingTop: 5, borderRadius: radius.small },
+  today: { backgroundColor: colours.brandSoft },
+  filled: { backgroundColor: colours.brand },
+  dot: { width: 6, height: 6, borderRadius: radius.pill },
+  dotOnFill: { backgroundColor: colours.onFill },
+}));

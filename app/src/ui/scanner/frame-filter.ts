@@ -1,0 +1,29 @@
+import type { SeenCode } from '../../ports';
+
+/** A label must stay out of view this long before it counts again; decoders miss frames. */
+const FORGET_AFTER_MS = 1500;
+
+export interface FrameFilter {
+  /** The codes of a frame that were not in view before. More than one is a crowd, and none of them is spent. */
+  see(codes: SeenCode[], now: number): string[];
+  /** The camera is back: what it saw last may never have left. */
+  resume(now: number): void;
+}
+
+export function createFrameFilter(): FrameFilter {
+  const lastSeen = new Map<string, number>();
+  return {
+    see(codes, now) {
+      for (const [text, at] of lastSeen) if (now - at > FORGET_AFTER_MS) lastSeen.delete(text);
+
+      // A box's DataMatrix says more than the barcodes beside it.
+      const best = codes.some((code) => code.isMatrix) ? codes.filter((code) => code.isMatrix) : codes;
+      const fresh = [...new Set(best.map(({ text }) => text))].filter((text) => !lastSeen.has(text));
+      for (const { text } of codes) if (fresh.length <= 1 || lastSeen.has(text)) lastSeen.set(text, now);
+      return fresh;
+    },
+    resume(now) {
+      for (const text of lastSeen.keys()) lastSeen.set(text, now);
+    },
+  };
+}

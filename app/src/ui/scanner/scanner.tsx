@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { usePorts, type SeenCode } from '../../ports';
+import { createFrameFilter } from './frame-filter';
+import { strings } from './strings';
+import { TypedEntry } from './typed-entry';
+import { Viewfinder } from './viewfinder';
+
+export interface Scan {
+  code: string;
+  typed: boolean;
+}
+
+interface Props {
+  prompt: string;
+  onScan(scan: Scan): unknown;
+  /** Puts the camera away. A keyboard scanner is still heard. */
+  hidden?: boolean;
+}
+
+/** The one way a code enters the app: by camera, keyboard scanner or typing. */
+export function Scanner({ prompt, onScan, hidden }: Props): ReactNode {
+  const t = useStrings(strings);
+  const { scanner } = usePorts();
+  const isFocused = useIsFocused();
+  const [frames] = useState(createFrameFilter);
+  const [isCrowded, setCrowded] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+
+  const onKeyboardScan = useEffectEvent((code: string) => void onScan({ code, typed: false }));
+  useEffect(() => (isFocused ? scanner.onKeyboardScan?.(onKeyboardScan) : undefined), [isFocused, scanner]);
+
+  function onCodes(codes: SeenCode[]): void {
+    if (isTyping) return;
+    const [code, ...others] = frames.see(codes, Date.now());
+    setCrowded(others.length > 0);
+    if (code && others.length === 0) onScan({ code, typed: false });
+  }
+
+  if (hidden) return null;
+  return (
+    <>
+      <Viewfinder
+        prompt={isCrowded ? t.oneAtATime : prompt}
+        isActive={isFocused}
+        onCodes={onCodes}
+        onReady={() => frames.resume(Date.now())}
+        onType={() => setTyping(true)}
+      />
+      {isTyping && <TypedEntry onClose={() => setTyping(false)} onEnter={(code) => onScan({ code, typed: true })} />}
+    </>
+  );
+}

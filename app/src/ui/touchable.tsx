@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): unknown;
+}
+
+/** Anything that can be tapped. It shows that it was. */
+export function Touchable({ style, onPress, ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={() => void onPress()}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
+    />
+  );
+}

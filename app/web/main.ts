@@ -1,0 +1,3 @@
+import { browserPorts, mountApp } from '../src/entry/browser';
+
+mountApp(browserPorts());
