@@ -1,0 +1,46 @@
+import type { Db } from '../../server/src/db/database';
+import type { RunningServer } from '../seed/act-as';
+import { insertClient, insertUser } from '../seed/records';
+import type { MovableClock } from '../stand-ins/movable-clock';
+import { demoAccounts, demoClients, emailOf } from './cast';
+import { insertCatalogue } from './catalogue';
+import { openDemo, present, type Demo } from './demo';
+import { openingStock } from './stories/opening-stock';
+import { pastImplants, todaysList } from './stories/operating-lists';
+
+const stories: ((demo: Demo) => Promise<void>)[] = [
+  // Played once, in this order, on a new database.
+  openingStock,
+  pastImplants,
+];
+
+async function insertCast(db: Db): Promise<void> {
+  const clientIds = new Map<string, string>();
+  for (const client of Object.values(demoClients)) clientIds.set(client.code, (await insertClient(db, client)).id);
+
+  for (const [name, account] of Object.entries(demoAccounts)) {
+    const { fullName, locale, role, clients } = account;
+    const record = 'licenceNo' in account && { licenceNo: account.licenceNo, specialty: account.specialty };
+    const memberships = clients.map((code) => ({ clientId: present(clientIds.get(code)), role: present(role) }));
+    await insertUser(db, { email: emailOf(name), fullName, locale, isAdministrator: !role, ...record }, memberships);
+  }
+  await insertCatalogue(db);
+}
+
+const NEW_DAY_CHECK_MS = 300_000;
+
+/** Fills a new database, and sees to it that there is always a list for today. */
+export async function keepDemoCurrent(server: RunningServer, clock: MovableClock): Promise<void> {
+  const { database, ports } = server.runtime;
+  const isNew = !(await database.db.selectFrom('client').select('id').executeTakeFirst());
+  if (isNew) await database.transact(insertCast);
+
+  const demo = await openDemo(server, clock);
+  for (const story of isNew ? stories : []) await story(demo);
+
+  // Whoever is trying the product may have disabled the surgeon or the module; that must not stop it starting.
+  const bookToday = (): Promise<void> =>
+    todaysList(demo).catch((err: unknown) => ports.log.warn({ err }, "could not book today's list"));
+  await bookToday();
+  setInterval(() => void bookToday(), NEW_DAY_CHECK_MS);
+}

@@ -1,0 +1,85 @@
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { writeElementString } from '@iol/domain';
+import { serveWeb } from '../../server/src/http/serve-web';
+import { fileCamera } from './camera';
+import { launchChromium } from './chromium';
+import { takeSignInCode } from './mail';
+import { serverForFile } from './server';
+
+/** Signs in through the screens, with the code from the mail. */
+export async function signIn(page, server, { email }) {
+  await page.getByLabel(/Correo electrónico|Endereço de e-mail/).fill(email);
+  await tap(page, 'Enviar código');
+  await page.getByLabel(/Código de acc?ess?o/).fill(await takeSignInCode(server, email));
+  await tap(page, /^Entrar$/);
+}
+
+/** The production build in Chromium, with a real server behind it and a camera that the test aims. */
+export function browserForFile({ settings } = {}) {
+  let browser;
+  const product = { camera: fileCamera(), errors: [] };
+  beforeAll(async () => (browser = await launchChromium(product.camera.flags)));
+  afterAll(async () => {
+    await browser.close();
+    product.camera.remove();
+  });
+  product.server = serverForFile({
+    settings,
+    beforeListening: (http) => serveWeb(http, { '/': resolve('app/dist/web') }),
+  });
+
+  afterEach(async () => {
+    product.camera.showNothing();
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(product.errors.splice(0)).toEqual([]);
+  });
+
+  /** A phone-sized page at that path, signed in when a user is given. Other options are Playwright's. */
+  product.open = async (user, { path = '/', ...device } = {}) => {
+    const usual = {
+      baseURL: product.server.url,
+      locale: 'es-ES',
+      viewport: { width: 390, height: 800 },
+      permissions: ['camera'],
+    };
+    const context = await browser.newContext({ ...usual, serviceWorkers: 'block', ...device });
+    context.setDefaultTimeout(20_000);
+    context.on('weberror', (fault) => product.errors.push(fault.error().stack));
+    const page = await context.newPage();
+    await page.goto(path);
+    if (user) {
+      await signIn(page, product.server, user);
+      await page.getByLabel(/Código de acc?ess?o/).waitFor({ state: 'detached' });
+    }
+    return page;
+  };
+  return product;
+}
+
+export const button = (page, name) => page.getByRole('button', { name });
+export const tap = (page, name) => button(page, name).click();
+
+/** Opens a picker field and chooses in its sheet. */
+export async function pick(page, field, option) {
+  await tap(page, `${field}:`);
+  await page.getByRole('dialog').last().getByText(option, { exact: true }).click();
+}
+
+/** Types a unit's code, or any text, as a USB scanner does. */
+export async function scanByKeyboard(page, unit) {
+  const [first, ...rest] = (typeof unit === 'string' ? unit : writeElementString(unit)).split('\u001d');
+  await page.keyboard.type(first);
+  for (const field of rest) {
+    await page.keyboard.press('Control+]');
+    await page.keyboard.type(field);
+  }
+  await page.keyboard.press('Enter');
+}
+
+/** Saves a picture when `SCREENSHOTS` names a folder. */
+export async function screenshot(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  mkdirSync(process.env.SCREENSHOTS, { recursive: true });
+  await page.screenshot({ path: resolve(process.env.SCREENSHOTS, `${name}.png`) });
+}

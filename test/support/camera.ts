@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { PNG } from 'pngjs';
+import { drawLabel } from '../../dev/stand-ins/draw-label';
+
+const [WIDTH, HEIGHT] = [800, 480];
+
+function videoOf(png) {
+  const frame = Buffer.alloc(WIDTH * HEIGHT * 1.5, 128).fill(220, 0, WIDTH * HEIGHT);
+  const { width = 0, height = 0, data } = png ? PNG.sync.read(png) : {};
+  const corner = ((HEIGHT - height) >> 1) * WIDTH + ((WIDTH - width) >> 1);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) frame[corner + y * WIDTH + x] = data[(y * width + x) * 4 + 1];
+  }
+  return Buffer.concat([Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F15:1 Ip A1:1 C420jpeg\nFRAME\n`), frame]);
+}
+
+/** Chromium plays a one-frame file as its camera. Overwriting the frame in place changes what it sees. */
+export function fileCamera() {
+  const path = join(tmpdir(), `iol-camera-${randomUUID()}.y4m`);
+  writeFileSync(path, videoOf());
+  const showPicture = (png) => writeFileSync(path, videoOf(png), { flag: 'r+' });
+  return {
+    flags: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${path}`],
+    showPicture,
+    show: async (unit) => showPicture(await drawLabel(unit)),
+    showNothing: () => showPicture(),
+    remove: () => rmSync(path),
+  };
+}

@@ -1,0 +1,3 @@
+import { dropDatabase } from '../../dev/database/cluster';
+
+export default () => dropDatabase(process.env.TEST_TEMPLATE);

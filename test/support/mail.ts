@@ -1,0 +1,15 @@
+import { eventually } from './eventually';
+
+/** Waits for a mail to that address whose subject or text matches, and takes it out of the inbox. */
+export async function takeMail({ inbox }, to, pattern = /./) {
+  const mail = await eventually(() =>
+    inbox.mails.findLast((each) => each.to === to && pattern.test(`${each.subject}\n${each.text}`)),
+  );
+  inbox.mails.splice(inbox.mails.indexOf(mail), 1);
+  return mail;
+}
+
+export async function takeSignInCode(server, to) {
+  const code = /^\d{8}$/m;
+  return code.exec((await takeMail(server, to, code)).text)[0];
+}
