@@ -8,6 +8,11 @@ import { planRoutes } from './routes/plans';
 import { scanRoutes } from './routes/scans';
 import { signInRoutes } from './routes/sign-in';
 import { surgeryRoutes } from './routes/surgeries';
+import { inventoryRoutes } from './routes/inventory';
+import { returnRoutes } from './routes/returns';
+import { invoiceRoutes } from './routes/invoices';
+import { repStockRoutes } from './routes/rep-stock';
+import { passkeyRoutes } from './routes/passkeys';
 
 /** The routes that the app calls. They stand apart so that its bundle leaves out the supplier's. */
 export const appRoutes = {
@@ -21,4 +26,9 @@ export const appRoutes = {
   ...scanRoutes,
   ...signInRoutes,
   ...surgeryRoutes,
+  ...inventoryRoutes,
+  ...returnRoutes,
+  ...invoiceRoutes,
+  ...repStockRoutes,
+  ...passkeyRoutes,
 };

@@ -21,3 +21,8 @@ export * from './routes/sign-in';
 export * from './routes/surgeries';
 export * from './routes/system';
 export * from './shapes';
+export * from './routes/inventory';
+export * from './routes/returns';
+export * from './routes/invoices';
+export * from './routes/rep-stock';
+export * from './routes/passkeys';

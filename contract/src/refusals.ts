@@ -4,6 +4,11 @@ import { orderRefusals } from './routes/orders';
 import { planRefusals } from './routes/plans';
 import { signInRefusals } from './routes/sign-in';
 import { surgeryRefusals } from './routes/surgeries';
+import { inventoryRefusals } from './routes/inventory';
+import { returnRefusals } from './routes/returns';
+import { invoiceRefusals } from './routes/invoices';
+import { repStockRefusals } from './routes/rep-stock';
+import { passkeyRefusals } from './routes/passkeys';
 
 const generalRefusals = defineRefusals({
   invalid_input: { status: 400, es: 'Revise los datos introducidos', pt: 'Reveja os dados introduzidos' },
@@ -42,6 +47,11 @@ export const refusals = {
   ...planRefusals,
   ...signInRefusals,
   ...surgeryRefusals,
+  ...inventoryRefusals,
+  ...returnRefusals,
+  ...invoiceRefusals,
+  ...repStockRefusals,
+  ...passkeyRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

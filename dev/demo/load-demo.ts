@@ -7,11 +7,15 @@ import { insertCatalogue } from './catalogue';
 import { openDemo, present, type Demo } from './demo';
 import { openingStock } from './stories/opening-stock';
 import { pastImplants, todaysList } from './stories/operating-lists';
+import { returnStory } from './stories/returns';
+import { invoiceStory } from './stories/invoices';
 
 const stories: ((demo: Demo) => Promise<void>)[] = [
   // Played once, in this order, on a new database.
   openingStock,
   pastImplants,
+  returnStory,
+  invoiceStory,
 ];
 
 async function insertCast(db: Db): Promise<void> {

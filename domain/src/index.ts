@@ -16,3 +16,7 @@ export * from './stock/transitions';
 export * from './stock/unit';
 export * from './surgery';
 export * from './words';
+export * from './inventory';
+export * from './returns';
+export * from './invoices';
+export * from './rep-stock';

@@ -4,6 +4,12 @@ import { implants } from '../features/implants';
 import { orders } from '../features/orders';
 import { surgeries } from '../features/surgeries';
 import type { Feature } from '../ui';
+import { inventory } from '../features/inventory';
+import { returns } from '../features/returns';
+import { invoices } from '../features/invoices';
+import { profile } from '../features/profile';
+import { repStock } from '../features/rep-stock';
+import { settings } from '../features/settings';
 
 export const features: Feature[] = [
   // Tiles and cards appear on the home screen in this order.
@@ -12,4 +18,10 @@ export const features: Feature[] = [
   orders,
   implants,
   deliveryNotes,
+  inventory,
+  returns,
+  invoices,
+  profile,
+  repStock,
+  settings,
 ];

@@ -11,6 +11,11 @@ import { surgeryHandlers } from '../features/surgeries';
 import { purgeExpired, systemHandlers } from '../features/system';
 import type { Handlers } from '../http/handler';
 import type { ScheduledJob } from '../jobs/run-jobs';
+import { inventoryHandlers } from '../features/inventory';
+import { returnHandlers } from '../features/returns';
+import { invoiceHandlers } from '../features/invoices';
+import { repStockHandlers } from '../features/rep-stock';
+import { passkeyHandlers } from '../features/passkeys';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -24,6 +29,11 @@ export const handlers: Handlers = {
   ...signInHandlers,
   ...surgeryHandlers,
   ...systemHandlers,
+  ...inventoryHandlers,
+  ...returnHandlers,
+  ...invoiceHandlers,
+  ...repStockHandlers,
+  ...passkeyHandlers,
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {

@@ -1,6 +1,11 @@
 import { routes } from '@iol/contract';
 import { implantExamples } from './implants';
 import { surgeryExamples } from './surgeries';
+import { inventoryExamples } from './inventory';
+import { returnExamples } from './returns';
+import { invoiceExamples } from './invoices';
+import { repStockExamples } from './rep-stock';
+import { passkeyExamples } from './passkeys';
 
 /**
  * For each route that takes input: builds what the request needs in the clinic, and returns an input that succeeds.
@@ -9,6 +14,11 @@ import { surgeryExamples } from './surgeries';
 const examples = {
   ...implantExamples,
   ...surgeryExamples,
+  ...inventoryExamples,
+  ...returnExamples,
+  ...invoiceExamples,
+  ...repStockExamples,
+  ...passkeyExamples,
 };
 
 export async function exampleOf(name, clinic, world) {

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const inventoryRoutes = defineRoutes({});
+
+export const inventoryRefusals = defineRefusals({});

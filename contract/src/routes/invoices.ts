@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const invoiceRoutes = defineRoutes({});
+
+export const invoiceRefusals = defineRefusals({});

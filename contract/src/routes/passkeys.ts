@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const passkeyRoutes = defineRoutes({});
+
+export const passkeyRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const repStockRoutes = defineRoutes({});
+
+export const repStockRefusals = defineRefusals({});

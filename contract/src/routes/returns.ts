@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const returnRoutes = defineRoutes({});
+
+export const returnRefusals = defineRefusals({});
