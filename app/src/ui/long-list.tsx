@@ -1,22 +1,57 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DataProvider, LayoutProvider, RecyclerListView } from 'recyclerlistview';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { DataProvider, LayoutProvider, RecyclerListView, type Dimension } from 'recyclerlistview';
 import type { Read } from '../api';
-import { space } from './theme';
+import { radius, space, themed } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
+
+/** Where the list has put a row. */
+interface Slot extends Dimension {
+  index: number;
+  onSizeChanged(size: Dimension, index: number): void;
+}
+
+function MeasuredRow({ slot, style, children }: ViewProps & { slot: Slot }): ReactNode {
+  const view = useRef<ComponentRef<typeof View>>(null);
+
+  function report(height: number): void {
+    if (height > 0) slot.onSizeChanged({ width: slot.width, height }, slot.index);
+  }
+
+  // A recycled row that keeps its size gets no layout event, and its new slot would keep the guessed height.
+  const measure = useEffectEvent(() =>
+    view.current?.measure((_x, _y, _width, height) => height !== slot.height && report(height)),
+  );
+  useEffect(() => void measure(), [slot.index]);
+
+  return (
+    <View ref={view} style={style} onLayout={({ nativeEvent }) => report(nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
+}
+
+const renderItemContainer = (props: ViewProps, slot: object, children?: ReactNode): ReactNode => (
+  <MeasuredRow style={props.style} slot={slot as Slot}>
+    {children}
+  </MeasuredRow>
+);
 
 interface Props<Item> {
   items: Item[];
   /** A first guess; rows are measured, so that large text fits. */
   rowHeight: number;
   gap?: keyof typeof space;
+  /** Draws the rows as one card, with a line between each two. */
+  joined?: boolean;
   read?: Read<unknown> & { loadMore?(): void };
   /** Rows are recycled, so they must keep no state of their own. */
   children(item: Item, index: number): ReactNode;
 }
 
-/** Draws only the rows in view. It fills a `fixed` screen, and needs at least one item. */
-export function LongList<Item>({ items, rowHeight, gap = 's', read, children }: Props<Item>): ReactNode {
+/** Draws only the rows in view. It fills a `fixed` screen. */
+export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, children }: Props<Item>): ReactNode {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   const refreshControl = usePullToRefresh(read);
   const data = useMemo(() => new DataProvider((one, other) => one !== other).cloneWithRows(items), [items]);
@@ -29,18 +64,28 @@ export function LongList<Item>({ items, rowHeight, gap = 's', read, children }: 
     [width, rowHeight],
   );
 
-  // A screen under another measures zero in a browser, and the list refuses that.
+  const styleAt = (index: number): ViewProps['style'] =>
+    joined ? [styles.joined, index === items.length - 1 ? styles.last : styles.lined] : { paddingBottom: space[gap] };
+
+  // A screen under another measures zero in a browser, which must not count as a new size.
   return (
-    <View style={styles.list} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View
+      style={[styles.list, joined && styles.rounded]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
       {width > 0 && items.length > 0 && (
         <RecyclerListView
+          // At another width, every measured height is out of date.
+          key={width}
           dataProvider={data}
           layoutProvider={layout}
           extendedState={children}
+          renderItemContainer={renderItemContainer}
           rowRenderer={(_, item: Item, index) => (
-            <View style={{ width, paddingBottom: space[gap] }}>{children(item, index)}</View>
+            <View style={[{ width }, styleAt(index)]}>{children(item, index)}</View>
           )}
-          onEndReached={read?.loadMore}
+          // The list tells of its end only once, and a busy read would not listen.
+          onEndReached={read?.isFetching ? undefined : read?.loadMore}
           onEndReachedThreshold={rowHeight * 10}
           scrollViewProps={{
             refreshControl,
@@ -56,4 +101,10 @@ export function LongList<Item>({ items, rowHeight, gap = 's', read, children }: 
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, minHeight: 1 } });
+const useStyles = themed((colours) => ({
+  list: { flex: 1, minHeight: 1 },
+  rounded: { borderRadius: radius.card, overflow: 'hidden' },
+  joined: { backgroundColor: colours.card },
+  lined: { borderBottomWidth: 1, borderBottomColor: colours.line },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));
