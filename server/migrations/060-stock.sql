@@ -36,7 +36,10 @@ create table stock_item (
   foreign key (held_for, plan_line_id) references plan_line (surgery_id, id) match full
 );
 create index on stock_item (client_id, product_id, lot);
-create index on_the_shelf on stock_item (client_id, product_id, expiry) where status in ('in_stock', 'reserved', 'pending_return');
+-- The inventory tree is counted from this index alone, in its order.
+create index on_the_shelf on stock_item (client_id, product_id, warehouse_id, expiry, status)
+  where status in ('in_stock', 'reserved', 'pending_return');
+create index missing_or_damaged on stock_item (client_id) where status in ('missing', 'damaged');
 create unique index one_unit_a_plan_line on stock_item (plan_line_id) where plan_line_id is not null;
 call tenant_table(
   'stock_item',

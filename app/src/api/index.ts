@@ -1,7 +1,16 @@
 export { useAttempt, type Attempt } from './use-attempt';
 export { useDocument } from './use-document';
 export { useCall, usePages, useRead, type Read, type PagedRead } from './use-read';
-export { useAppDispatch, useClient, useIsAllowed, useIsOnline, useMe, useSession, useToday } from './use-session';
+export {
+  ActingFor,
+  useAppDispatch,
+  useClient,
+  useIsAllowed,
+  useIsOnline,
+  useMe,
+  useSession,
+  useToday,
+} from './use-session';
 export { useUnsent, useUnsentCount, type UnsentShelf } from './use-unsent';
 export { useWrite, type Write } from './use-write';
 export { chooseClient, chooseLanguage, signIn, signOut } from './session-actions';

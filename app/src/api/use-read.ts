@@ -4,7 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { call } from './call';
 import { reads, type ReadKey } from './reads';
-import { useAppDispatch, useSession } from './use-session';
+import { useAppDispatch, useClientId, useSession } from './use-session';
 
 export interface Read<Data> {
   /** From the cache at first, if it was seen before. */
@@ -21,7 +21,7 @@ export interface PagedRead<Data> extends Read<Data> {
 
 function useKey(name: ReadName, input: object | null): ReadKey | typeof skipToken {
   const userId = useSession(({ me }) => me?.id);
-  const clientId = useSession((session) => session.clientId);
+  const clientId = useClientId();
   return input && userId ? { userId, clientId, name, input } : skipToken;
 }
 
@@ -82,5 +82,9 @@ type Call = <Name extends RouteName>(name: Name, input: Input<Name>, options?: C
 /** A call that never touches the cache, as a verdict must not. It rejects with an `ApiError`. */
 export function useCall(): Call {
   const dispatch = useAppDispatch();
-  return useCallback<Call>((name, input, options) => dispatch(call(name, input, options)), [dispatch]);
+  const clientId = useClientId() ?? undefined;
+  return useCallback<Call>(
+    (name, input, options) => dispatch(call(name, input, { clientId, ...options })),
+    [dispatch, clientId],
+  );
 }

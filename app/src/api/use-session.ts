@@ -1,6 +1,6 @@
 import type { Me, Membership } from '@iol/contract';
 import { checkAccess, dayIn, type Day, type Permission } from '@iol/domain';
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Session } from './session';
 import type { AppDispatch, AppState } from './store';
@@ -21,8 +21,17 @@ function useLastKnown<Value>(value: Value | null | undefined): Value {
 
 export const useMe = (): Me => useLastKnown(useSession(({ me }) => me));
 
+/** What is drawn inside reads and writes for that client, while the rest of the app stays with the chosen one. */
+export const ActingFor = createContext<string | null>(null);
+
+export function useClientId(): string | null {
+  const chosen = useSession(({ clientId }) => clientId);
+  return use(ActingFor) ?? chosen;
+}
+
 export function useClient(): Membership {
-  return useLastKnown(useSession(({ me, clientId }) => me?.memberships.find((each) => each.clientId === clientId)));
+  const clientId = useClientId();
+  return useLastKnown(useSession(({ me }) => me?.memberships.find((each) => each.clientId === clientId)));
 }
 
 export const useIsOnline = (): boolean => useSession(({ isOnline }) => isOnline);

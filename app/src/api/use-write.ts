@@ -4,18 +4,19 @@ import { v4 as newId } from 'uuid';
 import { call } from './call';
 import { session } from './session';
 import { useAttempt, type Attempt } from './use-attempt';
-import { useAppDispatch } from './use-session';
+import { useAppDispatch, useClientId } from './use-session';
 
 export type Write<Name extends WriteName> = Attempt<Input<Name>, Output<Name>>;
 
 /** It never retries by itself. When the user tries again after a lost reply, the server gives the first answer. */
 export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
   const dispatch = useAppDispatch();
+  const clientId = useClientId() ?? undefined;
   const [withKey] = useState(() => createKeyKeeper(newId));
 
   return useAttempt(async (input) => {
     try {
-      return await withKey(input, (idempotencyKey) => dispatch(call(name, input, { idempotencyKey })));
+      return await withKey(input, (idempotencyKey) => dispatch(call(name, input, { clientId, idempotencyKey })));
     } finally {
       // A refusal, too, often means that the screen is out of date.
       dispatch(session.actions.outdated());
