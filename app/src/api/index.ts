@@ -1,4 +1,5 @@
 export { useAttempt, type Attempt } from './use-attempt';
+export { useCachedAnswers, useFetchAhead } from './use-cached';
 export { useDocument } from './use-document';
 export { useCall, usePages, useRead, type Read, type PagedRead } from './use-read';
 export {

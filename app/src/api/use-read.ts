@@ -19,7 +19,7 @@ export interface PagedRead<Data> extends Read<Data> {
   loadMore(): void;
 }
 
-function useKey(name: ReadName, input: object | null): ReadKey | typeof skipToken {
+export function useKey(name: ReadName, input: object | null): ReadKey | typeof skipToken {
   const userId = useSession(({ me }) => me?.id);
   const clientId = useClientId();
   return input && userId ? { userId, clientId, name, input } : skipToken;

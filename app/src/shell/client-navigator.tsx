@@ -45,11 +45,12 @@ export function linkingFor({ prefixes, basePath }: Links): LinkingOptions<ParamL
 }
 
 export function ClientNavigator(): ReactNode {
-  return (
+  return features.reduce(
+    (inner, { Provider }) => (Provider ? <Provider>{inner}</Provider> : inner),
     <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
       {screens.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
-    </Stack.Navigator>
+    </Stack.Navigator>,
   );
 }

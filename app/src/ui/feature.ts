@@ -1,5 +1,5 @@
 import type { Language, Permission } from '@iol/domain';
-import { createContext, type ComponentType } from 'react';
+import { createContext, type ComponentType, type PropsWithChildren } from 'react';
 import type { ScreenName, Screens } from './navigation';
 import type { Icon } from './theme';
 
@@ -25,6 +25,8 @@ type PropsOf<Params> = [NonNullable<Params>] extends [never] ? object : NonNulla
 export interface Feature {
   screens: { [Name in ScreenName]?: ScreenDefinition<PropsOf<Screens[Name]>> };
   tile?: Tile;
+  /** Wraps every screen of the chosen client, for work that goes on whichever one shows. */
+  Provider?: ComponentType<PropsWithChildren>;
   /** Drawn on the home screen, above the tiles. */
   homeCard?: { permission: Permission; Component: ComponentType };
 }

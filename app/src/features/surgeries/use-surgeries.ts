@@ -1,7 +1,7 @@
 import type { Surgery } from '@iol/contract';
 import { dayIn, firstOfMonth, lastOfMonth, type Day } from '@iol/domain';
 import { useMemo } from 'react';
-import { useClient, useRead, useToday, type Read } from '../../api';
+import { useCachedAnswers, useClient, useRead, useToday, type Read } from '../../api';
 import { useStrings } from '../../i18n';
 import { strings } from './strings';
 
@@ -23,7 +23,14 @@ export function useSurgeriesOn(day: Day): Read<Surgery[]> {
   return { ...month, data: month.data && (month.data[day] ?? []) };
 }
 
-export const useSurgery = (id: string | undefined): Read<Surgery> => useRead('getSurgery', id ? { id } : null);
+/** The newest copy on the device, whether it was read by itself or with its month. */
+export function useSurgery(id: string | undefined): Read<Surgery> {
+  const read = useRead('getSurgery', id ? { id } : null);
+  return useCachedAnswers('listSurgeries').reduce((newest, { answer, at }) => {
+    const data = at > (newest.updatedAt ?? '') && answer.items.find((surgery) => surgery.id === id);
+    return data ? { ...newest, data, updatedAt: at } : newest;
+  }, read);
+}
 
 export function useSurgerySummary(): string | undefined {
   const t = useStrings(strings);
