@@ -26,3 +26,5 @@ export * from './routes/returns';
 export * from './routes/invoices';
 export * from './routes/rep-stock';
 export * from './routes/passkeys';
+export * from './routes/clients';
+export * from './routes/tokens';

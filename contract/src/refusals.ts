@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals } from './route';
+import { clientRefusals } from './routes/clients';
 import { orderRefusals } from './routes/orders';
 import { planRefusals } from './routes/plans';
 import { signInRefusals } from './routes/sign-in';
@@ -43,6 +44,7 @@ const generalRefusals = defineRefusals({
 
 export const refusals = {
   ...generalRefusals,
+  ...clientRefusals,
   ...orderRefusals,
   ...planRefusals,
   ...signInRefusals,

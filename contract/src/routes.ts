@@ -2,9 +2,11 @@ import type * as z from 'zod';
 import { appRoutes } from './app-routes';
 import type { FileOutput } from './route';
 import { systemRoutes } from './routes/system';
+import { supplierRoutes } from './supplier-routes';
 
 export const routes = {
   ...appRoutes,
+  ...supplierRoutes,
   ...systemRoutes,
 };
 

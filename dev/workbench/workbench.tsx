@@ -55,7 +55,11 @@ export function Workbench(): ReactNode {
         <h1>Workbench</h1>
         <p>
           Sign in as the nurse and tap the first surgery. Click its lens below, then the right injector, then{' '}
-          <i lang="es">Confirmar implante</i>.
+          <i lang="es">Confirmar implante</i>. The supplier's{' '}
+          <a href="/admin/" target="_blank">
+            back office
+          </a>{' '}
+          opens in another tab.
         </p>
         <section>
           <h2>

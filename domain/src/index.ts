@@ -12,6 +12,7 @@ export * from './money';
 export * from './orders';
 export * from './product';
 export * from './readiness';
+export * from './sign-in-words';
 export * from './stock/transitions';
 export * from './stock/unit';
 export * from './surgery';

@@ -26,7 +26,7 @@ export function browserForFile({ settings } = {}) {
   });
   product.server = serverForFile({
     settings,
-    beforeListening: (http) => serveWeb(http, { '/': resolve('app/dist/web') }),
+    beforeListening: (http) => serveWeb(http, { '/': resolve('app/dist/web'), '/admin': resolve('backoffice/dist') }),
   });
 
   afterEach(async () => {
@@ -54,6 +54,13 @@ export function browserForFile({ settings } = {}) {
     }
     return page;
   };
+  product.openBackOffice = (user, { path = '', ...device } = {}) =>
+    product.open(user, {
+      path: `/admin${path}`,
+      viewport: { width: 1280, height: 800 },
+      reducedMotion: 'reduce',
+      ...device,
+    });
   return product;
 }
 

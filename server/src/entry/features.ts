@@ -1,6 +1,8 @@
 import { accountHandlers } from '../features/account';
 import { addressHandlers } from '../features/addresses';
 import { catalogueHandlers } from '../features/catalogue';
+import { clientHandlers } from '../features/clients';
+import { tokenHandlers } from '../features/tokens';
 import { deliveryNoteHandlers } from '../features/delivery-notes';
 import { implantHandlers } from '../features/implants';
 import { orderHandlers } from '../features/orders';
@@ -21,6 +23,8 @@ export const handlers: Handlers = {
   ...accountHandlers,
   ...addressHandlers,
   ...catalogueHandlers,
+  ...clientHandlers,
+  ...tokenHandlers,
   ...deliveryNoteHandlers,
   ...implantHandlers,
   ...orderHandlers,

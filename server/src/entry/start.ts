@@ -14,7 +14,7 @@ await runProgram(async () => {
   await migrate(settings.DATABASE_URL, inProject('server/migrations'));
 
   const { http } = createServer(realPorts(settings), settings);
-  serveWeb(http, { '/': inProject('app/dist/web') });
+  serveWeb(http, { '/': inProject('app/dist/web'), '/admin': inProject('backoffice/dist') });
   stopOnSignal(() => http.close());
   await http.listen({ host: settings.HOST, port: settings.PORT });
 });

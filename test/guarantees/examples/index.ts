@@ -1,4 +1,6 @@
 import { routes } from '@iol/contract';
+import { clientExamples } from './clients';
+import { tokenExamples } from './tokens';
 import { implantExamples } from './implants';
 import { surgeryExamples } from './surgeries';
 import { inventoryExamples } from './inventory';
@@ -12,6 +14,8 @@ import { passkeyExamples } from './passkeys';
  * It should fill every optional id. An upload's bytes go in `file`.
  */
 const examples = {
+  ...clientExamples,
+  ...tokenExamples,
   ...implantExamples,
   ...surgeryExamples,
   ...inventoryExamples,

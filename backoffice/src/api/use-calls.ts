@@ -1,0 +1,102 @@
+import {
+  createKeyKeeper,
+  failureOf,
+  fetchFile,
+  type Failure,
+  type FileRequest,
+  type FileRouteName,
+  type Input,
+  type Output,
+  type ReadName,
+  type WriteName,
+} from '@iol/contract';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as newId } from 'uuid';
+import { useSession } from './session';
+
+export interface Read<Data> {
+  data: Data | undefined;
+  failure: Failure | undefined;
+  isFetching: boolean;
+  refresh(): unknown;
+  /** Present while there is another page. */
+  loadMore?(): unknown;
+}
+
+/** A null input reads nothing. */
+export function useRead<Name extends ReadName>(name: Name, input: Input<Name> | null): Read<Output<Name>> {
+  const { backend, language } = useSession();
+  const { data, error, isFetching, refetch } = useQuery<unknown>({
+    queryKey: [name, input],
+    queryFn: () => backend.call(name, input as Input<Name>, { language }),
+    enabled: input !== null,
+  });
+  return {
+    data: data as Output<Name> | undefined,
+    failure: error ? failureOf(error) : undefined,
+    isFetching,
+    refresh: () => refetch(),
+  };
+}
+
+interface Page {
+  items: unknown[];
+  next: string | null;
+}
+
+/** For a route that takes `after` and answers `{ items, next }`. The data is the first page, with every page's items. */
+export function usePages<Name extends ReadName>(name: Name, input: Input<Name>): Read<Output<Name>> {
+  const { backend, language } = useSession();
+  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [name, input, 'pages'],
+    queryFn: async ({ pageParam }) =>
+      (await backend.call(name, { ...input, after: pageParam || undefined }, { language })) as unknown as Page,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) }) as unknown as Output<Name>,
+    placeholderData: keepPreviousData,
+  });
+  const loadMore = hasNextPage ? () => fetchNextPage() : undefined;
+  return { data, failure: error ? failureOf(error) : undefined, isFetching, refresh: () => refetch(), loadMore };
+}
+
+export interface Attempt<Given = never, Value = unknown> {
+  run(given: Given, onDone?: (value: Value) => unknown): void;
+  value: Value | undefined;
+  isPending: boolean;
+  failure: Failure | undefined;
+  reset(): void;
+}
+
+export function useAttempt<Given, Value>(act: (given: Given) => Promise<Value>): Attempt<Given, Value> {
+  const { mutateAsync, data, error, isPending, reset } = useMutation({ mutationFn: act });
+  // The rejection is shown through `failure`.
+  const run: Attempt<Given, Value>['run'] = (given, onDone) =>
+    void (isPending || mutateAsync(given).then(onDone, () => undefined));
+  return { run, value: data, isPending, failure: error ? failureOf(error) : undefined, reset };
+}
+
+/** A repeatable write. What is on screen is read again afterwards. An upload's bytes go in `file`. */
+export function useWrite<Name extends WriteName>(name: Name): Attempt<Input<Name> & { file?: Blob }, Output<Name>> {
+  const { backend, language } = useSession();
+  const queries = useQueryClient();
+  const [withKey] = useState(() => createKeyKeeper(newId));
+  return useAttempt(({ file, ...input }) =>
+    withKey(input, (idempotencyKey) =>
+      backend.call(name, input as Input<Name>, { language, idempotencyKey, file }),
+    ).finally(() => void queries.invalidateQueries()),
+  );
+}
+
+async function saveFile(request: FileRequest): Promise<void> {
+  const { blob, fileName } = await fetchFile(request);
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}
+
+export function useDocument<Name extends FileRouteName>(name: Name): Attempt<Input<Name>, void> {
+  const { backend, language } = useSession();
+  return useAttempt((input) => backend.download(name, input, { language }, saveFile));
+}

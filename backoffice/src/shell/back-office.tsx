@@ -1,0 +1,35 @@
+import type { Backend } from '@iol/contract';
+import { MantineProvider } from '@mantine/core';
+import { DatesProvider } from '@mantine/dates';
+import { Notifications } from '@mantine/notifications';
+import 'dayjs/locale/es';
+import 'dayjs/locale/pt';
+import { useEffect, type ReactNode } from 'react';
+import { BrowserRouter } from 'react-router';
+import { SessionProvider, useSession } from '../api';
+import { SignInPage } from '../features/sign-in';
+import { FeaturesContext } from '../ui';
+import { pageColours, theme } from '../ui/theme';
+import { features } from './features';
+import { Frame } from './frame';
+
+function Root(): ReactNode {
+  const { isSignedIn, language } = useSession();
+  useEffect(() => void (document.documentElement.lang = language), [language]);
+  return <DatesProvider settings={{ locale: language }}>{isSignedIn ? <Frame /> : <SignInPage />}</DatesProvider>;
+}
+
+export function BackOffice({ backend }: { backend: Backend }): ReactNode {
+  return (
+    <MantineProvider theme={theme} cssVariablesResolver={pageColours} defaultColorScheme="auto">
+      <Notifications />
+      <BrowserRouter basename="/admin">
+        <FeaturesContext value={features}>
+          <SessionProvider backend={backend}>
+            <Root />
+          </SessionProvider>
+        </FeaturesContext>
+      </BrowserRouter>
+    </MantineProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { Select, type SelectProps } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useRead } from '../api';
+import { useCommonStrings } from '../i18n';
+
+interface Props extends Pick<SelectProps, 'label' | 'error' | 'disabled'> {
+  value?: string;
+  onChange(clientId: string | undefined): void;
+}
+
+/** A form's field when it has a label, and otherwise a list's filter. */
+export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
+  const t = useCommonStrings();
+  const clients = useRead('listClients', {}).data?.items ?? [];
+  const asFilter = !field.label && {
+    w: 280,
+    placeholder: t.client,
+    'aria-label': t.client,
+    clearable: true,
+    clearButtonProps: { 'aria-label': t.clear },
+  };
+  return (
+    <Select
+      {...field}
+      {...asFilter}
+      searchable
+      limit={50}
+      data={clients.map(({ id, code, name }) => ({ value: id, label: `${name} (${code})` }))}
+      value={value ?? null}
+      onChange={(id) => onChange(id ?? undefined)}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+export { ActionButton } from './action-button';
+export { ClientSelect } from './client-select';
+export { DataTable } from './data-table';
+export { FeaturesContext, type Feature, type Waiting } from './feature';
+export { formatMoment } from './format-moment';
+export { FormDialog } from './form-dialog';
+export { LanguageSwitch } from './language-switch';
+export { FailureAlert, Loaded } from './loaded';
+export { Page } from './page';
+export { SearchInput } from './search-input';
+export { useForm } from './use-form';

@@ -1,0 +1,35 @@
+import { Group, Stack, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { useWords } from '../i18n';
+
+interface Props {
+  title: string;
+  description?: string;
+  actions?: ReactNode;
+  filters?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, description, actions, filters, children }: Props): ReactNode {
+  useDocumentTitle(`${title} · ${useWords().appName}`);
+  return (
+    <Stack maw={1400}>
+      <Group justify="space-between" align="flex-start">
+        <div>
+          <Title order={1} size="h2">
+            {title}
+          </Title>
+          {description && <Text c="dimmed">{description}</Text>}
+        </div>
+        <Group gap="xs">{actions}</Group>
+      </Group>
+      {filters && (
+        <Group gap="xs" align="flex-end">
+          {filters}
+        </Group>
+      )}
+      {children}
+    </Stack>
+  );
+}

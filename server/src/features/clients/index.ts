@@ -1,0 +1,3 @@
+import { listClients } from './list-clients';
+
+export const clientHandlers = { listClients };
