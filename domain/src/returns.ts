@@ -1,1 +1,69 @@
-export {};
+import type { Day } from './dates';
+import type { Translations } from './language';
+import { isExpired, type Unit } from './stock/unit';
+
+export const returnReasons = ['not_needed', 'wrong_power', 'damaged_pack', 'expired', 'other'] as const;
+export type ReturnReason = (typeof returnReasons)[number];
+
+export const returnOutcomes = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
+export type ReturnOutcome = (typeof returnOutcomes)[number];
+
+export const returnStatuses = [...returnOutcomes, 'partly_accepted'] as const;
+export type ReturnStatus = (typeof returnStatuses)[number];
+
+/** A return is pending while any of its lines is. */
+export function returnStatusOf(lines: { outcome: ReturnOutcome }[]): ReturnStatus {
+  const has = (outcome: ReturnOutcome): boolean => lines.some((line) => line.outcome === outcome);
+  if (has('pending')) return 'pending';
+  if (has('accepted')) return lines.every((line) => line.outcome === 'accepted') ? 'accepted' : 'partly_accepted';
+  return has('rejected') ? 'rejected' : 'withdrawn';
+}
+
+/** Where a rejected or withdrawn unit goes. One with broken packaging may not be sterile, so it stays off the shelf. */
+export const statusWhenKept = (reason: ReturnReason): 'in_stock' | 'damaged' =>
+  reason === 'damaged_pack' ? 'damaged' : 'in_stock';
+
+export const needsReasonText = (reason: ReturnReason | undefined): boolean => reason === 'other';
+
+export const suggestReturnReason = (unit: Pick<Unit, 'expiry'>, today: Day): ReturnReason | undefined =>
+  isExpired(unit, today) ? 'expired' : undefined;
+
+interface ReturnWords {
+  reason: Record<ReturnReason, string>;
+  status: Record<ReturnStatus, string>;
+}
+
+export const returnWords: Translations<ReturnWords> = {
+  es: {
+    reason: {
+      not_needed: 'No se necesita',
+      wrong_power: 'Potencia incorrecta',
+      damaged_pack: 'Envase dañado',
+      expired: 'Caducada',
+      other: 'Otro motivo',
+    },
+    status: {
+      pending: 'Pendiente',
+      accepted: 'Aceptada',
+      rejected: 'Rechazada',
+      withdrawn: 'Retirada',
+      partly_accepted: 'Aceptada en parte',
+    },
+  },
+  pt: {
+    reason: {
+      not_needed: 'Não é necessária',
+      wrong_power: 'Potência errada',
+      damaged_pack: 'Embalagem danificada',
+      expired: 'Fora de validade',
+      other: 'Outro motivo',
+    },
+    status: {
+      pending: 'Pendente',
+      accepted: 'Aceite',
+      rejected: 'Recusada',
+      withdrawn: 'Retirada',
+      partly_accepted: 'Aceite em parte',
+    },
+  },
+};

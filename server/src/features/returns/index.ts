@@ -1,1 +1,13 @@
-export const returnHandlers = {};
+import { getUnitToReturn } from './get-unit-to-return';
+import { countPendingReturns, getReturn, listReturns } from './read-returns';
+import { requestReturn } from './request-return';
+import { withdrawReturn } from './withdraw-return';
+
+export const returnHandlers = {
+  countPendingReturns,
+  getReturn,
+  getUnitToReturn,
+  listReturns,
+  requestReturn,
+  withdrawReturn,
+};
