@@ -1,13 +1,17 @@
 import type { Language } from '@iol/domain';
-import { refusals, type ProblemDetail, type RefusalCode } from '../refusals';
+import { refusals, type ProblemDetail } from '../refusals';
 
 const failures = {
   ...refusals,
   offline: { es: 'Sin conexión. Inténtelo de nuevo cuando vuelva.', pt: 'Sem ligação. Tente novamente quando voltar.' },
   timeout: { es: 'El servidor no responde. Inténtelo de nuevo.', pt: 'O servidor não responde. Tente novamente.' },
+  no_viewer: {
+    es: 'Instale un lector de PDF para abrir el documento.',
+    pt: 'Instale um leitor de PDF para abrir o documento.',
+  },
 };
 
-export type FailureCode = RefusalCode | 'offline' | 'timeout';
+export type FailureCode = keyof typeof failures;
 
 /** Why a call gave no result, as plain data. */
 export interface Failure {

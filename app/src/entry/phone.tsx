@@ -1,0 +1,33 @@
+import '../adapters/phone/random-values';
+import { appRoutes, createHttpBackend } from '@iol/contract';
+import { useState, type ReactNode } from 'react';
+import { phoneScanner } from '../adapters/phone/camera';
+import { phoneHaptics, phoneLocale, phoneNetwork } from '../adapters/phone/device';
+import { phoneCache, phoneDocuments, secretInKeychain } from '../adapters/phone/storage';
+import type { Ports } from '../ports';
+import { createApp } from '../shell/create-app';
+
+/** The native build hands these over as the root's props, so that both sides always agree. */
+interface BuildSettings {
+  serverUrl: string;
+  /** The native side had a Bugsnag key, and has started it. */
+  isMonitored: boolean;
+}
+
+function phonePorts({ serverUrl }: BuildSettings): Ports {
+  return {
+    backend: createHttpBackend({ routes: appRoutes, serverUrl, secureStore: secretInKeychain('refresh-token') }),
+    scanner: phoneScanner,
+    cache: phoneCache(),
+    documents: phoneDocuments(),
+    haptics: phoneHaptics,
+    locale: phoneLocale,
+    network: phoneNetwork(serverUrl),
+    links: { prefixes: ['iol://', serverUrl] },
+  };
+}
+
+export function PhoneApp(settings: BuildSettings): ReactNode {
+  const [App] = useState(() => createApp(phonePorts(settings)));
+  return <App />;
+}
