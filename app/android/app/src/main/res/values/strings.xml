@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Gestión de LIO</string>
+</resources>
