@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { defineRefusals } from './route';
+import { addressRefusals } from './routes/addresses';
 import { clientRefusals } from './routes/clients';
 import { orderRefusals } from './routes/orders';
 import { planRefusals } from './routes/plans';
@@ -44,6 +45,7 @@ const generalRefusals = defineRefusals({
 
 export const refusals = {
   ...generalRefusals,
+  ...addressRefusals,
   ...clientRefusals,
   ...orderRefusals,
   ...planRefusals,

@@ -1,4 +1,4 @@
-import { countries, languages, modules, roles } from '@iol/domain';
+import { countries, languages, modules, permissions, roles } from '@iol/domain';
 import * as z from 'zod';
 import { instant, nothing, optionalText, text } from '../fields';
 import { defineRoutes } from '../route';
@@ -51,6 +51,14 @@ export const accountRoutes = defineRoutes({
         locale: z.enum(languages),
       })
       .partial(),
+    output: nothing,
+  },
+  setAutoRestock: {
+    method: 'PUT',
+    path: '/auto-restock',
+    summary: 'Choose whether "Restock this lens" starts ticked for the client',
+    access: permissions.editAutoRestock,
+    input: z.object({ autoRestock: z.boolean() }),
     output: nothing,
   },
 });

@@ -1,4 +1,5 @@
 import { routes } from '@iol/contract';
+import { accountExamples } from './account';
 import { clientExamples } from './clients';
 import { tokenExamples } from './tokens';
 import { implantExamples } from './implants';
@@ -14,6 +15,7 @@ import { passkeyExamples } from './passkeys';
  * It should fill every optional id. An upload's bytes go in `file`.
  */
 const examples = {
+  ...accountExamples,
   ...clientExamples,
   ...tokenExamples,
   ...implantExamples,

@@ -18,10 +18,12 @@ export function placeOrder({ db, client, now }: ClientScope, order: NewOrder): P
 }
 
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */
-export function orderRestock(
+export async function orderRestock(
   scope: ClientScope,
   used: Pick<NewOrder, 'productId' | 'injectorProductId' | 'implantId'>,
 ): Promise<{ id: string }> {
+  // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
+  await scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute();
   const address = defaultAddressOf(scope.client.id, 'shipping');
   return placeOrder(scope, { ...used, origin: 'restock', qty: 1, deliveryDate: afterLeadTime(scope), address });
 }
