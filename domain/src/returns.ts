@@ -1,6 +1,7 @@
 import type { Day } from './dates';
+import type { VerdictColour } from './implants/verdict';
 import type { Translations } from './language';
-import { isExpired, type Unit } from './stock/unit';
+import { isExpired, isOnShelf, type Unit } from './stock/unit';
 
 export const returnReasons = ['not_needed', 'wrong_power', 'damaged_pack', 'expired', 'other'] as const;
 export type ReturnReason = (typeof returnReasons)[number];
@@ -22,6 +23,14 @@ export function returnStatusOf(lines: { outcome: ReturnOutcome }[]): ReturnStatu
 /** Where a rejected or withdrawn unit goes. One with broken packaging may not be sterile, so it stays off the shelf. */
 export const statusWhenKept = (reason: ReturnReason): 'in_stock' | 'damaged' =>
   reason === 'damaged_pack' ? 'damaged' : 'in_stock';
+
+/** Expiry and recalls are reasons to return a unit, so they never refuse one. */
+export function judgeForReturn(unit: Pick<Unit, 'status'>): VerdictColour {
+  if (!isOnShelf(unit)) return 'red';
+  return unit.status === 'reserved' ? 'amber' : 'green';
+}
+
+export const countUnits = (lines: { qty: number }[]): number => lines.reduce((sum, line) => sum + line.qty, 0);
 
 export const needsReasonText = (reason: ReturnReason | undefined): boolean => reason === 'other';
 

@@ -1,3 +1,38 @@
+import { permissions, words } from '@iol/domain';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Feature } from '../../ui';
+import { useReturnSummary } from './use-return-summary';
 
-export const returns: Feature = { screens: {} };
+declare module '../../ui/navigation' {
+  interface Screens {
+    Returns: undefined;
+    NewReturn: { unitId?: string } | undefined;
+    Return: { id: string };
+  }
+}
+
+export const returns: Feature = {
+  screens: {
+    Returns: {
+      path: 'returns',
+      permission: permissions.returns,
+      load: async () => (await import('./returns-screen')).ReturnsScreen,
+    },
+    NewReturn: {
+      path: 'returns/new',
+      permission: permissions.returns,
+      load: async () => (await import('./new-return-screen')).NewReturnScreen,
+    },
+    Return: {
+      path: 'returns/:id',
+      permission: permissions.returns,
+      load: async () => (await import('./return-screen')).ReturnScreen,
+    },
+  },
+  tile: {
+    screen: 'Returns',
+    icon: Undo2,
+    title: (language) => words[language].module.returns,
+    useSummary: useReturnSummary,
+  },
+};

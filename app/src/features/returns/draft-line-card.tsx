@@ -1,0 +1,72 @@
+import { MAX_RETURN_QTY } from '@iol/contract';
+import { describeProduct, needsReasonText, returnReasons, returnWords } from '@iol/domain';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useRead } from '../../api';
+import { useStrings, useWords } from '../../i18n';
+import {
+  Button,
+  Card,
+  Fill,
+  IconButton,
+  Notice,
+  Row,
+  SelectField,
+  Stack,
+  Stepper,
+  Text,
+  TextField,
+  useLabelText,
+  type Collector,
+} from '../../ui';
+import { strings } from './strings';
+import type { DraftLine } from './use-return-draft';
+
+interface Props {
+  line: DraftLine;
+  collector: Collector;
+}
+
+function LotQuantity({ line: { unit, qty }, collector }: Props): ReactNode {
+  const t = useStrings(strings);
+  const { data } = useRead('getUnitToReturn', { id: unit.id });
+  const max = Math.min(data?.returnable ?? Infinity, MAX_RETURN_QTY);
+  return (
+    <Stack gap="none">
+      <Stepper label={t.qty} max={max} value={qty} onChange={(value) => collector.setQty(unit, value)} />
+      {data && <Text variant="caption">{t.returnable(data.returnable)}</Text>}
+    </Stack>
+  );
+}
+
+export function DraftLineCard({ line, collector }: Props): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  const reasons = useStrings(returnWords).reason;
+  const { unit, problem, shareReason } = line;
+  const label = useLabelText()(unit);
+  return (
+    <Card gap="s">
+      <Row gap="xs">
+        <Fill>
+          <Text variant="strong">{describeProduct(unit.product)}</Text>
+          <Text variant="caption">{label}</Text>
+        </Fill>
+        <IconButton icon={Trash2} label={t.remove(label)} onPress={() => collector.remove(unit)} />
+      </Row>
+      {problem ? <Notice tone="red" message={`${t.notReturnable}: ${problem.toLowerCase()}`} /> : null}
+      {unit.heldFor ? <Notice tone="amber" message={t.held} /> : null}
+      {unit.recalled && <Notice tone="neutral" message={words.reason.recalled} />}
+      {unit.serial === null && <LotQuantity line={line} collector={collector} />}
+      <SelectField
+        label={t.reason}
+        options={returnReasons.map((value) => ({ value, label: reasons[value] }))}
+        {...line.reason}
+      />
+      {needsReasonText(line.reason.value) && (
+        <TextField label={t.reasonText} hint={t.reasonTextHint} {...line.reasonText} />
+      )}
+      {shareReason && <Button look="plain" label={t.sameForAll} onPress={shareReason} />}
+    </Card>
+  );
+}

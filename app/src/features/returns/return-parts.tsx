@@ -1,0 +1,46 @@
+import type { ReturnLine, ReturnRequest } from '@iol/contract';
+import { describeProduct, formatInstant, returnWords, type ReturnStatus } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { useClient } from '../../api';
+import { useStrings } from '../../i18n';
+import { Badge, Fill, Row, Stack, Text, useLabelText, type Tone } from '../../ui';
+
+const tones: Record<ReturnStatus, Tone> = {
+  pending: 'amber',
+  accepted: 'green',
+  partly_accepted: 'brand',
+  rejected: 'red',
+  withdrawn: 'neutral',
+};
+
+/** The title beside the return's status, over when it was asked for. */
+export function ReturnHeading({ title, request }: { title: string; request: ReturnRequest }): ReactNode {
+  return (
+    <Row wrap>
+      <Fill minWidth={140}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption">{formatInstant(request.createdAt, useClient().timeZone)}</Text>
+      </Fill>
+      <Badge tone={tones[request.status]} label={useStrings(returnWords).status[request.status]} />
+    </Row>
+  );
+}
+
+export function ReturnLineText({ line }: { line: ReturnLine }): ReactNode {
+  const words = useStrings(returnWords);
+  const product = describeProduct(line.product);
+  return (
+    <Stack gap="hair">
+      <Row wrap gap="s">
+        <Fill minWidth={140}>
+          <Text variant="label">{line.serial ? product : `${line.qty} × ${product}`}</Text>
+        </Fill>
+        <Text variant="label" colour={tones[line.outcome]}>
+          {words.status[line.outcome]}
+        </Text>
+      </Row>
+      <Text variant="caption">{useLabelText()(line)}</Text>
+      <Text variant="caption">{[words.reason[line.reason], line.reasonText].filter(Boolean).join(': ')}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,74 @@
+import { fieldErrorsIn, MAX_RETURN_LINES, returnLineInput, type Failure } from '@iol/contract';
+import { judgeForReturn, needsReasonText, suggestReturnReason, type ReturnReason } from '@iol/domain';
+import { useState } from 'react';
+import { useToday, useWrite } from '../../api';
+import { useLanguage } from '../../i18n';
+import { useAppNavigation, useCollector, type Binding, type CollectedLine, type Collector } from '../../ui';
+
+interface Why {
+  reason?: ReturnReason;
+  reasonText?: string;
+}
+
+export interface DraftLine extends CollectedLine {
+  reason: Binding<ReturnReason>;
+  reasonText: Binding<string>;
+  /** Why the server refused this line. */
+  problem?: string;
+  /** Gives this line's reason to all, and to those scanned later. Absent when that would change no line. */
+  shareReason?(): void;
+}
+
+interface ReturnDraft {
+  collector: Collector;
+  lines: DraftLine[];
+  /** How many lines lack their reason, once the user has tried to send. */
+  incomplete: number;
+  isSending: boolean;
+  failure: Failure | undefined;
+  submit(): Promise<void>;
+}
+
+export function useReturnDraft(first?: CollectedLine['unit']): ReturnDraft {
+  const today = useToday();
+  const error = fieldErrorsIn(useLanguage());
+  const navigation = useAppNavigation();
+  const write = useWrite('requestReturn');
+  const collector = useCollector({ first, judge: judgeForReturn, maxLines: MAX_RETURN_LINES });
+  const [{ shared, own }, setReasons] = useState<{ shared?: Why; own: Record<string, Why> }>({ own: {} });
+  const [problems, setProblems] = useState<Record<string, string | undefined>>();
+
+  const drafts = collector.lines.map(({ unit, qty }) => {
+    const why = own[unit.id] ?? shared ?? { reason: suggestReturnReason(unit, today) };
+    const reasonText = needsReasonText(why.reason) ? why.reasonText : undefined;
+    const given = { stockItemId: unit.id, qty, reason: why.reason, reasonText };
+    return { unit, qty, why, parsed: returnLineInput.safeParse(given, { error }) };
+  });
+  const valid = drafts.flatMap(({ parsed }) => parsed.data ?? []);
+
+  const lines = drafts.map(({ unit, qty, why, parsed }): DraftLine => {
+    const bind = <Name extends keyof Why>(name: Name): Binding<NonNullable<Why[Name]>> => ({
+      value: why[name] ?? undefined,
+      error: problems && parsed.error?.issues.find(({ path }) => path[0] === name)?.message,
+      onChange: (value) => setReasons({ shared, own: { ...own, [unit.id]: { ...why, [name]: value } } }),
+    });
+    const differs = drafts.some((other) => other.why.reason !== why.reason || other.why.reasonText !== why.reasonText);
+    const shareReason = parsed.success && differs ? () => setReasons({ shared: why, own: {} }) : undefined;
+    const problem = problems?.[unit.id];
+    return { unit, qty, reason: bind('reason'), reasonText: bind('reasonText'), problem, shareReason };
+  });
+
+  async function submit(): Promise<void> {
+    setProblems({});
+    if (valid.length < drafts.length) return;
+    const result = await write.run({ lines: valid });
+    if (result.ok) return navigation.replace('Return', result.value);
+
+    const problemAt = (index: number): string | undefined =>
+      result.failure?.errors?.find(({ field }) => field === `lines.${index}`)?.message;
+    setProblems(Object.fromEntries(valid.map((line, index) => [line.stockItemId, problemAt(index)])));
+  }
+
+  const incomplete = problems ? drafts.length - valid.length : 0;
+  return { collector, lines, incomplete, isSending: write.isPending, failure: write.failure, submit };
+}

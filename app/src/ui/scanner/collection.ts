@@ -1,0 +1,67 @@
+import type { Failure, Output } from '@iol/contract';
+import type { IdentifyReason, Unit, VerdictColour } from '@iol/domain';
+
+export interface CollectedLine {
+  unit: Unit;
+  /** More than one only for a unit with no serial. */
+  qty: number;
+}
+
+export interface RefusedScan {
+  key: string;
+  reason: IdentifyReason | 'wrong_status' | 'full';
+  unit: Unit | null;
+}
+
+/** Every scan ends in one of these lists, or as the duplicate. Lines and refusals come newest first. */
+export interface Collection {
+  lines: CollectedLine[];
+  refused: RefusedScan[];
+  /** For each code that fits several boxes, its candidates. The user answers the oldest first. */
+  choices: Unit[][];
+  unchecked: { code: string; failure: Failure }[];
+  /** The last unit taken, if it was already in the list. */
+  duplicate: Unit | null;
+  checking: number;
+}
+
+export interface CollectionRules {
+  maxLines: number;
+  /** Red refuses the unit for its status; amber takes it with a warning vibration. */
+  judge(unit: Unit): VerdictColour;
+}
+
+export type Step = [changes: Partial<Collection>, signal: VerdictColour];
+
+/** Units without a serial are interchangeable within product and lot, so they share a line. */
+const keyOf = (unit: Unit): string => (unit.serial === null ? `${unit.gtin} ${unit.lot ?? ''}` : unit.id);
+
+function refuse({ refused }: Collection, scan: RefusedScan): Step {
+  return [{ refused: [scan, ...refused.filter(({ key }) => key !== scan.key)] }, 'red'];
+}
+
+export function takeUnit(collection: Collection, unit: Unit, rules: CollectionRules): Step {
+  const { lines, refused } = collection;
+  const key = keyOf(unit);
+  if (lines.some((line) => keyOf(line.unit) === key)) return [{ duplicate: unit }, 'amber'];
+
+  const verdict = rules.judge(unit);
+  if (verdict === 'red') return refuse(collection, { key, unit, reason: 'wrong_status' });
+  if (lines.length >= rules.maxLines) return refuse(collection, { key, unit, reason: 'full' });
+  return [{ lines: [{ unit, qty: 1 }, ...lines], refused: refused.filter((scan) => scan.key !== key) }, verdict];
+}
+
+export function takeAnswer(
+  collection: Collection,
+  { code, reason, item, candidates }: Output<'identifyScan'> & { code: string },
+  rules: CollectionRules,
+): Step {
+  if (reason === 'ambiguous') return [{ choices: [...collection.choices, candidates] }, 'amber'];
+  if (reason || !item) return refuse(collection, { key: code, unit: item, reason: reason ?? 'not_in_stock' });
+
+  // Scanning the DataMatrix of a box answers the question that its 1D code raised.
+  const [asked, ...later] = collection.choices;
+  const choices = asked?.some((unit) => keyOf(unit) === keyOf(item)) ? later : collection.choices;
+  const [changes, signal] = takeUnit(collection, item, rules);
+  return [{ ...changes, choices }, signal];
+}
