@@ -2,3 +2,4 @@ export { createUnits, type NewUnit } from './create-units';
 export { lockTwins, lockUnits, lockUnitsOrTwins } from './lock-units';
 export { moveUnits, releaseHolds } from './move-units';
 export { isAvailable, selectUnits, type UnitQuery } from './select-units';
+export { transferUnits } from './transfer-units';

@@ -1,1 +1,5 @@
-export const inventoryHandlers = {};
+import { getInventory } from './get-inventory';
+import { getUnit } from './get-unit';
+import { listMissingOrDamaged, listUnitsOfPower, searchInventory } from './list-units';
+
+export const inventoryHandlers = { getInventory, getUnit, listMissingOrDamaged, listUnitsOfPower, searchInventory };
