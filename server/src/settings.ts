@@ -2,6 +2,12 @@ import * as z from 'zod';
 
 const isTimeZone = (name: string): boolean => Intl.supportedValuesOf('timeZone').includes(name);
 
+const fingerprint = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'Expected SHA-256 fingerprints such as 14:6D:…:E5, separated by commas');
+
 const settingsShape = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://user:password@host/database'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -16,6 +22,15 @@ const settingsShape = z.object({
   SUPPLIER_NAME: z.string().min(1),
   SUPPLIER_TIME_ZONE: z.string().refine(isTimeZone, 'Expected a zone such as Europe/Madrid').default('Europe/Madrid'),
   RESTOCK_LEAD_DAYS: z.coerce.number().int().min(0).max(60).default(2),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'Expected ten capitals or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(fingerprint))
+    .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -4,6 +4,7 @@ import type { Clock } from './ports';
 export type Claims =
   | { use: 'access'; sub: string; session: string; exp: number }
   | { use: 'refresh'; session: string; generation: number }
+  | { use: 'challenge'; nonce: string; userId?: string; exp: number }
   | { use: 'api'; sub: string };
 
 export interface TokenIssuer {
@@ -21,7 +22,7 @@ export function createTokenIssuer(key: string, clock: Clock): TokenIssuer {
     verify(token) {
       try {
         const claims = verify(token) as Claims;
-        return claims.use === 'access' && claims.exp * 1000 <= clock.now().getTime() ? null : claims;
+        return 'exp' in claims && claims.exp * 1000 <= clock.now().getTime() ? null : claims;
       } catch {
         return null;
       }

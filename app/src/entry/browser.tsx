@@ -4,6 +4,7 @@ import { browserHaptics, browserLocale, browserNetwork } from '../adapters/brows
 import { downloadedDocuments } from '../adapters/browser/documents';
 import { indexedCache } from '../adapters/browser/indexed-cache';
 import { onKeyboardScan } from '../adapters/browser/keyboard-scanner';
+import { browserPasskeys } from '../adapters/browser/passkeys';
 import { createCamera, openWebcam, type OpenStream } from '../adapters/browser/webcam';
 import type { Ports } from '../ports';
 import { createApp } from '../shell/create-app';
@@ -14,6 +15,7 @@ export function browserPorts(openStream: OpenStream = openWebcam): Ports {
     scanner: { Camera: createCamera(openStream), onKeyboardScan },
     cache: indexedCache(),
     documents: downloadedDocuments,
+    passkeys: browserPasskeys,
     haptics: browserHaptics,
     locale: browserLocale,
     network: browserNetwork,

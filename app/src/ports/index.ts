@@ -1,4 +1,11 @@
-import type { Backend, FileRequest } from '@iol/contract';
+import type {
+  Backend,
+  FileRequest,
+  PasskeyAssertion,
+  PasskeyAttestation,
+  PasskeyCreationOptions,
+  PasskeyRequestOptions,
+} from '@iol/contract';
 import type { Language, VerdictColour } from '@iol/domain';
 import { createContext, use, type ComponentType } from 'react';
 
@@ -41,6 +48,15 @@ export interface Documents {
   open(request: FileRequest): Promise<void>;
 }
 
+/** Why the device gave no credential. `dismissed` also covers having none to offer. */
+export type PasskeyMishap = 'dismissed' | 'alreadyHeld' | 'failed';
+
+export interface Passkeys {
+  isSupported(): boolean;
+  create(options: PasskeyCreationOptions): Promise<PasskeyAttestation | PasskeyMishap>;
+  get(options: PasskeyRequestOptions): Promise<PasskeyAssertion | PasskeyMishap>;
+}
+
 export interface Haptics {
   signal(verdict: VerdictColour): void;
 }
@@ -66,6 +82,7 @@ export interface Ports {
   scanner: Scanner;
   cache: Cache;
   documents: Documents;
+  passkeys: Passkeys;
   haptics: Haptics;
   locale: Locale;
   network: Network;

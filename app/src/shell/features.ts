@@ -2,6 +2,7 @@ import { deliveryNotes } from '../features/delivery-notes';
 import { home } from '../features/home';
 import { implants } from '../features/implants';
 import { orders } from '../features/orders';
+import { passkeys } from '../features/passkeys';
 import { surgeries } from '../features/surgeries';
 import type { Feature } from '../ui';
 import { inventory } from '../features/inventory';
@@ -24,4 +25,5 @@ export const features: Feature[] = [
   profile,
   repStock,
   settings,
+  passkeys,
 ];

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { openDatabase } from '../db/database';
+import { serveAppAssociations } from '../features/passkeys';
 import { createHttp } from '../http/create-http';
 import { runJobs } from '../jobs/run-jobs';
 import type { Ports } from '../ports';
@@ -17,6 +18,7 @@ export function createRuntime(ports: Ports, settings: Settings): Runtime {
 export function createServer(ports: Ports, settings: Settings): { http: FastifyInstance; runtime: Runtime } {
   const runtime = createRuntime(ports, settings);
   const http = createHttp(runtime, handlers);
+  serveAppAssociations(http, settings);
 
   let stopJobs: (() => Promise<void>) | undefined;
   http.addHook('onReady', async () => {

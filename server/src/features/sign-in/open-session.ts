@@ -1,6 +1,7 @@
 import type { SessionRequest, Tokens } from '@iol/contract';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
+import type { Db } from '../../db/database';
 import type { PublicScope } from '../../http/handler';
 import { accept, refuse, type Outcome } from '../../scope';
 import { issueTokens } from './issue-tokens';
@@ -13,10 +14,10 @@ export const isEnabled = sql<boolean>`(app_user.disabled_at is null
 /** For a user who has just proved who they are. */
 export async function openSession(
   scope: PublicScope,
+  db: Db,
   userId: string,
   request: SessionRequest,
 ): Promise<Outcome<Tokens>> {
-  const { db } = scope.database;
   const user = await db
     .updateTable('appUser')
     .set({ locale: sql`coalesce(locale, ${request.language ?? null})` })

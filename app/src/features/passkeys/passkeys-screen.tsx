@@ -1,0 +1,64 @@
+import type { Passkey } from '@iol/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useRead } from '../../api';
+import { useStrings } from '../../i18n';
+import { usePorts } from '../../ports';
+import { Button, EmptyState, ListCard, Loaded, Notice, Screen, Text } from '../../ui';
+import { AddPasskeySheet } from './add-passkey-sheet';
+import { PasskeyRow } from './passkey-row';
+import { RemovePasskeyDialog } from './remove-passkey-dialog';
+import { strings } from './strings';
+
+type Step = { kind: 'listing' | 'adding' | 'added' } | { kind: 'removing'; passkey: Passkey };
+
+export function PasskeysScreen(): ReactNode {
+  const t = useStrings(strings);
+  const canAdd = usePorts().passkeys.isSupported();
+  const read = useRead('listPasskeys', {});
+  const [step, setStep] = useState<Step>({ kind: 'listing' });
+
+  // After a lost reply, even an addition that seemed to fail may be in the list.
+  function leaveAdding(kind: 'listing' | 'added'): void {
+    setStep({ kind });
+    read.refresh();
+  }
+
+  return (
+    <Screen
+      title={t.title}
+      read={read}
+      footer={canAdd && <Button icon={Plus} label={t.add} onPress={() => setStep({ kind: 'adding' })} />}
+    >
+      {step.kind === 'added' && <Notice tone="green" message={t.added} />}
+      {!canAdd && <Notice tone="neutral" message={t.unsupported} />}
+      <Loaded read={read}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon={KeyRound} title={t.none} hint={t.purpose} />
+          ) : (
+            <>
+              <ListCard>
+                {items.map((passkey) => (
+                  <PasskeyRow
+                    key={passkey.id}
+                    passkey={passkey}
+                    onRemove={() => setStep({ kind: 'removing', passkey })}
+                  />
+                ))}
+              </ListCard>
+              <Text variant="caption">{t.purpose}</Text>
+            </>
+          )
+        }
+      </Loaded>
+      {step.kind === 'adding' && (
+        <AddPasskeySheet onAdded={() => leaveAdding('added')} onClose={() => leaveAdding('listing')} />
+      )}
+      {step.kind === 'removing' && (
+        <RemovePasskeyDialog passkey={step.passkey} onClose={() => setStep({ kind: 'listing' })} />
+      )}
+    </Screen>
+  );
+}

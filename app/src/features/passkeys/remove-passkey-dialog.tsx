@@ -1,0 +1,21 @@
+import type { Passkey } from '@iol/contract';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../api';
+import { useStrings } from '../../i18n';
+import { ConfirmDialog } from '../../ui';
+import { strings } from './strings';
+
+export function RemovePasskeyDialog({ passkey, onClose }: { passkey: Passkey; onClose(): void }): ReactNode {
+  const t = useStrings(strings);
+  const remove = useWrite('removePasskey');
+  return (
+    <ConfirmDialog
+      title={t.removeTitle(passkey.name)}
+      message={t.removeMessage}
+      confirmLabel={t.remove}
+      attempt={remove}
+      onConfirm={async () => (await remove.run({ id: passkey.id })).ok && onClose()}
+      onClose={onClose}
+    />
+  );
+}
