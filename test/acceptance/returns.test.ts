@@ -39,6 +39,17 @@ test('check 9: two lenses, one scanned twice, give one notice and a return of tw
   await expect(page).toShow('1 pendiente');
 });
 
+test('twenty boxes scanned with no pause all enter the list', async () => {
+  const clinic = await buildClinic(server);
+  const lenses = await Promise.all(Array.from({ length: 20 }, () => clinic.stock()));
+  const page = await open(clinic.rep, { path: '/returns/new' });
+  await expect(page).toShow('Escanee el código de la caja');
+
+  for (const { serial } of lenses) await scanByKeyboard(page, serial);
+
+  await expect(page).toShow('20 unidades');
+});
+
 test('a mixed pile: a refused box, a 1D code, a held lens, a lot and a dropped connection', async () => {
   const clinic = await buildClinic(server);
   const held = await clinic.stock();
@@ -50,7 +61,9 @@ test('a mixed pile: a refused box, a 1D code, a held lens, a lot and a dropped c
 
   await tap(page, `Quitar: Serie ${spare.serial}`);
   await scanByKeyboard(page, travelling);
+  await scanByKeyboard(page, { ...spare, serial: 'AJENA1' });
   await scanByKeyboard(page, held.gtin);
+  await expect(page).toShow('No está en su stock Serie AJENA1');
   await expect(page).toShow('No se puede devolver: en camino');
   await expect(page).toShow('No es ninguna de estas');
   await screenshot(page, 'returns-candidates');
@@ -61,7 +74,7 @@ test('a mixed pile: a refused box, a 1D code, a held lens, a lot and a dropped c
 
   await page.context().setOffline(true);
   await scanByKeyboard(page, cartridge);
-  await expect(page).toShow('1 código sin comprobar');
+  await expect(page).toShow('1 código sin comprobar. Se necesita conexión para validar');
   await screenshot(page, 'returns-offline');
   expect(await button(page, 'Enviar devolución').isDisabled()).toBe(true);
   await page.context().setOffline(false);

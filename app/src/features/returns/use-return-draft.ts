@@ -36,17 +36,19 @@ export function useReturnDraft(first?: CollectedLine['unit']): ReturnDraft {
   const write = useWrite('requestReturn');
   const collector = useCollector({ first, judge: judgeForReturn, maxLines: MAX_RETURN_LINES });
   const [{ shared, own }, setReasons] = useState<{ shared?: Why; own: Record<string, Why> }>({ own: {} });
-  const [problems, setProblems] = useState<Record<string, string | undefined>>();
+  // By line and not by unit, so that a new quantity or a new scan clears the problem.
+  const [problems, setProblems] = useState<Map<CollectedLine, string | undefined>>();
 
-  const drafts = collector.lines.map(({ unit, qty }) => {
+  const drafts = collector.lines.map((line) => {
+    const { unit, qty } = line;
     const why = own[unit.id] ?? shared ?? { reason: suggestReturnReason(unit, today) };
     const reasonText = needsReasonText(why.reason) ? why.reasonText : undefined;
     const given = { stockItemId: unit.id, qty, reason: why.reason, reasonText };
-    return { unit, qty, why, parsed: returnLineInput.safeParse(given, { error }) };
+    return { unit, qty, why, problem: problems?.get(line), parsed: returnLineInput.safeParse(given, { error }) };
   });
   const valid = drafts.flatMap(({ parsed }) => parsed.data ?? []);
 
-  const lines = drafts.map(({ unit, qty, why, parsed }): DraftLine => {
+  const lines = drafts.map(({ unit, qty, why, problem, parsed }): DraftLine => {
     const bind = <Name extends keyof Why>(name: Name): Binding<NonNullable<Why[Name]>> => ({
       value: why[name] ?? undefined,
       error: problems && parsed.error?.issues.find(({ path }) => path[0] === name)?.message,
@@ -54,21 +56,22 @@ export function useReturnDraft(first?: CollectedLine['unit']): ReturnDraft {
     });
     const differs = drafts.some((other) => other.why.reason !== why.reason || other.why.reasonText !== why.reasonText);
     const shareReason = parsed.success && differs ? () => setReasons({ shared: why, own: {} }) : undefined;
-    const problem = problems?.[unit.id];
     return { unit, qty, reason: bind('reason'), reasonText: bind('reasonText'), problem, shareReason };
   });
 
   async function submit(): Promise<void> {
-    setProblems({});
+    setProblems(new Map());
     if (valid.length < drafts.length) return;
     const result = await write.run({ lines: valid });
     if (result.ok) return navigation.replace('Return', result.value);
 
     const problemAt = (index: number): string | undefined =>
       result.failure?.errors?.find(({ field }) => field === `lines.${index}`)?.message;
-    setProblems(Object.fromEntries(valid.map((line, index) => [line.stockItemId, problemAt(index)])));
+    setProblems(new Map(collector.lines.map((line, index) => [line, problemAt(index)])));
   }
 
   const incomplete = problems ? drafts.length - valid.length : 0;
-  return { collector, lines, incomplete, isSending: write.isPending, failure: write.failure, submit };
+  const isCorrected = write.failure?.code === 'not_returnable' && !lines.some((line) => line.problem);
+  const failure = isCorrected ? undefined : write.failure;
+  return { collector, lines, incomplete, isSending: write.isPending, failure, submit };
 }

@@ -1,5 +1,7 @@
-import { describeFailure } from '@iol/contract';
+import { describeFailure, isUnreachable } from '@iol/contract';
+import { readLabel } from '@iol/domain';
 import type { ReactNode } from 'react';
+import { useToday } from '../../api';
 import { useCommonStrings, useLanguage, useStrings, useWords } from '../../i18n';
 import { Button } from '../button';
 import { Fill, Row } from '../layout';
@@ -21,13 +23,21 @@ interface Props {
 
 /** They stay until dismissed, because whoever scans a pile looks at the boxes and not at the screen. */
 function RefusedScans({ collector: { refused, dismiss }, statusRefusal }: Props): ReactNode {
-  const t = useStrings(collectorStrings);
+  const t = { ...useCommonStrings(), ...useStrings(collectorStrings) };
   const words = useWords();
+  const today = useToday();
   const labelText = useLabelText();
   const reasons = { ...words.reason, wrong_status: statusRefusal, full: t.full };
 
-  function explain({ reason, unit }: RefusedScan): string {
-    if (!unit) return reasons[reason];
+  function nameBox(code: string): string {
+    const { text, readings } = readLabel(code, today);
+    const { serial, lot } = readings[0] ?? {};
+    if (serial) return t.serial(serial);
+    return lot ? t.lot(lot) : text;
+  }
+
+  function explain({ key, reason, unit }: RefusedScan): string {
+    if (!unit) return `${reasons[reason]}\n${nameBox(key)}`;
     const status = reason === 'wrong_status' ? `: ${words.unitStatus[unit.status].toLowerCase()}` : '';
     return `${reasons[reason]}${status}\n${labelText(unit)}`;
   }
@@ -48,9 +58,10 @@ function UncheckedScans({ unchecked, retry, dismiss }: Collector): ReactNode {
   const language = useLanguage();
   const last = unchecked.at(-1);
   if (!last) return null;
+  const why = isUnreachable(last.failure) ? t.connectionNeeded : describeFailure(last.failure, language);
   return (
     <>
-      <Notice tone="red" message={`${t.unchecked(unchecked.length)} ${describeFailure(last.failure, language)}`} />
+      <Notice tone="red" message={`${t.unchecked(unchecked.length)} ${why}`} />
       <Row>
         <Fill>
           <Button look="secondary" label={t.tryAgain} onPress={retry} />

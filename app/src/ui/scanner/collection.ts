@@ -8,6 +8,7 @@ export interface CollectedLine {
 }
 
 export interface RefusedScan {
+  /** The code itself, when it named no unit. */
   key: string;
   reason: IdentifyReason | 'wrong_status' | 'full';
   unit: Unit | null;
@@ -59,9 +60,9 @@ export function takeAnswer(
   if (reason === 'ambiguous') return [{ choices: [...collection.choices, candidates] }, 'amber'];
   if (reason || !item) return refuse(collection, { key: code, unit: item, reason: reason ?? 'not_in_stock' });
 
-  // Scanning the DataMatrix of a box answers the question that its 1D code raised.
+  // Scanning the DataMatrix of a box answers the question that its 1D code raised. A listed box, seen again, does not.
   const [asked, ...later] = collection.choices;
-  const choices = asked?.some((unit) => keyOf(unit) === keyOf(item)) ? later : collection.choices;
   const [changes, signal] = takeUnit(collection, item, rules);
-  return [{ ...changes, choices }, signal];
+  const isAnswer = !changes.duplicate && asked?.some((unit) => keyOf(unit) === keyOf(item));
+  return [isAnswer ? { ...changes, choices: later } : changes, signal];
 }

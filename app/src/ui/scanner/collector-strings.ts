@@ -11,6 +11,7 @@ export const collectorStrings = translations({
     understood: 'Entendido',
     noneOfThese: 'No es ninguna de estas',
     unchecked: (count: number) => `${counted(count, 'código', 'códigos')} sin comprobar.`,
+    connectionNeeded: 'Se necesita conexión para validar.',
   },
   pt: {
     first: 'Leia o código da caixa',
@@ -22,5 +23,6 @@ export const collectorStrings = translations({
     understood: 'Entendido',
     noneOfThese: 'Não é nenhuma destas',
     unchecked: (count) => `${counted(count, 'código', 'códigos')} por verificar.`,
+    connectionNeeded: 'É necessária ligação para validar.',
   },
 });

@@ -71,3 +71,10 @@ test("each 1D code waits for a pick, or for its box's DataMatrix", async () => {
   expect(collector.ids()).toEqual(['A', 'B', 'C']);
   expect(collector.read().choices).toEqual([]);
 });
+
+test('a listed box that comes back into view does not answer for another', async () => {
+  const ambiguous = { reason: 'ambiguous', item: null, candidates: [unit('A'), unit('B')] };
+  const collector = collect(async (code) => (code === '1D' ? ambiguous : found(unit(code))));
+  await Promise.all(['A', '1D', 'A'].map(collector.scan));
+  expect(collector.read().choices).toHaveLength(1);
+});
