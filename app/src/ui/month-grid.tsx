@@ -1,13 +1,15 @@
 import { plusMonths, spellDay, spellMonth, weeksOfMonth, type Day } from '@iol/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../api';
 import { useCommonStrings, useLanguage } from '../i18n';
 import { IconButton } from './button';
 import { Card } from './card';
-import { Fill } from './layout';
+import { Fill, Row } from './layout';
 import { Text } from './text';
 import { radius, space, TARGET, themed } from './theme';
 import { Touchable } from './touchable';
@@ -19,6 +21,8 @@ interface Props {
   selected: Day | undefined;
   onSelect(day: Day): void;
   earliest?: Day;
+  /** Adds steps of a year, for dates far from today. */
+  byYear?: boolean;
   /** A day with a mark gets a dot; screen readers hear the mark's words. */
   markOf?(day: Day): string | undefined;
 }
@@ -47,18 +51,27 @@ function DayCell({ day, selected, onSelect, earliest = day, markOf }: Props & { 
   );
 }
 
-export function MonthSwitch({ month, onMonthChange }: Pick<Props, 'month' | 'onMonthChange'>): ReactNode {
+export function MonthSwitch({
+  month,
+  onMonthChange,
+  byYear,
+}: Pick<Props, 'month' | 'onMonthChange' | 'byYear'>): ReactNode {
   const styles = useStyles();
   const t = useCommonStrings();
+  const step = (months: number) => (): void => onMonthChange(plusMonths(month, months));
   return (
     <View style={styles.header}>
-      <Fill>
+      <Fill minWidth={110}>
         <Text variant="strong" aria-live="polite">
           {spellMonth(month, useLanguage())}
         </Text>
       </Fill>
-      <IconButton icon={ChevronLeft} label={t.previousMonth} onPress={() => onMonthChange(plusMonths(month, -1))} />
-      <IconButton icon={ChevronRight} label={t.nextMonth} onPress={() => onMonthChange(plusMonths(month, 1))} />
+      <Row gap="none">
+        {byYear && <IconButton icon={ChevronsLeft} label={t.previousYear} onPress={step(-12)} />}
+        <IconButton icon={ChevronLeft} label={t.previousMonth} onPress={step(-1)} />
+        <IconButton icon={ChevronRight} label={t.nextMonth} onPress={step(1)} />
+        {byYear && <IconButton icon={ChevronsRight} label={t.nextYear} onPress={step(12)} />}
+      </Row>
     </View>
   );
 }
@@ -92,7 +105,7 @@ export function MonthGrid(props: Props): ReactNode {
 }
 
 const useStyles = themed((colours) => ({
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.l },
   weeks: { paddingTop: space.xs, paddingBottom: space.s },
   week: { flexDirection: 'row', paddingHorizontal: space.s },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },

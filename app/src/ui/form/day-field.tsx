@@ -9,8 +9,9 @@ export function DayField({
   value,
   onChange,
   earliest,
+  byYear,
   ...field
-}: FieldProps & Binding<Day> & { earliest?: Day }): ReactNode {
+}: FieldProps & Binding<Day> & { earliest?: Day; byYear?: boolean }): ReactNode {
   const today = useToday();
   const [browsedMonth, setBrowsedMonth] = useState<Day>();
   return (
@@ -21,6 +22,7 @@ export function DayField({
           onMonthChange={setBrowsedMonth}
           selected={value}
           earliest={earliest}
+          byYear={byYear}
           onSelect={(day) => {
             onChange(day);
             close();
