@@ -2,10 +2,11 @@ import nativePreset from '@react-native/jest-preset';
 
 // These are ES modules or call `import()`, so Jest cannot load them untransformed.
 const esmOnly = ['@fastify/cookie', '@fastify/static', 'content-disposition', 'cookie'];
+const underPdfkit = '@noble/\\w+|fontkit|brotli|dfa|linebreak|unicode-(properties|trie)';
 
 const inNode = {
   transform: { '\\.(ts|js|mjs)$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
-  transformIgnorePatterns: [`node_modules/(?!(${esmOnly.join('|')})/)`],
+  transformIgnorePatterns: [`node_modules/(?!(${esmOnly.join('|')}|${underPdfkit})/)`],
 };
 
 export default {

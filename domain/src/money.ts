@@ -8,7 +8,16 @@ export function sumDecimals(amounts: Decimal[]): Decimal {
   return amounts.reduce((sum, amount) => sum.plus(amount), Big(0)).toFixed(2);
 }
 
-export function formatMoney(amount: Decimal, currency: string, language: Language): string {
-  // A double holds 15 digits exactly, and an invoice has at most 12.
-  return Number(amount).toLocaleString(localeOf[language], { style: 'currency', currency, minimumFractionDigits: 2 });
-}
+// A double holds 15 digits exactly, and a total has at most 12. Facturae gives prices up to 8 decimals.
+const format = (value: Decimal, language: Language, style?: Intl.NumberFormatOptions): string =>
+  Number(value)
+    .toLocaleString(localeOf[language], { maximumFractionDigits: 8, ...style })
+    .replace('-', '−');
+
+export const formatDecimal = (value: Decimal, language: Language): string => format(value, language);
+
+export const formatRate = (percent: Decimal, language: Language): string => `${format(percent, language)}\u00a0%`;
+
+/** Never rounds: a unit price keeps the decimals that its issuer gave it. */
+export const formatMoney = (amount: Decimal, currency: string, language: Language): string =>
+  format(amount, language, { style: 'currency', currency, minimumFractionDigits: 2 });

@@ -1,1 +1,6 @@
-export const invoiceHandlers = {};
+import { getInvoice } from './get-invoice';
+import { getInvoicePdf } from './get-invoice-pdf';
+import { countUnpaidInvoices, listInvoices } from './list-invoices';
+
+export const invoiceHandlers = { listInvoices, countUnpaidInvoices, getInvoice, getInvoicePdf };
+export { storeInvoices } from './store-invoices';

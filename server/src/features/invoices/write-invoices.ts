@@ -1,0 +1,67 @@
+import type { BillableNote, BilledUnit, BillingDocument, IssuedInvoice } from '@iol/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/database';
+import { anyOf } from '../../db/fragments';
+
+export type InvoiceToWrite = IssuedInvoice & BillingDocument & { contentHash: string };
+
+// One parameter carries every row, where `values` would run into PostgreSQL's limit of 65,535.
+const records = (rows: object[]): RawBuilder<unknown> => sql`json_to_recordset(${JSON.stringify(rows)})`;
+
+function partsOf(invoices: InvoiceToWrite[], pick: (invoice: InvoiceToWrite) => object[]): RawBuilder<unknown> {
+  return records(
+    invoices.flatMap((invoice) =>
+      pick(invoice).map((part, position) => ({ clientId: invoice.clientId, invoiceId: invoice.id, position, ...part })),
+    ),
+  );
+}
+
+const place = sql`"clientId" uuid, "invoiceId" uuid, position integer`;
+
+/** Inserts the invoices, or rewrites them under the same id. An attached PDF stays. */
+export async function writeInvoices(db: Db, invoices: InvoiceToWrite[], notes: BillableNote[]): Promise<void> {
+  const ids = anyOf(invoices.map(({ id }) => id));
+  await db.deleteFrom('invoiceLine').where('invoiceId', '=', ids).execute();
+  await db.deleteFrom('invoiceTax').where('invoiceId', '=', ids).execute();
+
+  const headings = invoices.map((invoice) => ({ ...invoice, lines: undefined, taxes: undefined, mentions: undefined }));
+  await sql`
+    insert into invoice (id, client_id, number, type, issued_at, due_at, status, currency, net_total, total, payable,
+      replaces, corrects, content_hash)
+    select * from ${records(headings)} as given (id uuid, "clientId" uuid, number text, type invoice_type,
+      "issuedAt" date, "dueAt" date, status invoice_status, currency text, "netTotal" numeric, total numeric,
+      payable numeric, replaces text, corrects text, "contentHash" text)
+    on conflict (id) do update set issued_at = excluded.issued_at, due_at = excluded.due_at, status = excluded.status,
+      currency = excluded.currency, net_total = excluded.net_total, total = excluded.total, payable = excluded.payable,
+      replaces = excluded.replaces, corrects = excluded.corrects, content_hash = excluded.content_hash
+  `.execute(db);
+  await sql`
+    insert into invoice_tax (client_id, invoice_id, position, name, rate, base, amount)
+    select * from ${partsOf(invoices, ({ taxes }) => taxes)}
+      as given (${place}, name text, rate numeric, base numeric, amount numeric)
+  `.execute(db);
+  await sql`
+    insert into invoice_line (client_id, invoice_id, position, description, qty, unit_price, tax_rate, amount)
+    select * from ${partsOf(invoices, ({ lines }) => lines)}
+      as given (${place}, description text, qty numeric, "unitPrice" numeric, "taxRate" numeric, amount numeric)
+  `.execute(db);
+
+  const noteIds = new Map(notes.map(({ number, id }) => [number, id]));
+  const links = partsOf(invoices, ({ mentions }) =>
+    mentions.map(({ position, note }) => ({ position, noteId: noteIds.get(note) })),
+  );
+  await sql`
+    insert into invoice_line_note (client_id, invoice_id, position, delivery_note_id)
+    select * from ${links} as given (${place}, "noteId" uuid)
+  `.execute(db);
+}
+
+/** Makes these the only billed units of those notes. */
+export async function writeBilling(db: Db, notes: BillableNote[], units: BilledUnit[]): Promise<void> {
+  const lineIds = notes.flatMap(({ lines }) => lines.map(({ id }) => id));
+  await db.deleteFrom('billedUnit').where('noteLineId', '=', anyOf(lineIds)).execute();
+  await sql`
+    insert into billed_unit (client_id, invoice_id, position, note_line_id, stock_item_id)
+    select * from ${records(units)} as given (${place}, "noteLineId" uuid, "stockItemId" uuid)
+  `.execute(db);
+}
