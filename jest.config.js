@@ -15,6 +15,7 @@ export default {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...inNode, displayName: 'rules', roots: ['domain', 'contract'] },
+    { ...inNode, displayName: 'phone', roots: ['test/phone'] },
     {
       ...inNode,
       displayName: 'server',

@@ -1,8 +1,9 @@
-// Builds both release bundles as Gradle and Xcode do, with neither installed.
+// Builds and checks both release bundles as Gradle and Xcode would, with neither installed.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative, sep } from 'node:path';
+import { bundleFaults } from './bundle-faults.mjs';
 
 const folderOf = (name) => dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
 const binaries = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
@@ -10,11 +11,27 @@ const hermesc = join(folderOf('hermes-compiler'), 'hermesc', binaries[process.pl
 const cli = join(folderOf('react-native'), 'cli.js');
 const run = (program, ...args) => execFileSync(program, args, { stdio: 'inherit' });
 
+function sourcesOf(mapFile) {
+  const { sources, sourcesContent } = JSON.parse(readFileSync(mapFile, 'utf8'));
+  return sources.map((file, index) => ({
+    path: relative('..', file).replaceAll(sep, '/'),
+    code: sourcesContent[index],
+  }));
+}
+
 mkdirSync('dist/phone', { recursive: true });
 for (const platform of ['android', 'ios']) {
   const output = `dist/phone/${platform}`;
   const release = ['--entry-file=index.js', '--dev=false', '--minify=false', `--platform=${platform}`];
-  run(process.execPath, cli, 'bundle', ...release, `--bundle-output=${output}.js`, `--sourcemap-output=${output}.map`);
+  const outputs = [`--bundle-output=${output}.js`, `--sourcemap-output=${output}.map`, `--assets-dest=${output}`];
+  run(process.execPath, cli, 'bundle', ...release, ...outputs);
+
+  const faults = bundleFaults(sourcesOf(`${output}.map`));
+  if (faults.length > 0) {
+    console.error(faults.join('\n'));
+    process.exit(1);
+  }
+
   run(hermesc, '-emit-binary', '-O', '-w', '-out', `${output}.hbc`, `${output}.js`);
   console.log(`Compiled app/${output}.hbc`);
 }

@@ -29,4 +29,5 @@ if (error) {
 
 const { origin, hostname } = new URL(data.SERVER_URL);
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
-if (!isRelease) console.log(JSON.stringify({ ...data, SERVER_URL: origin, SERVER_HOST: hostname, APP_VERSION: version }));
+if (!isRelease)
+  console.log(JSON.stringify({ ...data, SERVER_URL: origin, SERVER_HOST: hostname, APP_VERSION: version }));

@@ -14,7 +14,7 @@ function onAppStateChange(listener: () => void): () => void {
 }
 
 function Preview({ device, torch, zoomed, onCodes, onState }: CameraProps & { device: CameraDevice }): ReactNode {
-  const isInFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  const isInFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
   const [isRunning, setRunning] = useState(false);
   const canZoom = device.maxZoom >= ZOOM;
 

@@ -46,6 +46,7 @@
                 <data android:pathPrefix="/surgeries" />
                 <data android:pathPrefix="/delivery-notes" />
                 <data android:pathPrefix="/implants" />
+                <data android:pathPrefix="/orders" />
                 <data android:pathPrefix="/inventory" />
                 <data android:pathPrefix="/returns" />
                 <data android:pathPrefix="/invoices" />
