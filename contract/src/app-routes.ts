@@ -13,6 +13,7 @@ import { returnRoutes } from './routes/returns';
 import { invoiceRoutes } from './routes/invoices';
 import { repStockRoutes } from './routes/rep-stock';
 import { passkeyRoutes } from './routes/passkeys';
+import { receivingRoutes } from './routes/receiving';
 
 /** The routes that the app calls. They stand apart so that its bundle leaves out the supplier's. */
 export const appRoutes = {
@@ -31,4 +32,5 @@ export const appRoutes = {
   ...invoiceRoutes,
   ...repStockRoutes,
   ...passkeyRoutes,
+  ...receivingRoutes,
 };

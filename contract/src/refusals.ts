@@ -11,6 +11,17 @@ import { returnRefusals } from './routes/returns';
 import { invoiceRefusals } from './routes/invoices';
 import { repStockRefusals } from './routes/rep-stock';
 import { passkeyRefusals } from './routes/passkeys';
+import { shippingRefusals } from './routes/shipping';
+import { receivingRefusals } from './routes/receiving';
+import { returnDecisionRefusals } from './routes/return-decisions';
+import { lossRefusals } from './routes/losses';
+import { billingRefusals } from './routes/billing';
+import { stockRefusals } from './routes/stock';
+import { userRefusals } from './routes/users';
+import { productRefusals } from './routes/products';
+import { importRefusals } from './routes/imports';
+import { exportRefusals } from './routes/exports';
+import { changeLogRefusals } from './routes/change-log';
 
 const generalRefusals = defineRefusals({
   invalid_input: { status: 400, es: 'Revise los datos introducidos', pt: 'Reveja os dados introduzidos' },
@@ -56,6 +67,17 @@ export const refusals = {
   ...invoiceRefusals,
   ...repStockRefusals,
   ...passkeyRefusals,
+  ...shippingRefusals,
+  ...receivingRefusals,
+  ...returnDecisionRefusals,
+  ...lossRefusals,
+  ...billingRefusals,
+  ...stockRefusals,
+  ...userRefusals,
+  ...productRefusals,
+  ...importRefusals,
+  ...exportRefusals,
+  ...changeLogRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -9,6 +9,8 @@ import { openingStock } from './stories/opening-stock';
 import { pastImplants, todaysList } from './stories/operating-lists';
 import { returnStory } from './stories/returns';
 import { invoiceStory } from './stories/invoices';
+import { shippingStory } from './stories/shipping';
+import { lossStory } from './stories/losses';
 
 const stories: ((demo: Demo) => Promise<void>)[] = [
   // Played once, in this order, on a new database.
@@ -16,6 +18,8 @@ const stories: ((demo: Demo) => Promise<void>)[] = [
   pastImplants,
   returnStory,
   invoiceStory,
+  shippingStory,
+  lossStory,
 ];
 
 async function insertCast(db: Db): Promise<void> {

@@ -21,3 +21,5 @@ export * from './inventory';
 export * from './returns';
 export * from './invoices';
 export * from './rep-stock';
+export * from './shipping';
+export * from './losses';

@@ -18,6 +18,17 @@ import { returnHandlers } from '../features/returns';
 import { invoiceHandlers } from '../features/invoices';
 import { repStockHandlers } from '../features/rep-stock';
 import { passkeyHandlers } from '../features/passkeys';
+import { shippingHandlers } from '../features/shipping';
+import { receivingHandlers } from '../features/receiving';
+import { returnDecisionHandlers } from '../features/return-decisions';
+import { lossHandlers } from '../features/losses';
+import { billingHandlers } from '../features/billing';
+import { stockHandlers } from '../features/stock';
+import { userHandlers } from '../features/users';
+import { productHandlers } from '../features/products';
+import { importHandlers } from '../features/imports';
+import { exportHandlers } from '../features/exports';
+import { changeLogHandlers } from '../features/change-log';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -38,6 +49,17 @@ export const handlers: Handlers = {
   ...invoiceHandlers,
   ...repStockHandlers,
   ...passkeyHandlers,
+  ...shippingHandlers,
+  ...receivingHandlers,
+  ...returnDecisionHandlers,
+  ...lossHandlers,
+  ...billingHandlers,
+  ...stockHandlers,
+  ...userHandlers,
+  ...productHandlers,
+  ...importHandlers,
+  ...exportHandlers,
+  ...changeLogHandlers,
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {

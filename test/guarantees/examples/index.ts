@@ -9,6 +9,17 @@ import { returnExamples } from './returns';
 import { invoiceExamples } from './invoices';
 import { repStockExamples } from './rep-stock';
 import { passkeyExamples } from './passkeys';
+import { shippingExamples } from './shipping';
+import { receivingExamples } from './receiving';
+import { returnDecisionExamples } from './return-decisions';
+import { lossExamples } from './losses';
+import { billingExamples } from './billing';
+import { stockExamples } from './stock';
+import { userExamples } from './users';
+import { productExamples } from './products';
+import { importExamples } from './imports';
+import { exportExamples } from './exports';
+import { changeLogExamples } from './change-log';
 
 /**
  * For each route that takes input: builds what the request needs in the clinic, and returns an input that succeeds.
@@ -25,6 +36,17 @@ const examples = {
   ...invoiceExamples,
   ...repStockExamples,
   ...passkeyExamples,
+  ...shippingExamples,
+  ...receivingExamples,
+  ...returnDecisionExamples,
+  ...lossExamples,
+  ...billingExamples,
+  ...stockExamples,
+  ...userExamples,
+  ...productExamples,
+  ...importExamples,
+  ...exportExamples,
+  ...changeLogExamples,
 };
 
 export async function exampleOf(name, clinic, world) {

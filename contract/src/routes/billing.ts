@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const billingRoutes = defineRoutes({});
+
+export const billingRefusals = defineRefusals({});

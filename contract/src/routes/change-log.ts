@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const changeLogRoutes = defineRoutes({});
+
+export const changeLogRefusals = defineRefusals({});

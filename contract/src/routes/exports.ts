@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const exportRoutes = defineRoutes({});
+
+export const exportRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const importRoutes = defineRoutes({});
+
+export const importRefusals = defineRefusals({});

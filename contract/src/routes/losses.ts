@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const lossRoutes = defineRoutes({});
+
+export const lossRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const productRoutes = defineRoutes({});
+
+export const productRefusals = defineRefusals({});

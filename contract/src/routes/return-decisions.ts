@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const returnDecisionRoutes = defineRoutes({});
+
+export const returnDecisionRefusals = defineRefusals({});

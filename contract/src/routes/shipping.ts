@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const shippingRoutes = defineRoutes({});
+
+export const shippingRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const userRoutes = defineRoutes({});
+
+export const userRefusals = defineRefusals({});

@@ -1,0 +1,54 @@
+import type { Language, Role } from '@iol/domain';
+import { anyOf } from '../db/fragments';
+import type { Mail } from '../ports';
+import type { Scope } from '../scope';
+import { queueMails } from './queue';
+
+interface Reader {
+  language: Language;
+  clientId: string;
+  clientName: string;
+}
+
+/** Words the mail for one reader. No patient data may go in it. */
+export type Compose = (reader: Reader) => Omit<Mail, 'to'>;
+
+interface Recipient extends Omit<Reader, 'language'> {
+  to: string;
+  locale: Language | null;
+  country: keyof typeof languageOfCountry;
+}
+
+/** For someone who has never signed in, and so has no language yet. */
+export const languageOfCountry = { ES: 'es', PT: 'pt' } as const;
+
+function mailEach(scope: Scope, recipients: Recipient[], compose: Compose): Promise<void> {
+  const mails = recipients.map(({ to, locale, country, ...client }) => ({
+    to,
+    ...compose({ ...client, language: locale ?? languageOfCountry[country] }),
+  }));
+  return queueMails(scope, mails);
+}
+
+export async function mailMembers(scope: Scope, clientIds: string[], roles: Role[], compose: Compose): Promise<void> {
+  const recipients = await scope.db
+    .selectFrom('membership')
+    .innerJoin('appUser', 'appUser.id', 'membership.userId')
+    .innerJoin('client', 'client.id', 'membership.clientId')
+    .select(['email as to', 'locale', 'country', 'clientId', 'name as clientName'])
+    .where('clientId', '=', anyOf(clientIds))
+    .where('role', '=', anyOf(roles))
+    .where('disabledAt', 'is', null)
+    .execute();
+  await mailEach(scope, recipients, compose);
+}
+
+export async function mailSpecialist(scope: Scope, clientId: string, compose: Compose): Promise<void> {
+  const recipients = await scope.db
+    .selectFrom('client')
+    .leftJoin('appUser', 'appUser.email', 'client.specialistEmail')
+    .select(['specialistEmail as to', 'locale', 'country', 'client.id as clientId', 'name as clientName'])
+    .where('client.id', '=', clientId)
+    .execute();
+  await mailEach(scope, recipients, compose);
+}
