@@ -1,3 +1,38 @@
+import { permissions, words } from '@iol/domain';
+import Boxes from 'lucide-react-native/icons/boxes';
 import type { Feature } from '../../ui';
+import { useStockSummary } from './use-stock-summary';
 
-export const inventory: Feature = { screens: {} };
+declare module '../../ui/navigation' {
+  interface Screens {
+    Inventory: undefined;
+    Unit: { id: string };
+  }
+}
+
+export const inventory: Feature = {
+  screens: {
+    Inventory: {
+      path: 'inventory',
+      permission: permissions.inventory,
+      load: async () => (await import('./inventory-screen')).InventoryScreen,
+    },
+    Unit: {
+      path: 'inventory/units/:id',
+      permission: permissions.inventory,
+      load: async () => (await import('./unit-screen')).UnitScreen,
+    },
+  },
+  tile: {
+    screen: 'Inventory',
+    icon: Boxes,
+    title: (language) => words[language].module.inventory,
+    useSummary: useStockSummary,
+  },
+};
+
+export { EntryList } from './entry-list';
+export { StockFinder } from './stock-finder';
+export { StockTree } from './stock-tree';
+export { UnitCard } from './unit-card';
+export { UnitHistory } from './unit-history';

@@ -1,0 +1,36 @@
+import type { StockEntry } from '@iol/contract';
+import { describeProduct, formatDay, isExpired } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../api';
+import { useCommonStrings, useStrings } from '../../i18n';
+import { space, Text, Touchable } from '../../ui';
+import { MarkedLine, UnitBadges } from './marks';
+import { strings } from './strings';
+
+interface Props {
+  entry: StockEntry;
+  /** Outside the tree, a row must say what the unit is and where. */
+  standalone?: boolean;
+  onOpen(unitId: string): void;
+}
+
+export function EntryRow({ entry, standalone, onOpen }: Props): ReactNode {
+  const t = useStrings(strings);
+  const { lot, expired, expires } = useCommonStrings();
+  const sayExpiry = isExpired(entry, useToday()) ? expired : expires;
+  return (
+    <Touchable onPress={() => onOpen(entry.id)} style={styles.row}>
+      <MarkedLine badges={<UnitBadges unit={entry} />}>
+        <Text variant="strong">{entry.serial ?? lot(entry.lot ?? '')}</Text>
+        {entry.serial === null && <Text variant="label">{t.units(entry.qty)}</Text>}
+        {standalone && <Text>{describeProduct(entry.product)}</Text>}
+        <Text variant="caption">{standalone ? entry.warehouseName : sayExpiry(formatDay(entry.expiry))}</Text>
+      </MarkedLine>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: space.l, paddingVertical: space.s },
+});

@@ -1,0 +1,55 @@
+import { MAX_CODE_LENGTH } from '@iol/domain';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { useStrings } from '../../i18n';
+import { radius, space, TARGET, themed, useColours, type Binding } from '../../ui';
+import { typography } from '../../ui/theme';
+import { strings } from './strings';
+
+type Props = Binding<string> & { onSubmit(): void; action: ReactNode };
+
+export function SearchBox({ value, onChange, onSubmit, action }: Props): ReactNode {
+  const t = useStrings(strings);
+  const styles = useStyles();
+  const { muted } = useColours();
+  return (
+    <View style={styles.box}>
+      <Search size={20} color={muted} />
+      <TextInput
+        aria-label={t.search}
+        placeholder={t.search}
+        placeholderTextColor={muted}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_CODE_LENGTH}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+      />
+      {action}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.m,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: space.xs,
+    fontSize: typography.body.fontSize,
+    color: colours.ink,
+  },
+}));
