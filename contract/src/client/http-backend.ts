@@ -29,23 +29,31 @@ export function createHttpBackend({ routes, serverUrl, cookie, secureStore }: Ht
   let refreshing: Promise<string> | undefined;
 
   async function startSession(tokens: Tokens): Promise<void> {
-    if (tokens.refreshToken) await secureStore?.write(tokens.refreshToken);
     userId = tokens.userId;
     access = { token: tokens.accessToken, refreshAt: Date.now() + tokens.expiresIn * 1000 - REFRESH_MARGIN_MS };
+    if (tokens.refreshToken) await secureStore?.write(tokens.refreshToken);
   }
 
   async function refresh(): Promise<string> {
     const refreshToken = (await secureStore?.read()) ?? undefined;
     const tokens = await call('refreshSession', { refreshToken, cookie });
     // The user signed out meanwhile, or another tab signed someone else in.
-    if (tokens.userId !== userId) throw new ApiError({ code: 'unauthenticated' });
+    requireSignedIn(tokens.userId);
     await startSession(tokens);
     return tokens.accessToken;
   }
 
-  async function accessToken(refused?: string): Promise<string> {
+  /** A call belongs to whoever was signed in when it began, and must not go on as the next user. */
+  function requireSignedIn(caller: string | undefined): void {
+    if (!caller || caller !== userId) throw new ApiError({ code: 'unauthenticated' });
+  }
+
+  async function accessTokenOf(caller: string | undefined, refused?: string): Promise<string> {
+    requireSignedIn(caller);
     if (access && access.token !== refused && Date.now() < access.refreshAt) return access.token;
-    return (refreshing ??= refresh().finally(() => (refreshing = undefined)));
+    const token = await (refreshing ??= refresh().finally(() => (refreshing = undefined)));
+    requireSignedIn(caller);
+    return token;
   }
 
   async function perform<Answer>(
@@ -60,12 +68,13 @@ export function createHttpBackend({ routes, serverUrl, cookie, secureStore }: Ht
       send(buildRequest(route, input as Record<string, unknown>, { ...options, serverUrl, accessToken: token }));
     if (route.access === 'public') return sendWith();
 
-    const token = await accessToken();
+    const caller = userId;
+    const token = await accessTokenOf(caller);
     try {
       return await sendWith(token);
     } catch (error) {
       if (failureOf(error).code !== 'unauthenticated') throw error;
-      return sendWith(await accessToken(token));
+      return sendWith(await accessTokenOf(caller, token));
     }
   }
 
