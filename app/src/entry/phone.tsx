@@ -3,6 +3,7 @@ import { appRoutes, createHttpBackend } from '@iol/contract';
 import { useState, type ReactNode } from 'react';
 import { phoneScanner } from '../adapters/phone/camera';
 import { phoneHaptics, phoneLocale, phoneNetwork } from '../adapters/phone/device';
+import { phonePasskeys } from '../adapters/phone/passkeys';
 import { phoneCache, phoneDocuments, secretInKeychain } from '../adapters/phone/storage';
 import type { Ports } from '../ports';
 import { createApp } from '../shell/create-app';
@@ -20,6 +21,7 @@ function phonePorts({ serverUrl }: BuildSettings): Ports {
     scanner: phoneScanner,
     cache: phoneCache(),
     documents: phoneDocuments(),
+    passkeys: phonePasskeys,
     haptics: phoneHaptics,
     locale: phoneLocale,
     network: phoneNetwork(serverUrl),
