@@ -28,6 +28,8 @@ export async function runJobs(runtime: Runtime, scheduled: Record<string, Schedu
 
   return async () => {
     await runner.stop();
+    // The runner does not await marking its last jobs done, and an ending pool strands those still in line.
+    await pgPool.query('select').catch(() => undefined);
     await pgPool.end();
   };
 }
