@@ -16,6 +16,28 @@ export interface PlannedLens {
 
 export const PATIENT_REF_MAX_LENGTH = 20;
 
+export const mightBeName = (patientRef: string): boolean => /\s\p{L}/u.test(patientRef.trim());
+
+interface OperatedEye {
+  patientRef: string;
+  eye: Eye;
+}
+
+/** A lens is calculated for one eye of one patient, and its plan holds for no other. */
+export const isSameEye = (one: OperatedEye, other: OperatedEye): boolean =>
+  one.patientRef === other.patientRef && one.eye === other.eye;
+
+/** What the user had in view when choosing a lens. */
+export interface SeenSurgery extends OperatedEye {
+  primaryProductId?: string;
+}
+
+/** A choice made hours ago offline must not land on another eye, or replace a lens that the user never saw. */
+export function isAsSeen(surgery: OperatedEye & { plan: PlannedLens[] }, seen: SeenSurgery, role?: PlanRole): boolean {
+  const replaced = role === 'primary' && primaryOf(surgery.plan);
+  return isSameEye(surgery, seen) && (!replaced || replaced.product.id === seen.primaryProductId);
+}
+
 /** A second lens must say whether it replaces the primary or backs it up. */
 export function checkPlanAddition(
   surgery: { status: SurgeryStatus; plan: PlannedLens[] },
@@ -30,3 +52,10 @@ export function checkPlanAddition(
 export function primaryOf<Line extends { role: PlanRole }>(plan: Line[]): Line | undefined {
   return plan.find((line) => line.role === 'primary');
 }
+
+/** A surgery with an implant reopens only when that implant is voided. */
+export const canReopen = (surgery: { status: SurgeryStatus; hasImplant: boolean }): boolean =>
+  surgery.status !== 'scheduled' && !surgery.hasImplant;
+
+export const needsConfirming = (surgery: { planConfirmed: boolean; plan: PlannedLens[] }): boolean =>
+  !surgery.planConfirmed && surgery.plan.length > 0;

@@ -20,7 +20,7 @@ create table lens_order (
   foreign key (client_id, surgery_id) references surgery (client_id, id),
   foreign key (client_id, implant_id) references implant (client_id, id)
 );
-create index on lens_order (client_id, delivery_date);
+create index on lens_order (client_id, delivery_date, number);
 create index on lens_order (surgery_id) where surgery_id is not null;
 create index on lens_order (plan_line_id) where plan_line_id is not null;
 create index on lens_order (implant_id) where implant_id is not null;

@@ -16,6 +16,9 @@ export const catalogueRoutes = defineRoutes({
     summary: 'The products that can be ordered',
     access: permissions.anyMember,
     input: nothing,
-    output: z.object({ items: z.array(catalogueEntry) }),
+    output: z.object({
+      items: z.array(catalogueEntry),
+      leadDays: z.int().describe('How long an order for the shelf usually takes'),
+    }),
   },
 });

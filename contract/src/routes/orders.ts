@@ -1,10 +1,10 @@
 import { orderOrigins, orderStatuses, permissions } from '@iol/domain';
 import * as z from 'zod';
-import { created, day, idOf } from '../fields';
+import { after, created, day, idOf, nothing, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { postalAddressShape, productShape } from '../shapes';
-import { planRoleField } from './plans';
-import { calendarRange } from './surgeries';
+import { lensChoice } from './plans';
+import { calendarRange, surgeryHeadingShape } from './surgeries';
 
 export const MAX_ORDER_QTY = 99;
 
@@ -22,25 +22,26 @@ export const orderShape = z.object({
 });
 export type Order = z.infer<typeof orderShape>;
 
+const listedOrder = orderShape.extend({ surgery: surgeryHeadingShape.nullable() });
+export type ListedOrder = z.infer<typeof listedOrder>;
+
 export const orderRoutes = defineRoutes({
   listOrders: {
     method: 'GET',
     path: '/orders',
     summary: 'Orders by requested delivery date',
     access: permissions.surgeries,
-    input: calendarRange,
-    output: z.object({ items: z.array(orderShape) }),
+    input: calendarRange.safeExtend({ after: after.pipe(z.guid().optional()) }),
+    output: pageOf(listedOrder),
   },
   requestLens: {
     method: 'POST',
     path: '/orders',
     summary: "Order a lens for a surgery's plan, or for the shelf",
     access: permissions.surgeries,
-    input: z.object({
+    input: lensChoice.extend({
       id: z.guid().optional().describe('For a draft made offline'),
       surgeryId: idOf('surgery').optional(),
-      planRole: planRoleField,
-      productId: idOf('lens_product'),
       injectorProductId: idOf('injector_product').optional(),
       qty: z.int().min(1).max(MAX_ORDER_QTY).default(1),
       deliveryDate: day.optional().describe("By default the surgery's day, or after the restock lead time"),
@@ -48,9 +49,22 @@ export const orderRoutes = defineRoutes({
     }),
     output: created,
   },
+  cancelOrder: {
+    method: 'POST',
+    path: '/orders/:id/cancel',
+    summary: 'Cancel an order that has not shipped; its lens stays in the plan',
+    access: permissions.surgeries,
+    input: z.object({ id: idOf('order') }),
+    output: nothing,
+  },
 });
 
 export const orderRefusals = defineRefusals({
+  order_shipped: {
+    status: 409,
+    es: 'El pedido ya ha salido y no se puede cancelar. Podrá devolverlo al recibirlo.',
+    pt: 'A encomenda já foi expedida e não pode ser cancelada. Poderá devolvê-la quando a receber.',
+  },
   product_retired: {
     status: 409,
     es: 'Este producto ya no está en el catálogo',

@@ -4,7 +4,7 @@ import { isAvailable } from '../../ledger';
 import { accept, type ClientScope } from '../../scope';
 import { productColumns } from './find-product';
 
-export async function listCatalogue({ db, client, today }: ClientScope): Answer<'listCatalogue'> {
+export async function listCatalogue({ db, client, today, settings }: ClientScope): Answer<'listCatalogue'> {
   const shelf = db
     .selectFrom('stockItem as unit')
     .select((eb) => ['productId', eb.fn.countAll().as('units')])
@@ -21,5 +21,5 @@ export async function listCatalogue({ db, client, today }: ClientScope): Answer<
     .orderBy('dioptre')
     .orderBy('cylinder')
     .execute();
-  return accept({ items });
+  return accept({ items, leadDays: settings.RESTOCK_LEAD_DAYS });
 }

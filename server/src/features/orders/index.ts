@@ -1,5 +1,7 @@
+import { cancelOrder } from './cancel-order';
 import { listOrders } from './list-orders';
-import { requestLens } from './request-lens';
 
-export const orderHandlers = { listOrders, requestLens };
-export { orderRestock } from './place-order';
+export const orderHandlers = { cancelOrder, listOrders };
+export { cancelOrders } from './cancel-order';
+export { moveOrders } from './move-orders';
+export { afterLeadTime, orderRestock, placeOrder } from './place-order';

@@ -1,4 +1,5 @@
+import { confirmPlan, makePrimary, removeFromPlan } from './change-plan';
+import { requestLens } from './request-lens';
 import { takeFromShelf } from './take-from-shelf';
 
-export const planHandlers = { takeFromShelf };
-export { addToPlan } from './add-to-plan';
+export const planHandlers = { confirmPlan, makePrimary, removeFromPlan, requestLens, takeFromShelf };

@@ -9,7 +9,7 @@ export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromSh
   const product = await findProduct(scope, input.productId);
   if (!product) return refuse('not_found');
 
-  const planned = await addToPlan(scope, input.surgeryId, product, input.planRole);
+  const planned = await addToPlan(scope, input, product);
   if (!planned.ok) return planned;
   const { planLineId, surgeryDay } = planned.value;
 

@@ -1,7 +1,7 @@
 import type { PlanLine, Surgery } from '@iol/contract';
 import { sql, type Updateable } from 'kysely';
 import type { DB } from '../../db/schema.generated';
-import type { ClientScope } from '../../scope';
+import { accept, refuse, type ClientScope, type Outcome } from '../../scope';
 import { findSurgery } from './read-surgeries';
 
 /** The first lock of any command on a surgery: units come after it, and the note counter last. */
@@ -9,6 +9,17 @@ export async function lockSurgery(scope: ClientScope, id: string): Promise<Surge
   await scope.db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate().execute();
   // Read apart from the lock: a statement that had to wait would still see the old plan.
   return findSurgery(scope, id);
+}
+
+/** Locks a surgery that is still open, and still as the user read it. */
+export async function lockOpenSurgery(
+  scope: ClientScope,
+  read: Pick<Surgery, 'id' | 'version'>,
+): Promise<Outcome<Surgery>> {
+  const surgery = await lockSurgery(scope, read.id);
+  if (!surgery) return refuse('not_found');
+  if (surgery.status !== 'scheduled') return refuse('surgery_closed');
+  return surgery.version === read.version ? accept(surgery) : refuse('surgery_changed');
 }
 
 /** Any change to a locked surgery or its plan raises the version, so what was seen before no longer counts. */

@@ -1,6 +1,19 @@
 import { createSurgery } from './create-surgery';
+import { cancelSurgery, closeSurgery, reopenSurgery } from './end-surgery';
 import { getSurgery, listSurgeries } from './read-surgeries';
+import { listSurgeons } from './surgeons';
+import { updateSurgery } from './update-surgery';
 
-export const surgeryHandlers = { createSurgery, getSurgery, listSurgeries };
-export { changeSurgery, heldUnitIds, lockSurgery } from './change-surgery';
+export const surgeryHandlers = {
+  cancelSurgery,
+  closeSurgery,
+  createSurgery,
+  getSurgery,
+  listSurgeons,
+  listSurgeries,
+  reopenSurgery,
+  updateSurgery,
+};
+export { changeSurgery, heldUnitIds, lockOpenSurgery, lockSurgery } from './change-surgery';
 export { findSurgery, findSurgeryToCheck } from './read-surgeries';
+export { giveUpLenses, releaseUnits } from './give-up-lenses';

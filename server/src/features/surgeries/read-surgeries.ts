@@ -1,8 +1,9 @@
-import type { PlanLine, Surgery, SurgeryHeading } from '@iol/contract';
+import type { PlanLine, Surgery, SurgeryHeading, SurgeryOrder } from '@iol/contract';
 import {
   dayIn,
   instantAt,
   openOrderStatuses,
+  ordersOfLines,
   plusDays,
   readinessOf,
   type PlannedLens,
@@ -21,16 +22,23 @@ const plannedLenses = sql<PlannedLens[]>`(
   select coalesce(json_agg(json_build_object('role', line.role, 'product', ${productOf('line.productId')})), '[]')
   from plan_line line where line.surgery_id = surgery.id)`;
 
-const planWithSupply = sql<PlanLine[]>`(
+const planWithUnits = sql<Omit<PlanLine, 'onOrder'>[]>`(
   select coalesce(json_agg(json_build_object(
     'id', line.id, 'role', line.role, 'product', ${productOf('line.productId')},
     'heldUnit', (
       select json_build_object('id', unit.id, 'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry,
         'recalled', ${isRecalled('unit')}, 'warehouseName', warehouse.name)
-      from stock_item unit join warehouse on warehouse.id = unit.warehouse_id where unit.plan_line_id = line.id),
-    'onOrder', (select count(*) > 0 from lens_order where plan_line_id = line.id and status = any(${openOrderStatuses}))
+      from stock_item unit join warehouse on warehouse.id = unit.warehouse_id where unit.plan_line_id = line.id)
   ) order by line.role, line.created_at), '[]')
   from plan_line line where line.surgery_id = surgery.id)`;
+
+const openOrders = sql<SurgeryOrder[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', o.id, 'number', o.number, 'planLineId', o.plan_line_id, 'status', o.status, 'deliveryDate', o.delivery_date
+  ) order by o.number), '[]')
+  from lens_order o where o.surgery_id = surgery.id and o.status = any(${openOrderStatuses}))`;
+
+const hasImplant = sql<boolean>`(select count(*) > 0 from implant where surgery_id = surgery.id and implant.status <> 'void')`;
 
 function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
   return db
@@ -43,9 +51,16 @@ function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
 async function readInFull({ client }: ClientScope, query: SurgeryQuery): Promise<Surgery[]> {
   const surgeonName = sql<string | null>`(select full_name from app_user where id = surgery.surgeon_id)`;
   const rows = await query
-    .select(['notes', 'surgeonId', surgeonName.as('surgeonName'), planWithSupply.as('plan')])
+    .select(['notes', 'surgeonId', surgeonName.as('surgeonName'), planWithUnits.as('plan')])
+    .select([openOrders.as('openOrders'), hasImplant.as('hasImplant')])
     .execute();
-  return rows.map((row) => ({ ...row, readiness: readinessOf(row.plan, dayIn(row.startsAt, client.timeZone)) }));
+  return rows.map((row) => {
+    const plan = row.plan.map((line) => ({
+      ...line,
+      onOrder: ordersOfLines(row.openOrders, [line]).length > 0,
+    }));
+    return { ...row, plan, readiness: readinessOf(plan, dayIn(row.startsAt, client.timeZone)) };
+  });
 }
 
 export async function findSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
