@@ -3,6 +3,7 @@ import { home } from '../features/home';
 import { implants } from '../features/implants';
 import { orders } from '../features/orders';
 import { passkeys } from '../features/passkeys';
+import { outbox } from '../features/outbox';
 import { surgeries } from '../features/surgeries';
 import type { Feature } from '../ui';
 import { inventory } from '../features/inventory';
@@ -18,6 +19,7 @@ export const features: Feature[] = [
   surgeries,
   orders,
   implants,
+  outbox,
   deliveryNotes,
   inventory,
   returns,

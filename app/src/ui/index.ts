@@ -2,6 +2,7 @@ export { Badge } from './badge';
 export { Button, IconButton } from './button';
 export { Card, Divider, IconTile } from './card';
 export { ConfirmDialog } from './confirm-dialog';
+export { ConfirmWrite } from './confirm-write';
 export { FeaturesContext, type Feature, type ScreenDefinition, type Tile } from './feature';
 export { Checkbox } from './form/checkbox';
 export { DayField } from './form/day-field';

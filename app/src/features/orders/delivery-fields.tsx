@@ -3,7 +3,7 @@ import { describeAddress } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useToday } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { DayField, Notice, SelectField, Stepper, type Form } from '../../ui';
+import { DayField, FailureNotice, Notice, SelectField, Stepper, type Form } from '../../ui';
 import { strings } from './strings';
 
 interface Props {
@@ -32,11 +32,15 @@ export function DeliveryFields({ form, lens, injectors, addresses }: Props): Rea
       )}
       <Stepper label={t.quantity} max={MAX_ORDER_QTY} {...form.field('qty')} />
       <DayField label={t.deliveryDate} earliest={useToday()} {...form.field('deliveryDate')} />
-      <SelectField
-        label={t.address}
-        options={addresses.map((address) => ({ value: address.id, label: describeAddress(address) }))}
-        {...form.field('addressId')}
-      />
+      {addresses.length === 0 ? (
+        <FailureNotice failure={{ code: 'shipping_address_required' }} />
+      ) : (
+        <SelectField
+          label={t.address}
+          options={addresses.map((address) => ({ value: address.id, label: describeAddress(address) }))}
+          {...form.field('addressId')}
+        />
+      )}
     </>
   );
 }

@@ -3,18 +3,20 @@ import type { Feature } from '../../ui';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    RequestLens: { surgeryId: string };
+    OrderForShelf: { draftId?: string } | undefined;
   }
 }
 
 export const orders: Feature = {
   screens: {
-    RequestLens: {
+    OrderForShelf: {
       path: 'orders/new',
-      permission: permissions.theatre,
-      load: async () => (await import('./request-lens-screen')).RequestLensScreen,
+      permission: permissions.surgeries,
+      load: async () => (await import('./request-lens')).OrderForShelfScreen,
     },
   },
 };
 
+export { CancelOrderDialog } from './cancel-order-dialog';
 export { OrdersByDate, useOrdersOfMonth } from './orders-by-date';
+export { RequestLens } from './request-lens';

@@ -1,13 +1,16 @@
 import { permissions, words, type Day } from '@iol/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { Feature } from '../../ui';
+import { FetchAhead } from './fetch-ahead';
 import { useSurgerySummary } from './use-surgeries';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    Surgeries: { day?: Day } | undefined;
-    NewSurgery: { day?: Day; then?: 'scan' } | undefined;
+    Surgeries: { day?: Day; tab?: 'orders' } | undefined;
+    NewSurgery: { day?: Day; surgeonId?: string; draftId?: string; then?: 'scan' } | undefined;
     Surgery: { id: string };
+    EditSurgery: { id: string };
+    RequestLens: { surgeryId: string; planLineId?: string; draftId?: string };
   }
 }
 
@@ -28,7 +31,18 @@ export const surgeries: Feature = {
       permission: permissions.theatre,
       load: async () => (await import('./surgery-screen')).SurgeryScreen,
     },
+    EditSurgery: {
+      path: 'surgeries/:id/edit',
+      permission: permissions.theatre,
+      load: async () => (await import('./edit-surgery-screen')).EditSurgeryScreen,
+    },
+    RequestLens: {
+      path: 'surgeries/:surgeryId/lens',
+      permission: permissions.theatre,
+      load: async () => (await import('./request-lens-screen')).RequestLensScreen,
+    },
   },
+  Provider: FetchAhead,
   tile: {
     screen: 'Surgeries',
     icon: CalendarDays,

@@ -1,7 +1,6 @@
 import { day as dayShape } from '@iol/contract';
-import { instantAt } from '@iol/domain';
 import { useState, type ReactNode } from 'react';
-import { useClient, useToday, useWrite } from '../../api';
+import { newId, useClient, useIsOnline, useMe, useToday } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
 import {
   Button,
@@ -9,53 +8,79 @@ import {
   LeaveGuard,
   Notice,
   Screen,
+  Spinner,
   useAppNavigation,
   useForm,
   type ScreenProps,
 } from '../../ui';
+import { useDraftToEdit, useSendOrKeep } from '../outbox';
 import { strings } from './strings';
-import { SurgeryFields, surgeryForm } from './surgery-fields';
+import { SurgeryFields } from './surgery-fields';
+import { detailsOf, surgeryForm, valuesOf } from './surgery-form';
+import { useLastRoom } from './use-last-room';
+import { useSurgeons } from './use-surgeries';
 
 // The eye has no default: it must be a decision.
 const nextPatient = { patientRef: '', eye: undefined, notes: '' };
 
-export function NewSurgeryScreen(params: ScreenProps<'NewSurgery'>): ReactNode {
+type Props = ScreenProps<'NewSurgery'> & { lastRoom: ReturnType<typeof useLastRoom> };
+
+function NewSurgeryForm({ lastRoom, ...params }: Props): ReactNode {
   const t = useStrings(strings);
   const common = useCommonStrings();
   const navigation = useAppNavigation();
-  const { timeZone } = useClient();
-  const form = useForm(surgeryForm, {
+  const isOnline = useIsOnline();
+  const me = useMe();
+  const { timeZone, role } = useClient();
+  const surgeons = useSurgeons();
+  const draft = useDraftToEdit('surgery', params.draftId);
+  const blank = {
     ...nextPatient,
     day: dayShape.catch(useToday()).parse(params.day),
     time: '09:00',
-    room: '',
-  });
-  const create = useWrite('createSurgery');
+    room: lastRoom.room,
+    surgeonId: params.surgeonId ?? (role === 'surgeon' ? me.id : null),
+  };
+  const form = useForm(surgeryForm, draft ? valuesOf(draft.input, timeZone) : blank);
+  const create = useSendOrKeep();
+  const [id, setId] = useState(() => draft?.id ?? newId());
   const [lastSaved, setLastSaved] = useState<string>();
 
   const save = (addAnother: boolean): (() => unknown) =>
-    form.submit(async ({ day, time, ...details }) => {
-      const saved = await create.run({ ...details, startsAt: instantAt(day, time, timeZone).toISOString() });
-      if (!saved.ok) return;
+    form.submit(async (values) => {
+      const surgeonName = surgeons.find((surgeon) => surgeon.id === values.surgeonId)?.fullName ?? null;
+      const input = detailsOf(values, timeZone);
+      if (!(await create.run({ kind: 'surgery', id, edition: newId(), input, surgeonName })).ok) return;
+      void lastRoom.remember(values.room);
       if (addAnother) {
-        form.reset({ ...details, ...nextPatient, day, time });
-        setLastSaved(details.patientRef);
-      } else if (params.then === 'scan') navigation.popTo('ScanImplant', { surgeryId: saved.value.id });
-      else navigation.popTo('Surgeries', { day });
+        setId(newId());
+        form.reset({ ...values, ...nextPatient });
+        setLastSaved(values.patientRef);
+      } else if (draft) navigation.popTo('Surgery', { id });
+      else if (params.then === 'scan') navigation.popTo('ScanImplant', { surgeryId: id });
+      else navigation.popTo('Surgeries', { day: values.day });
     });
 
   const footer = (
     <>
       <FailureNotice failure={create.failure} />
-      {!params.then && <Button look="plain" label={t.saveAndAdd} onPress={save(true)} />}
-      <Button label={common.save} busy={create.isPending} onPress={save(false)} />
+      {!params.then && !draft && <Button look="plain" label={t.saveAndAdd} onPress={save(true)} />}
+      <Button label={isOnline ? common.save : t.saveForLater} busy={create.isPending} onPress={save(false)} />
     </>
   );
   return (
-    <Screen title={t.newSurgery} footer={footer}>
-      {lastSaved ? <Notice tone="green" message={t.saved(lastSaved)} /> : null}
-      <SurgeryFields form={form} />
+    <Screen
+      title={draft ? t.editSurgery : t.newSurgery}
+      pinned={lastSaved && <Notice tone="green" message={t.saved(lastSaved)} />}
+      footer={footer}
+    >
+      <SurgeryFields form={form} surgeons={surgeons} />
       <LeaveGuard when={form.isDirty} />
     </Screen>
   );
+}
+
+export function NewSurgeryScreen(params: ScreenProps<'NewSurgery'>): ReactNode {
+  const lastRoom = useLastRoom();
+  return lastRoom.room === undefined ? <Spinner /> : <NewSurgeryForm {...params} lastRoom={lastRoom} />;
 }

@@ -1,14 +1,34 @@
-import { day, surgeryFields } from '@iol/contract';
-import { eyes } from '@iol/domain';
+import type { Surgeon } from '@iol/contract';
+import { eyes, mightBeName } from '@iol/domain';
 import type { ReactNode } from 'react';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { useStrings, useWords } from '../../i18n';
-import { DayField, Field, Fill, Row, Segmented, TextField, TimeField, type Form } from '../../ui';
+import {
+  DayField,
+  Field,
+  Fill,
+  Row,
+  Segmented,
+  SelectField,
+  TextField,
+  TimeField,
+  type Form,
+  type Option,
+} from '../../ui';
 import { strings } from './strings';
+import type { surgeryForm } from './surgery-form';
 
-export const surgeryForm = surgeryFields.omit({ startsAt: true }).extend({ day, time: z.iso.time() });
+export const surgeonOptions = (surgeons: Surgeon[], nobody: string): Option[] => [
+  { value: '', label: nobody },
+  ...surgeons.map(({ id, fullName }) => ({ value: id, label: fullName })),
+];
 
-export function SurgeryFields({ form }: { form: Form<z.input<typeof surgeryForm>, unknown> }): ReactNode {
+interface Props {
+  form: Form<z.input<typeof surgeryForm>, unknown>;
+  surgeons: Surgeon[];
+}
+
+export function SurgeryFields({ form, surgeons }: Props): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
   const eye = form.field('eye');
@@ -23,7 +43,20 @@ export function SurgeryFields({ form }: { form: Form<z.input<typeof surgeryForm>
         </Fill>
       </Row>
       <TextField label={t.room} {...form.field('room')} />
-      <TextField label={t.patientRef} hint={t.patientRefHint} kind="reference" {...form.field('patientRef')} />
+      <SelectField
+        label={words.role.surgeon}
+        options={surgeonOptions(surgeons, t.noSurgeon)}
+        value={form.values.surgeonId ?? ''}
+        error={form.field('surgeonId').error}
+        onChange={(id) => form.set({ surgeonId: id || null })}
+      />
+      <TextField
+        label={t.patientRef}
+        warning={mightBeName(form.values.patientRef ?? '') ? t.mightBeName : undefined}
+        hint={t.patientRefHint}
+        kind="reference"
+        {...form.field('patientRef')}
+      />
       <Field label={t.eye} error={eye.error}>
         <Segmented
           label={t.eye}

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import { Badge, Card, Fill, Row, Text, type Icon, type Tone } from '../../ui';
+import { DraftBadge, ordersFor, useOutbox } from '../outbox';
 import { strings } from './strings';
 
 const readinessLooks: Record<Readiness, { tone: Tone; icon: Icon }> = {
@@ -15,8 +16,23 @@ const readinessLooks: Record<Readiness, { tone: Tone; icon: Icon }> = {
   no_lens: { tone: 'red', icon: TriangleAlert },
 };
 
-export function ReadinessBadge({ readiness }: { readiness: Readiness }): ReactNode {
-  return <Badge {...readinessLooks[readiness]} label={useStrings(strings).readiness[readiness]} />;
+/** A lens that was planned for another eye or patient is never shown as ready. */
+export function ReadinessBadge({ readiness, isConfirmed }: { readiness: Readiness; isConfirmed: boolean }): ReactNode {
+  const t = useStrings(strings);
+  if (!isConfirmed && readiness !== 'no_lens') return <Badge tone="amber" icon={TriangleAlert} label={t.unconfirmed} />;
+  return <Badge {...readinessLooks[readiness]} label={t.readiness[readiness]} />;
+}
+
+function StateBadge({ surgery }: { surgery: Surgery }): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  const { unsent } = useOutbox();
+  const { id, status, readiness, planConfirmed, hasImplant } = surgery;
+  const draft = unsent.find((each) => each.id === id) ?? ordersFor(id, unsent)[0];
+
+  if (status !== 'scheduled')
+    return <Badge label={status === 'done' && !hasImplant ? t.noImplant : words.surgeryStatus[status]} />;
+  return draft ? <DraftBadge draft={draft} /> : <ReadinessBadge readiness={readiness} isConfirmed={planConfirmed} />;
 }
 
 export function SurgeryRow({ surgery, onPress }: { surgery: Surgery; onPress(): void }): ReactNode {
@@ -31,11 +47,7 @@ export function SurgeryRow({ surgery, onPress }: { surgery: Surgery; onPress(): 
           <Text variant="strong">{`${surgery.patientRef} · ${words.eyeShort[surgery.eye]}`}</Text>
           <Text variant="caption">{primary ? describeProduct(primary.product) : t.noPlan}</Text>
         </Fill>
-        {surgery.status === 'scheduled' ? (
-          <ReadinessBadge readiness={surgery.readiness} />
-        ) : (
-          <Badge label={words.surgeryStatus[surgery.status]} />
-        )}
+        <StateBadge surgery={surgery} />
       </Row>
     </Card>
   );

@@ -1,43 +1,44 @@
-import type { PlanLine } from '@iol/contract';
-import { dayIn, describeProduct, permissions, readinessOfLine, type Day } from '@iol/domain';
+import type { Surgery } from '@iol/contract';
 import Eye from 'lucide-react-native/icons/eye';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { useClient, useIsAllowed } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import {
   Badge,
-  Button,
   Card,
   Detail,
   EmptyState,
-  Fill,
+  IconButton,
   Loaded,
-  Row,
   Screen,
   SurgeryHeadingText,
-  Text,
   useAppNavigation,
-  useLabelText,
+  useGoBack,
   type ScreenProps,
 } from '../../ui';
+import { DraftCard, ordersFor, useOutbox, type Draft } from '../outbox';
+import { EndSurgery } from './end-surgery';
+import { PlannedLensCard } from './planned-lens-card';
 import { strings } from './strings';
-import { ReadinessBadge } from './surgery-row';
+import { SurgeryFooter } from './surgery-footer';
 import { useSurgery } from './use-surgeries';
 
-function PlannedLensCard({ line, neededOn }: { line: PlanLine; neededOn: Day | null }): ReactNode {
-  const t = useStrings(strings);
-  const labelText = useLabelText();
-  return (
-    <Card gap="xs">
-      <Row>
-        <Fill>
-          <Text variant="caption">{t.planRole[line.role]}</Text>
-        </Fill>
-        {neededOn ? <ReadinessBadge readiness={readinessOfLine(line, neededOn)} /> : null}
-      </Row>
-      <Text variant="heading">{describeProduct(line.product)}</Text>
-      {line.heldUnit && <Text variant="caption">{`${labelText(line.heldUnit)}\n${line.heldUnit.warehouseName}`}</Text>}
+function SurgeryCard({ surgery, draft }: { surgery: Surgery; draft: Draft | undefined }): ReactNode {
+  const goBack = useGoBack();
+  const details = (
+    <>
+      <Detail label={useWords().role.surgeon} value={surgery.surgeonName} />
+      <Detail label={useStrings(strings).notes} value={surgery.notes} />
+    </>
+  );
+  return draft ? (
+    <DraftCard draft={draft} onDiscard={goBack}>
+      {details}
+    </DraftCard>
+  ) : (
+    <Card>
+      <SurgeryHeadingText surgery={surgery} />
+      {details}
     </Card>
   );
 }
@@ -46,48 +47,36 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
   const navigation = useAppNavigation();
-  const { timeZone } = useClient();
-  const mayScan = useIsAllowed(permissions.implants);
   const read = useSurgery(id);
+  const { unsent } = useOutbox();
+  const draft = unsent.find((each) => each.id === id);
+  const draftOrders = ordersFor(id, unsent);
   const isOpen = read.data?.status === 'scheduled';
-  const scanComesNext = mayScan && Boolean(read.data?.plan.length);
 
-  const footer = isOpen && (
+  const actions = read.data && !draft && (
     <>
-      <Button
-        look={scanComesNext ? 'secondary' : 'primary'}
-        label={t.requestLens}
-        onPress={() => navigation.navigate('RequestLens', { surgeryId: id })}
-      />
-      {mayScan && (
-        <Button
-          look={scanComesNext ? 'primary' : 'secondary'}
-          icon={ScanLine}
-          label={t.scanLens}
-          onPress={() => navigation.navigate('ScanImplant', { surgeryId: id })}
-        />
+      <Badge label={words.surgeryStatus[read.data.status]} />
+      {isOpen && (
+        <IconButton icon={Pencil} label={t.editSurgery} onPress={() => navigation.navigate('EditSurgery', { id })} />
       )}
     </>
   );
   return (
-    <Screen
-      title={t.surgery}
-      read={read}
-      footer={footer}
-      actions={read.data && <Badge label={words.surgeryStatus[read.data.status]} />}
-    >
+    <Screen title={t.surgery} read={read} actions={actions} footer={read.data && <SurgeryFooter surgery={read.data} />}>
       <Loaded read={read}>
         {(surgery) => (
           <>
-            <Card>
-              <SurgeryHeadingText surgery={surgery} />
-              <Detail label={words.role.surgeon} value={surgery.surgeonName} />
-              <Detail label={t.notes} value={surgery.notes} />
-            </Card>
+            <SurgeryCard surgery={surgery} draft={draft} />
             {surgery.plan.map((line) => (
-              <PlannedLensCard key={line.id} line={line} neededOn={isOpen ? dayIn(surgery.startsAt, timeZone) : null} />
+              <PlannedLensCard key={line.id} surgery={surgery} line={line} />
             ))}
-            {isOpen && surgery.plan.length === 0 && <EmptyState icon={Eye} title={t.noPlan} hint={t.noPlanHint} />}
+            {draftOrders.map((order) => (
+              <DraftCard key={order.id} draft={order} />
+            ))}
+            {isOpen && surgery.plan.length + draftOrders.length === 0 && (
+              <EmptyState icon={Eye} title={t.noPlan} hint={t.noPlanHint} />
+            )}
+            {isOpen && !draft && <EndSurgery surgery={surgery} />}
           </>
         )}
       </Loaded>

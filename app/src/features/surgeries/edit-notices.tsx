@@ -1,0 +1,53 @@
+import type { Surgery } from '@iol/contract';
+import { dayIn, formatDay, formatInstant, isExpired, isSameEye, isUnshipped, ordersThatFollow } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { useClient, useToday } from '../../api';
+import { useStrings, useWords } from '../../i18n';
+import { Notice } from '../../ui';
+import { changeStrings, sentences } from './change-strings';
+import { strings } from './strings';
+import type { SurgeryValues } from './surgery-form';
+
+export function ChangedMeanwhile({ before, now }: { before: Surgery; now: Surgery }): ReactNode {
+  const t = useStrings(strings);
+  const says = useStrings(changeStrings);
+  const words = useWords();
+  const { timeZone } = useClient();
+  const facts: [string, (surgery: Surgery) => string][] = [
+    [t.date, ({ startsAt }) => formatInstant(startsAt, timeZone)],
+    [t.room, ({ room }) => room],
+    [words.role.surgeon, ({ surgeonName }) => surgeonName ?? t.noSurgeon],
+    [t.patientRef, ({ patientRef }) => patientRef],
+    [t.eye, ({ eye }) => words.eye[eye]],
+    [t.surgery, ({ status }) => words.surgeryStatus[status]],
+  ];
+  const lines = [
+    says.changedMeanwhile,
+    ...facts.map(([label, of]) => of(before) !== of(now) && `${label}: ${of(before)} → ${of(now)}`),
+    before.notes !== now.notes && `${t.notes}: «${now.notes}»`,
+    JSON.stringify(before.plan) !== JSON.stringify(now.plan) && says.planChanged,
+    says.inputKept,
+  ];
+  return <Notice tone="amber" message={lines.filter(Boolean).join('\n')} />;
+}
+
+/** What saving would do to the plan and the orders. */
+export function EditConsequences({
+  surgery,
+  values,
+}: {
+  surgery: Surgery;
+  values: Pick<SurgeryValues, 'day' | 'patientRef' | 'eye'>;
+}): ReactNode {
+  const says = useStrings(changeStrings);
+  const { plan, openOrders } = surgery;
+  const move = { from: dayIn(surgery.startsAt, useClient().timeZone), to: values.day, today: useToday() };
+  const { orders, deliveryDate } = ordersThatFollow(openOrders, move);
+  const message = sentences([
+    plan.length > 0 && !isSameEye(surgery, values) && says.planNeedsConfirming,
+    orders.length > 0 && says.ordersFollow(orders.length, formatDay(deliveryDate)),
+    openOrders.some((order) => !isUnshipped(order) && order.deliveryDate > move.to) && says.shipmentComesLate,
+    plan.some(({ heldUnit }) => heldUnit && isExpired(heldUnit, move.to)) && says.unitExpiresFirst,
+  ]);
+  return message ? <Notice message={message} /> : null;
+}

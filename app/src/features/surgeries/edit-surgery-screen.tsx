@@ -1,0 +1,60 @@
+import type { Surgery } from '@iol/contract';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useClient, useWrite } from '../../api';
+import { useCommonStrings, useStrings } from '../../i18n';
+import { Button, FailureNotice, LeaveGuard, Screen, useAppNavigation, useForm, type ScreenProps } from '../../ui';
+import { ChangedMeanwhile, EditConsequences } from './edit-notices';
+import { strings } from './strings';
+import { SurgeryFields } from './surgery-fields';
+import { detailsOf, surgeryForm, valuesOf } from './surgery-form';
+import { useSurgeons } from './use-surgeries';
+import { WithSurgery } from './with-surgery';
+
+function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
+  const t = useStrings(strings);
+  const common = useCommonStrings();
+  const navigation = useAppNavigation();
+  const { timeZone } = useClient();
+  const { id, version } = surgery;
+  const saved = valuesOf(surgery, timeZone);
+  const form = useForm(surgeryForm, saved);
+  const update = useWrite('updateSurgery');
+  const [opened] = useState(surgery);
+  const hasChanged = opened.version !== version;
+
+  // A colleague's changes enter the fields that this user has left alone, so saving does not undo them.
+  const merged = useRef(saved);
+  const merge = useEffectEvent(() => {
+    const untouched = surgeryForm.keyof().options.filter((name) => form.values[name] === merged.current[name]);
+    form.set(Object.fromEntries(untouched.map((name) => [name, saved[name]])));
+    merged.current = saved;
+  });
+  useLayoutEffect(() => merge(), [version]);
+
+  const save = form.submit(async (values) => {
+    if ((await update.run({ ...detailsOf(values, timeZone), id, version })).ok) navigation.popTo('Surgery', { id });
+  });
+
+  const footer = (
+    <>
+      {hasChanged && <ChangedMeanwhile before={opened} now={surgery} />}
+      {!(hasChanged && update.failure?.code === 'surgery_changed') && <FailureNotice failure={update.failure} />}
+      <EditConsequences surgery={surgery} values={{ ...saved, ...form.values }} />
+      <Button label={common.save} busy={update.isPending} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={t.editSurgery} footer={footer}>
+      <SurgeryFields form={form} surgeons={useSurgeons()} />
+      <LeaveGuard when={form.isDirty} />
+    </Screen>
+  );
+}
+
+export function EditSurgeryScreen({ id }: ScreenProps<'EditSurgery'>): ReactNode {
+  return (
+    <WithSurgery id={id} title={useStrings(strings).editSurgery}>
+      {(surgery) => <EditSurgeryForm surgery={surgery} />}
+    </WithSurgery>
+  );
+}
