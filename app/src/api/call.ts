@@ -38,17 +38,30 @@ export function call<Name extends RouteName>(name: Name, input: Input<Name>, ext
   return exchange((backend, options) => backend.call(name, input, { ...options, ...extra }));
 }
 
-/** Saves a language chosen here, then reads the profile and memberships again. */
+export const UNFINISHED_SIGN_OUT_KEY = 'unfinished-sign-out';
+
+/** A page cannot erase its HttpOnly cookie, so a sign-out made offline is owed to the server until it answers. */
+export function finishSignOut(): Thunk {
+  return async (dispatch, _, { cache, backend: { cookie } }) => {
+    if (!cookie || !(await cache.read(UNFINISHED_SIGN_OUT_KEY))[UNFINISHED_SIGN_OUT_KEY]) return;
+    await dispatch(call('signOutBrowser', { cookie })).then(
+      () => cache.erase([UNFINISHED_SIGN_OUT_KEY]),
+      () => undefined,
+    );
+  };
+}
+
+/** Tells the server of a language chosen or a sign-out made here, then reads the profile and memberships again. */
 export function syncProfile(): Thunk {
   return async (dispatch, getState) => {
     const { me, language, languageUnsaved } = getState().session;
-    if (!me) return;
+    if (!me) return dispatch(finishSignOut());
     try {
       if (languageUnsaved) await dispatch(call('updateMe', { locale: language }));
       const profile = await dispatch(call('getMe', {}));
       const now = getState().session;
       if (now.me?.id !== profile.id || now.language !== language) return;
-      dispatch(session.actions.profileLoaded(profile));
+      dispatch(session.actions.profileLoaded({ me: profile, at: new Date().toISOString() }));
       if (languageUnsaved) dispatch(session.actions.languageSaved(language));
     } catch {
       // Out of reach, the saved profile serves until its session would have ended.

@@ -1,6 +1,8 @@
 export { useAttempt, type Attempt } from './use-attempt';
 export { useCachedAnswers, useFetchAhead } from './use-cached';
 export { useDocument } from './use-document';
+export { useFreshProfile } from './use-fresh-profile';
+export { useProfileWrite } from './use-profile-write';
 export { useCall, usePages, useRead, type Read, type PagedRead } from './use-read';
 export {
   ActingFor,

@@ -1,6 +1,6 @@
 import type { Backend, SessionRequest, Tokens } from '@iol/contract';
 import { languageOf, type Language } from '@iol/domain';
-import { call, exchange, syncProfile } from './call';
+import { call, exchange, finishSignOut, syncProfile, UNFINISHED_SIGN_OUT_KEY } from './call';
 import { restoreReads } from './saved-reads';
 import { session, type SavedSession, type Thunk } from './session';
 import { unsent, unsentPrefix } from './unsent';
@@ -29,20 +29,23 @@ export function restoreSession(): Thunk {
 
 /** `prove` is the call that trades a code or a passkey for tokens. */
 export function signIn(prove: (backend: Backend, request: SessionRequest) => Promise<Tokens>): Thunk {
-  return async (dispatch, getState, { backend }) => {
+  return async (dispatch, getState, { backend, cache }) => {
+    await dispatch(finishSignOut());
     const request = { language: getState().session.language, cookie: backend.cookie };
     await backend.startSession(await dispatch(exchange(() => prove(backend, request))));
+    // The cookie is now the new session's, and must not be signed out in the old one's place.
+    await cache.erase([UNFINISHED_SIGN_OUT_KEY]);
     const me = await dispatch(call('getMe', {}));
     await dispatch(restoreWorkOf(me.id));
-    dispatch(session.actions.profileLoaded(me));
+    dispatch(session.actions.profileLoaded({ me, at: new Date().toISOString() }));
     if (getState().session.languageUnsaved) await dispatch(syncProfile());
   };
 }
 
 export function signOut(): Thunk {
-  return async (dispatch) => {
-    // With no connection the device still forgets the session, which then runs out on the server.
-    await dispatch(call('signOut', {})).catch(() => undefined);
+  return async (dispatch, _, { backend, cache }) => {
+    // With no connection a phone still erases its token, and a browser notes that its cookie is yet to be ended.
+    await dispatch(call('signOut', {})).catch(() => backend.cookie && cache.write(UNFINISHED_SIGN_OUT_KEY, true));
     dispatch(session.actions.ended({ wasRefused: false }));
   };
 }

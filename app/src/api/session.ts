@@ -6,6 +6,8 @@ import type { Ports } from '../ports';
 /** What survives a restart. Tokens are the backend's, and never enter the store. */
 export interface SavedSession {
   me: Me | null;
+  /** When `me` was last read from the server. */
+  syncedAt?: string;
   clientId: string | null;
   language: Language;
   /** The user chose the language here, and the profile does not have it yet. */
@@ -43,9 +45,10 @@ export const session = createSlice({
       ...payload,
       isRestored: true,
     }),
-    profileLoaded(state, { payload: me }: PayloadAction<Me>) {
+    profileLoaded(state, { payload: { me, at } }: PayloadAction<{ me: Me; at: string }>) {
       const clientIds = me.memberships.map(({ clientId }) => clientId);
       state.me = me;
+      state.syncedAt = at;
       if (!state.languageUnsaved) state.language = me.locale ?? state.language;
       if (!clientIds.some((id) => id === state.clientId))
         state.clientId = clientIds.length === 1 ? (clientIds[0] ?? null) : null;

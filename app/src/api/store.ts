@@ -29,8 +29,8 @@ function persistence({ cache, backend }: Ports): Middleware {
   startListening({
     matcher: isAnyOf(profileLoaded, clientChosen, languageChosen, languageSaved, ended),
     effect(_, store) {
-      const { me, clientId, language, languageUnsaved } = store.getState().session;
-      return cache.write(SESSION_KEY, { me, clientId, language, languageUnsaved } satisfies SavedSession);
+      const { me, clientId, language, languageUnsaved, syncedAt } = store.getState().session;
+      return cache.write(SESSION_KEY, { me, clientId, language, languageUnsaved, syncedAt } satisfies SavedSession);
     },
   });
 

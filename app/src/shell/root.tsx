@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useSession } from '../api';
 import { ChooseClientScreen, SignInScreen } from '../features/sign-in';
@@ -7,6 +7,8 @@ import { useLanguage, useWords } from '../i18n';
 import { usePorts } from '../ports';
 import { useColours } from '../ui';
 import { ClientNavigator, linkingFor, Stack } from './client-navigator';
+
+const AT_HOME = { routes: [{ name: 'Home' }] };
 
 export function Root(): ReactNode {
   const { links, locale } = usePorts();
@@ -17,6 +19,7 @@ export function Root(): ReactNode {
   const isRestored = useSession((session) => session.isRestored);
   const isSignedIn = useSession(({ me }) => me !== null);
   const clientId = useSession((session) => session.clientId);
+  const [hasFollowedLink, setFollowedLink] = useState(false);
 
   const linking = useMemo(() => linkingFor(links), [links]);
   const theme = useMemo(
@@ -27,11 +30,14 @@ export function Root(): ReactNode {
 
   if (!isRestored) return null;
   // Linking stays off until a client is chosen, so a link opened before signing in is followed afterwards.
+  // It is followed once: the next client or user starts at home.
   return (
     <NavigationContainer
       key={clientId}
       theme={theme}
       linking={clientId ? linking : undefined}
+      initialState={clientId && hasFollowedLink ? AT_HOME : undefined}
+      onReady={() => clientId && setFollowedLink(true)}
       documentTitle={{ formatter: () => appName }}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />

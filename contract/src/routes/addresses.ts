@@ -13,8 +13,8 @@ export type Address = z.infer<typeof address>;
 /** For any input with `country` and `postalCode`: `.refine(hasValidPostalCode, wrongPostalCode)`. */
 export const wrongPostalCode = saying(
   {
-    es: 'Código postal no válido. En España es como 28001; en Portugal, como 1000-001.',
-    pt: 'Código postal inválido. Em Portugal é como 1000-001; em Espanha, como 28001.',
+    es: 'Código postal no válido para el país. Ejemplos: 28001 (España), 1000-001 (Portugal).',
+    pt: 'Código postal inválido para o país. Exemplos: 1000-001 (Portugal), 28001 (Espanha).',
   },
   'postalCode',
 );

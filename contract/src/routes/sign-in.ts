@@ -71,6 +71,14 @@ export const signInRoutes = defineRoutes({
     input: nothing,
     output: nothing,
   },
+  signOutBrowser: {
+    method: 'POST',
+    path: '/auth/sign-out-browser',
+    summary: "End the session in a browser's cookie, after a sign-out made offline",
+    access: 'public',
+    input: z.object({ cookie: cookieHolder }),
+    output: nothing,
+  },
 });
 
 export const signInRefusals = defineRefusals({

@@ -1,8 +1,9 @@
 import { checkAccess, spellDay, type Permission } from '@iol/domain';
 import { use, type ReactNode } from 'react';
-import { useClient, useToday } from '../../api';
+import { useClient, useFreshProfile, useToday } from '../../api';
 import { useLanguage } from '../../i18n';
 import { FeaturesContext, LanguageSwitch, Screen } from '../../ui';
+import { SettingsButton } from '../settings';
 import { Menu } from './menu';
 
 export function HomeScreen(): ReactNode {
@@ -16,7 +17,13 @@ export function HomeScreen(): ReactNode {
       isRoot
       overline={spellDay(useToday(), useLanguage())}
       title={client.clientName}
-      actions={<LanguageSwitch />}
+      read={useFreshProfile()}
+      actions={
+        <>
+          <LanguageSwitch />
+          <SettingsButton />
+        </>
+      }
     >
       {features.map(({ homeCard }, index) => homeCard && isAllowed(homeCard) && <homeCard.Component key={index} />)}
       <Menu tiles={features.flatMap(({ tile, screens }) => (tile && isAllowed(screens[tile.screen]) ? tile : []))} />

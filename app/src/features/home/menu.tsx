@@ -1,10 +1,8 @@
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useClient } from '../../api';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n';
-import { Card, Fill, IconButton, IconTile, Row, space, Stack, Text, useAppNavigation, type Tile } from '../../ui';
+import { Card, IconTile, space, Stack, Text, useAppNavigation, type Tile } from '../../ui';
+import { ContactTile } from './contact-tile';
 import { strings } from './strings';
 
 function ModuleTile({ tile: { screen, icon, title, useSummary } }: { tile: Tile }): ReactNode {
@@ -17,34 +15,6 @@ function ModuleTile({ tile: { screen, icon, title, useSummary } }: { tile: Tile 
         {/* The blank keeps the tile's height while its summary loads. */}
         <Text variant="caption">{useSummary() ?? ' '}</Text>
       </Stack>
-    </Card>
-  );
-}
-
-function ContactTile(): ReactNode {
-  const t = useStrings(strings);
-  const { specialistPhone, specialistEmail } = useClient();
-  return (
-    <Card gap="xs">
-      <Row gap="s">
-        <Fill>
-          <Text variant="strong">{t.contact}</Text>
-          <Text variant="caption">{t.specialist}</Text>
-        </Fill>
-        <IconButton
-          look="secondary"
-          icon={Phone}
-          label={t.call}
-          onPress={() => Linking.openURL(`tel:${specialistPhone.replace(/[^+\d]/g, '')}`)}
-        />
-        <IconButton
-          look="secondary"
-          icon={Mail}
-          label={t.write}
-          onPress={() => Linking.openURL(`mailto:${specialistEmail}`)}
-        />
-      </Row>
-      <Text variant="caption" selectable>{`${specialistPhone}\n${specialistEmail}`}</Text>
     </Card>
   );
 }

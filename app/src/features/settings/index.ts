@@ -1,3 +1,21 @@
+import { permissions } from '@iol/domain';
 import type { Feature } from '../../ui';
 
-export const settings: Feature = { screens: {} };
+declare module '../../ui/navigation' {
+  interface Screens {
+    Settings: undefined;
+  }
+}
+
+export const settings: Feature = {
+  screens: {
+    Settings: {
+      path: 'settings',
+      permission: permissions.anyMember,
+      load: async () => (await import('./settings-screen')).SettingsScreen,
+    },
+  },
+};
+
+export { SettingsButton } from './settings-button';
+export { SignOutButton } from './sign-out-button';

@@ -1,8 +1,9 @@
 import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
-import { chooseClient, signOut, useAppDispatch, useMe } from '../../api';
+import { chooseClient, useAppDispatch, useMe } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Button, FailureNotice, LanguageSwitch, ListCard, ListRow, Screen } from '../../ui';
+import { FailureNotice, LanguageSwitch, ListCard, ListRow, Screen } from '../../ui';
+import { SignOutButton } from '../settings';
 import { strings } from './strings';
 
 export function ChooseClientScreen(): ReactNode {
@@ -12,13 +13,7 @@ export function ChooseClientScreen(): ReactNode {
   const { fullName, memberships } = useMe();
 
   return (
-    <Screen
-      isRoot
-      overline={fullName}
-      title={t.chooseClient}
-      actions={<LanguageSwitch />}
-      footer={<Button look="plain" label={t.signOut} onPress={() => dispatch(signOut())} />}
-    >
+    <Screen isRoot overline={fullName} title={t.chooseClient} actions={<LanguageSwitch />} footer={<SignOutButton />}>
       {memberships.length === 0 && <FailureNotice failure={{ code: 'account_not_enabled' }} />}
       <ListCard>
         {memberships.map(({ clientId, clientName, role }) => (

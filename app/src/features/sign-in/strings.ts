@@ -15,7 +15,6 @@ export const strings = translations({
     noPasskey: '¿Aún no tiene llave de acceso? Entre con un código y añádala en Ajustes.',
     passkeyFailed: 'El dispositivo no ha podido usar la llave de acceso. Entre con un código.',
     chooseClient: 'Elija un centro',
-    signOut: 'Cerrar sesión',
   },
   pt: {
     title: 'Iniciar sessão',
@@ -31,6 +30,5 @@ export const strings = translations({
     noPasskey: 'Ainda não tem chave de acesso? Entre com um código e adicione-a nas Definições.',
     passkeyFailed: 'O dispositivo não conseguiu usar a chave de acesso. Entre com um código.',
     chooseClient: 'Escolha uma instituição',
-    signOut: 'Terminar sessão',
   },
 });

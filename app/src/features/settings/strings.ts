@@ -1,0 +1,38 @@
+import { counted, translations } from '@iol/domain';
+
+export const strings = translations({
+  es: {
+    title: 'Ajustes',
+    languageName: 'Español',
+    passkeys: 'Llaves de acceso',
+    passkeysHint: 'Entre sin esperar un código',
+    autoRestock: 'Reposición automática',
+    autoRestockHint: 'Al registrar un implante en este centro, «Reponer esta lente» aparece ya marcado.',
+    autoRestockReadOnly: 'Solo los cirujanos y gestores del centro pueden cambiarla.',
+    switchClient: 'Cambiar de centro',
+    clients: (count: number) => `Tiene acceso a ${count} centros`,
+    signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar la sesión?',
+    unsentWork: (count: number) =>
+      `Tiene ${counted(count, 'registro', 'registros')} sin enviar. Lo pendiente no se enviará hasta que vuelva a iniciar sesión en este dispositivo.`,
+    noWayBackOffline: 'No podrá volver a entrar hasta que haya conexión.',
+    wipesDevice: 'Se borrarán los datos descargados para consultar sin conexión.',
+  },
+  pt: {
+    title: 'Definições',
+    languageName: 'Português',
+    passkeys: 'Chaves de acesso',
+    passkeysHint: 'Entre sem esperar por um código',
+    autoRestock: 'Reposição automática',
+    autoRestockHint: 'Ao registar um implante nesta instituição, «Repor esta lente» aparece já marcado.',
+    autoRestockReadOnly: 'Só os cirurgiões e gestores da instituição a podem alterar.',
+    switchClient: 'Mudar de instituição',
+    clients: (count) => `Tem acesso a ${count} instituições`,
+    signOut: 'Terminar sessão',
+    signOutTitle: 'Terminar a sessão?',
+    unsentWork: (count) =>
+      `Tem ${counted(count, 'registo', 'registos')} por enviar. O que está pendente só será enviado quando voltar a iniciar sessão neste dispositivo.`,
+    noWayBackOffline: 'Só poderá voltar a entrar quando houver ligação.',
+    wipesDevice: 'Os dados transferidos para consulta sem ligação serão apagados.',
+  },
+});
