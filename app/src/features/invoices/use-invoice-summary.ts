@@ -1,0 +1,11 @@
+import { useRead } from '../../api';
+import { useStrings } from '../../i18n';
+import { strings } from './strings';
+
+export function useInvoiceSummary(): string | undefined {
+  const t = useStrings(strings);
+  const unpaid = useRead('countUnpaidInvoices', {}).data;
+  if (!unpaid) return undefined;
+  const statuses = (['open', 'overdue'] as const).filter((status) => unpaid[status] > 0);
+  return statuses.map((status) => t[status](unpaid[status])).join(' · ') || t.nothingUnpaid;
+}
