@@ -8,7 +8,6 @@ import { signInRefusals } from './routes/sign-in';
 import { surgeryRefusals } from './routes/surgeries';
 import { inventoryRefusals } from './routes/inventory';
 import { returnRefusals } from './routes/returns';
-import { invoiceRefusals } from './routes/invoices';
 import { repStockRefusals } from './routes/rep-stock';
 import { passkeyRefusals } from './routes/passkeys';
 import { shippingRefusals } from './routes/shipping';
@@ -64,7 +63,6 @@ export const refusals = {
   ...surgeryRefusals,
   ...inventoryRefusals,
   ...returnRefusals,
-  ...invoiceRefusals,
   ...repStockRefusals,
   ...passkeyRefusals,
   ...shippingRefusals,

@@ -11,7 +11,7 @@ import {
 import * as z from 'zod';
 import { saying } from '../field-errors';
 import { after, day, decimal, idOf, nothing, optionalText, pageOf, text } from '../fields';
-import { defineRefusals, defineRoutes } from '../route';
+import { defineRoutes } from '../route';
 
 const NUMBER_MAX_LENGTH = 60;
 const invoiceNumber = text(NUMBER_MAX_LENGTH);
@@ -145,5 +145,3 @@ export const invoiceRoutes = defineRoutes({
     output: { mediaType: 'application/pdf' },
   },
 });
-
-export const invoiceRefusals = defineRefusals({});
