@@ -25,6 +25,7 @@ export function DayField({
           byYear={byYear}
           onSelect={(day) => {
             onChange(day);
+            setBrowsedMonth(undefined);
             close();
           }}
         />
