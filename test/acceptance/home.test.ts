@@ -1,7 +1,10 @@
 import { browserForFile, screenshot, signIn, tap } from '../support/browser';
 import { buildClinic, buildUser } from '../support/clinic';
+import { eventually } from '../support/eventually';
 
 const { server, open } = browserForFile();
+
+const returnToApp = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 async function tilesOn(page) {
   await expect(page).toShow('Contacto');
@@ -21,7 +24,7 @@ test('check 1: with Surgeries and Profile only, the menu is exactly Surgeries, P
 });
 
 test('Contact opens the dialler and the mail app, and says so when the device cannot', async () => {
-  const clinic = await buildClinic(server);
+  const clinic = await buildClinic(server, { name: 'Hospital Universitario del Norte' });
   const page = await open(clinic.rep, { viewport: { width: 320, height: 800 } });
   await page.evaluate(() => {
     window.opened = [];
@@ -65,7 +68,7 @@ test('a user switches client without signing out, and loses one on being removed
   const south = await buildClinic(server, { modules: ['profile'] });
   const user = await buildUser(
     server,
-    [north, south].map(({ id }) => ({ clientId: id, role: 'surgeon' })),
+    [north, south].map(({ id }) => ({ clientId: id, role: 'nurse' })),
   );
   const removeFrom = ({ id }) =>
     server.db.deleteFrom('membership').where('clientId', '=', id).where('userId', '=', user.id).execute();
@@ -86,7 +89,14 @@ test('a user switches client without signing out, and loses one on being removed
   await removeFrom(south);
   await page.reload();
   await expect(page).toShow(north.name);
-  expect(await tilesOn(page)).toContain('Cirugías');
+  expect(await tilesOn(page)).toEqual([
+    'Cirugías',
+    'Lentes implantadas',
+    'Inventario',
+    'Devoluciones',
+    'Perfil',
+    'Contacto',
+  ]);
 
   await removeFrom(north);
   await page.reload();
@@ -108,7 +118,7 @@ test('a session that the server has ended leads back to sign-in', async () => {
   await expect(page).toShow('Predeterminada');
 
   await server.db.deleteFrom('session').where('userId', '=', manager.id).execute();
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await returnToApp(page);
 
   await expect(page).toShow('Su sesión ha terminado');
   await signIn(page, server, manager);
@@ -126,7 +136,6 @@ test('a sign-out made offline ends the session on the server at the next visit',
 
   await tap(page, 'Cerrar sesión');
   await expect(page).toShow('No podrá volver a entrar');
-  await screenshot(page, 'sign-out');
   await tap(page.getByRole('dialog'), 'Cerrar sesión');
   await expect(page).toShow('Enviar código');
   await page.close();
@@ -142,4 +151,30 @@ test('a sign-out made offline ends the session on the server at the next visit',
   await tap(nextVisit, 'Cerrar sesión');
   await expect(nextVisit).toShow('Enviar código');
   expect((await refresh()).status()).toBe(401);
+});
+
+test('signing out warns of unsent work, which goes out at the next sign-in', async () => {
+  const clinic = await buildClinic(server);
+  const page = await open(clinic.nurse, { path: '/surgeries' });
+  await tap(page, 'Nueva cirugía');
+  await page.getByLabel('Código de paciente').fill('P-0730');
+  await page.getByLabel('Quirófano').fill('Q3');
+  await page.getByRole('radio', { name: 'Ojo izquierdo' }).click();
+  await page.route('**/api/**', (route) => route.abort());
+  await returnToApp(page);
+  await tap(page, 'Guardar y enviar al conectar');
+  await expect(page).toShow('En espera');
+
+  await page.goto('/settings');
+  await tap(page, 'Cerrar sesión');
+  await expect(page).toShow('Tiene 1 registro sin enviar');
+  await screenshot(page, 'sign-out');
+  await tap(page.getByRole('dialog'), 'Cerrar sesión');
+  await expect(page).toShow('Enviar código');
+
+  await page.unrouteAll();
+  await signIn(page, server, clinic.nurse);
+  const today = { from: clinic.today(), to: clinic.today() };
+  const sent = await eventually(async () => (await clinic.nurse.call('listSurgeries', today)).items[0]);
+  expect(sent.patientRef).toBe('P-0730');
 });
