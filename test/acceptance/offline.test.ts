@@ -79,7 +79,7 @@ test('a refused draft gives its reason, holds back only its own order, and goes 
 
   await reconnect(page);
 
-  for (const text of ['Rechazado', 'No se ha encontrado', /^Enviado$/]) await expect(page).toShow(text);
+  for (const text of ['Rechazado', 'ya no figura como cirujano/a', /^Enviado$/]) await expect(page).toShow(text);
   await screenshot(page, 'outbox-refused');
   expect(await surgeriesOf(clinic)).toMatchObject([{ patientRef: 'HC-2' }]);
   await page.getByRole('button', { name: 'Editar' }).first().click();

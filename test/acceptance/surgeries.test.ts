@@ -70,6 +70,7 @@ test("the second of two editors sees the first one's change, keeps their own, an
   await expect(page).toShow('Quirófano 1 → Quirófano 3');
   expect((await read()).eye).toBe('OD');
   await screenshot(page, 'edit-conflict');
+  await tap(page, 'Revisar');
   await tap(page, 'Guardar');
   await expect(page).toShow('Por confirmar');
   await screenshot(page, 'confirm-plan');
@@ -131,6 +132,7 @@ test("a nurse books on one surgeon's list, is warned of a name, and finds the ro
   await page.getByLabel('Código de paciente').fill('HC-7');
   await tap(page, /^Guardar$/);
   await expect(page).toShow('HC-7 · OD');
+  await expect(page).not.toShow(othersSurgery.patientRef);
   await screenshot(page, 'calendar-surgeons');
   await page.reload();
 

@@ -16,5 +16,5 @@ export {
 } from './use-session';
 export { useUnsent, useUnsentCount, type UnsentShelf } from './use-unsent';
 export { useWrite, type Write } from './use-write';
-export { chooseClient, chooseLanguage, signIn, signOut } from './session-actions';
+export { chooseClient, chooseLanguage, readAgain, signIn, signOut } from './session-actions';
 export { v4 as newId } from 'uuid';

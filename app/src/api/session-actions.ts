@@ -59,3 +59,6 @@ export function chooseLanguage(language: Language): Thunk {
 
 /** Null goes back to the list of clients. */
 export const chooseClient = session.actions.clientChosen;
+
+/** After a write that `useWrite` did not send. */
+export const readAgain = session.actions.outdated;

@@ -73,6 +73,9 @@ export async function todaysList(demo: Demo): Promise<void> {
       productId: demo.product('Iris Trifocal', '29.50').id,
       injectorProductId: demo.product('Iris Inject').id,
     });
+    const backup = demo.product('Iris Trifocal', '29.00');
+    await surgeon.call('requestLens', { surgeryId, productId: backup.id, planRole: 'backup' });
     await book(demo, theatre, 7, '12:40');
+    await surgeon.call('cancelSurgery', { id: await book(demo, theatre, 7, '13:20'), version: 1 });
   }
 }

@@ -14,7 +14,7 @@ import { dayIn, laterOf, plusDays, primaryOf, type Product } from '@iol/domain';
 import { useState } from 'react';
 import { newId, useClient, useToday, useWrite } from '../../api';
 import { useAppNavigation, useForm, type Form } from '../../ui';
-import { ordersFor, useDraftToEdit, useOutbox, useSendOrKeep } from '../outbox';
+import { draftedPrimary, useDraftToEdit, useOutbox, useSendOrKeep } from '../outbox';
 
 export interface LensPurpose {
   surgery?: Surgery;
@@ -51,9 +51,8 @@ function usePrimaryBefore(draftId: string, surgery: Surgery | undefined): Produc
   const { unsent } = useOutbox();
   if (!surgery) return undefined;
   const place = unsent.findIndex(({ id }) => id === draftId);
-  const ahead = ordersFor(surgery.id, place < 0 ? unsent : unsent.slice(0, place));
-  const primaries = ahead.filter(({ input, failure }) => !failure && !input.planLineId && input.planRole !== 'backup');
-  return (primaries.at(-1) ?? primaryOf(surgery.plan))?.product;
+  const ahead = place < 0 ? unsent : unsent.slice(0, place);
+  return (draftedPrimary(surgery.id, ahead) ?? primaryOf(surgery.plan))?.product;
 }
 
 export function useLensRequest({ surgery, planLineId, draftId, catalogue, addresses }: LensRequestProps): LensRequest {

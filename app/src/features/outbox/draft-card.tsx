@@ -4,7 +4,19 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
-import { Badge, Card, FailureNotice, Fill, Row, Stack, SurgeryHeadingText, Text, type Icon, type Tone } from '../../ui';
+import {
+  Badge,
+  Card,
+  FailureNotice,
+  Fill,
+  Notice,
+  Row,
+  Stack,
+  SurgeryHeadingText,
+  Text,
+  type Icon,
+  type Tone,
+} from '../../ui';
 import { DraftActions } from './draft-actions';
 import { stateOf, waitsForSurgery, type Draft, type DraftState, type OrderDraft } from './drafts';
 import { strings } from './strings';
@@ -34,6 +46,14 @@ function OrderText({ draft }: { draft: OrderDraft }): ReactNode {
   );
 }
 
+/** Two of the server's refusals are too general to act on, and have one likely cause in a draft. */
+function RefusalNotice({ draft: { kind, failure } }: { draft: Draft }): ReactNode {
+  const t = useStrings(strings);
+  if (failure?.code === 'not_found') return <Notice tone="red" message={t.noLongerThere[kind]} />;
+  if (failure?.code === 'idempotency_key_reused') return <Notice tone="red" message={t.alreadyArrived} />;
+  return <FailureNotice failure={failure} />;
+}
+
 export function DraftCard({
   draft,
   onDiscard,
@@ -54,7 +74,7 @@ export function DraftCard({
         <OrderText draft={draft} />
       )}
       {children}
-      <FailureNotice failure={draft.failure} />
+      <RefusalNotice draft={draft} />
       {!draft.sentAt && <DraftActions draft={draft} onDiscard={onDiscard} />}
     </Card>
   );

@@ -30,6 +30,12 @@ export const stateOf = ({ sentAt, failure }: Draft): DraftState => (sentAt ? 'se
 export const ordersFor = (surgeryId: string, drafts: Draft[]): OrderDraft[] =>
   drafts.filter((draft) => draft.kind === 'order').filter(({ input }) => input.surgeryId === surgeryId);
 
+/** The waiting order whose lens will be the surgery's primary one. */
+export const draftedPrimary = (surgeryId: string, drafts: Draft[]): OrderDraft | undefined =>
+  ordersFor(surgeryId, drafts)
+    .filter(({ input, failure }) => !failure && !input.planLineId && input.planRole !== 'backup')
+    .at(-1);
+
 export const waitsForSurgery = (draft: Draft, unsent: Draft[]): boolean =>
   draft.kind === 'order' && unsent.some(({ id }) => id === draft.input.surgeryId);
 

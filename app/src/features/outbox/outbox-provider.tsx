@@ -8,8 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useAppDispatch, useIsOnline, useSession, useUnsent } from '../../api';
-import { session } from '../../api/session';
+import { readAgain, useAppDispatch, useIsOnline, useSession, useUnsent } from '../../api';
 import { nextToSend, type Draft } from './drafts';
 import { useDeliver } from './use-deliver';
 import { OutboxContext } from './use-outbox';
@@ -29,7 +28,7 @@ export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
   async function send(draft: Draft): Promise<void> {
     const queued = kept.current.find(({ id }) => id === draft.id);
     await deliver(draft);
-    dispatch(session.actions.outdated());
+    dispatch(readAgain());
     if (!queued || !isKept(queued)) return;
     const sentAt = new Date().toISOString();
     setSent((earlier) => [...earlier.filter(({ id }) => id !== draft.id), { ...draft, sentAt }]);

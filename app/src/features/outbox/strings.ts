@@ -10,6 +10,12 @@ export const strings = translations({
     forgetSent: 'Quitar lo enviado de la lista',
     kind: { surgery: 'Cirugía', order: 'Pedido' },
     state: { waiting: 'En espera', sent: 'Enviado', refused: 'Rechazado' },
+    noLongerThere: {
+      surgery: 'Quien iba a operar ya no figura como cirujano/a del centro.',
+      order: 'La dirección de entrega o la lente prevista ya no existe.',
+    },
+    alreadyArrived:
+      'El pedido ya se había enviado sin estos cambios. Descarte el borrador y revíselo en «Pedidos por fecha».',
     forShelf: 'Para el almacén',
     waitsForSurgery: 'Se enviará después de su cirugía.',
     edit: 'Editar',
@@ -26,6 +32,12 @@ export const strings = translations({
     forgetSent: 'Retirar da lista o que foi enviado',
     kind: { surgery: 'Cirurgia', order: 'Encomenda' },
     state: { waiting: 'Em espera', sent: 'Enviada', refused: 'Recusada' },
+    noLongerThere: {
+      surgery: 'Quem ia operar já não consta como cirurgião/ã da instituição.',
+      order: 'A morada de entrega ou a lente prevista já não existe.',
+    },
+    alreadyArrived:
+      'A encomenda já tinha sido enviada sem estas alterações. Descarte o rascunho e reveja-a em «Encomendas por data».',
     forShelf: 'Para o armazém',
     waitsForSurgery: 'Será enviada depois da sua cirurgia.',
     edit: 'Editar',

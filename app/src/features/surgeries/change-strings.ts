@@ -5,9 +5,10 @@ export const sentences = (parts: (string | false)[]): string => parts.filter(Boo
 /** The acts that change a surgery or its plan, and what follows from each. */
 export const changeStrings = translations({
   es: {
-    changedMeanwhile: 'La cirugía ha cambiado mientras la editaba:',
-    planChanged: 'Han cambiado sus lentes.',
-    inputKept: 'Lo que ha escrito se conserva. Revíselo y guarde.',
+    changedMeanwhile: 'La cirugía ha cambiado mientras la editaba',
+    lenses: 'Lentes',
+    review: 'Revisar',
+    inputKept: 'Lo que ha escrito se conserva, pero aún no se ha guardado.',
     planNeedsConfirming: 'Tendrá que confirmar de nuevo las lentes previstas.',
     ordersFollow: (count: number, day: string) =>
       `La entrega de ${counted(count, 'pedido', 'pedidos')} pasa al ${day}.`,
@@ -44,9 +45,10 @@ export const changeStrings = translations({
     removeResult: 'Dejará de estar prevista para esta cirugía.',
   },
   pt: {
-    changedMeanwhile: 'A cirurgia foi alterada enquanto a editava:',
-    planChanged: 'As lentes foram alteradas.',
-    inputKept: 'O que escreveu mantém-se. Reveja e guarde.',
+    changedMeanwhile: 'A cirurgia foi alterada enquanto a editava',
+    lenses: 'Lentes',
+    review: 'Rever',
+    inputKept: 'O que escreveu mantém-se, mas ainda não foi guardado.',
     planNeedsConfirming: 'Terá de voltar a confirmar as lentes previstas.',
     ordersFollow: (count, day) => `A entrega de ${counted(count, 'encomenda', 'encomendas')} passa para ${day}.`,
     shipmentComesLate: 'Uma encomenda que já está a caminho chega depois desse dia.',

@@ -1,14 +1,31 @@
 import type { Surgery } from '@iol/contract';
-import { dayIn, formatDay, formatInstant, isExpired, isSameEye, isUnshipped, ordersThatFollow } from '@iol/domain';
+import {
+  dayIn,
+  describeProduct,
+  formatDay,
+  formatInstant,
+  isExpired,
+  isSameEye,
+  isUnshipped,
+  ordersThatFollow,
+} from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient, useToday } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Notice } from '../../ui';
+import { Button, Card, Detail, Notice, Sheet, Text } from '../../ui';
 import { changeStrings, sentences } from './change-strings';
 import { strings } from './strings';
 import type { SurgeryValues } from './surgery-form';
 
-export function ChangedMeanwhile({ before, now }: { before: Surgery; now: Surgery }): ReactNode {
+export function ChangedMeanwhile({
+  before,
+  now,
+  onClose,
+}: {
+  before: Surgery;
+  now: Surgery;
+  onClose(): void;
+}): ReactNode {
   const t = useStrings(strings);
   const says = useStrings(changeStrings);
   const words = useWords();
@@ -19,16 +36,23 @@ export function ChangedMeanwhile({ before, now }: { before: Surgery; now: Surger
     [words.role.surgeon, ({ surgeonName }) => surgeonName ?? t.noSurgeon],
     [t.patientRef, ({ patientRef }) => patientRef],
     [t.eye, ({ eye }) => words.eye[eye]],
+    [t.notes, ({ notes }) => `«${notes}»`],
+    [says.lenses, ({ plan }) => plan.map(({ product }) => describeProduct(product)).join('; ') || t.noPlan],
     [t.surgery, ({ status }) => words.surgeryStatus[status]],
   ];
-  const lines = [
-    says.changedMeanwhile,
-    ...facts.map(([label, of]) => of(before) !== of(now) && `${label}: ${of(before)} → ${of(now)}`),
-    before.notes !== now.notes && `${t.notes}: «${now.notes}»`,
-    JSON.stringify(before.plan) !== JSON.stringify(now.plan) && says.planChanged,
-    says.inputKept,
-  ];
-  return <Notice tone="amber" message={lines.filter(Boolean).join('\n')} />;
+  const changed = facts.filter(([, of]) => of(before) !== of(now));
+  return (
+    <Sheet title={says.changedMeanwhile} onClose={onClose} footer={<Button label={says.review} onPress={onClose} />}>
+      {changed.length > 0 && (
+        <Card>
+          {changed.map(([label, of]) => (
+            <Detail key={label} label={label} value={`${of(before)} → ${of(now)}`} />
+          ))}
+        </Card>
+      )}
+      <Text>{says.inputKept}</Text>
+    </Sheet>
+  );
 }
 
 /** What saving would do to the plan and the orders. */

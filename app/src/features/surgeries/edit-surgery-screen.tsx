@@ -19,8 +19,7 @@ function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
   const saved = valuesOf(surgery, timeZone);
   const form = useForm(surgeryForm, saved);
   const update = useWrite('updateSurgery');
-  const [opened] = useState(surgery);
-  const hasChanged = opened.version !== version;
+  const [seen, setSeen] = useState(surgery);
 
   // A colleague's changes enter the fields that this user has left alone, so saving does not undo them.
   const merged = useRef(saved);
@@ -32,13 +31,18 @@ function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
   useLayoutEffect(() => merge(), [version]);
 
   const save = form.submit(async (values) => {
-    if ((await update.run({ ...detailsOf(values, timeZone), id, version })).ok) navigation.popTo('Surgery', { id });
+    if ((await update.run({ ...detailsOf(values, timeZone), id, version: seen.version })).ok)
+      navigation.popTo('Surgery', { id });
   });
+
+  function acknowledge(): void {
+    setSeen(surgery);
+    update.reset();
+  }
 
   const footer = (
     <>
-      {hasChanged && <ChangedMeanwhile before={opened} now={surgery} />}
-      {!(hasChanged && update.failure?.code === 'surgery_changed') && <FailureNotice failure={update.failure} />}
+      <FailureNotice failure={update.failure} />
       <EditConsequences surgery={surgery} values={{ ...saved, ...form.values }} />
       <Button label={common.save} busy={update.isPending} onPress={save} />
     </>
@@ -46,6 +50,9 @@ function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
   return (
     <Screen title={t.editSurgery} footer={footer}>
       <SurgeryFields form={form} surgeons={useSurgeons()} />
+      {seen.version !== version && !update.isPending && (
+        <ChangedMeanwhile before={seen} now={surgery} onClose={acknowledge} />
+      )}
       <LeaveGuard when={form.isDirty} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useSurgerySummary } from './use-surgeries';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    Surgeries: { day?: Day; tab?: 'orders' } | undefined;
+    Surgeries: { day?: Day; surgeonId?: string; tab?: 'orders' } | undefined;
     NewSurgery: { day?: Day; surgeonId?: string; draftId?: string; then?: 'scan' } | undefined;
     Surgery: { id: string };
     EditSurgery: { id: string };

@@ -58,7 +58,11 @@ function NewSurgeryForm({ lastRoom, ...params }: Props): ReactNode {
         setLastSaved(values.patientRef);
       } else if (draft) navigation.popTo('Surgery', { id });
       else if (params.then === 'scan') navigation.popTo('ScanImplant', { surgeryId: id });
-      else navigation.popTo('Surgeries', { day: values.day });
+      else
+        navigation.popTo('Surgeries', {
+          day: values.day,
+          surgeonId: params.surgeonId && (values.surgeonId ?? undefined),
+        });
     });
 
   const footer = (

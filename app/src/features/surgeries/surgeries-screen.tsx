@@ -18,7 +18,7 @@ export function SurgeriesScreen(params: ScreenProps<'Surgeries'>): ReactNode {
   const navigation = useAppNavigation();
   const [day, setDay] = useState(dayShape.catch(useToday()).parse(params.day));
   const [tab, setTab] = useState(tabs.find((each) => each === params.tab) ?? 'calendar');
-  const [surgeonId, setSurgeonId] = useState('');
+  const [surgeonId, setSurgeonId] = useState(params.surgeonId ?? '');
   const surgeries = useSurgeriesByDay(day);
   const orders = useOrdersOfMonth(day);
   const showsOrders = tab === 'orders';

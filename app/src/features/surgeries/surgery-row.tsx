@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import { Badge, Card, Fill, Row, Text, type Icon, type Tone } from '../../ui';
-import { DraftBadge, ordersFor, useOutbox } from '../outbox';
+import { DraftBadge, draftedPrimary, ordersFor, useOutbox } from '../outbox';
 import { strings } from './strings';
 
 const readinessLooks: Record<Readiness, { tone: Tone; icon: Icon }> = {
@@ -38,7 +38,8 @@ function StateBadge({ surgery }: { surgery: Surgery }): ReactNode {
 export function SurgeryRow({ surgery, onPress }: { surgery: Surgery; onPress(): void }): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const primary = primaryOf(surgery.plan);
+  const { unsent } = useOutbox();
+  const primary = primaryOf(surgery.plan) ?? draftedPrimary(surgery.id, unsent);
   return (
     <Card onPress={onPress}>
       <Row wrap>
