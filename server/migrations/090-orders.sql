@@ -14,6 +14,7 @@ create table lens_order (
   delivery_date date not null,
   address jsonb, -- A copy, so that past orders keep theirs. Null while a restock waits for one.
   status order_status not null default 'submitted',
+  rest_cancelled boolean not null default false, -- The supplier will ship no more of it.
   origin order_origin not null,
   created_at timestamptz not null,
   unique (client_id, id),
@@ -21,6 +22,7 @@ create table lens_order (
   foreign key (client_id, implant_id) references implant (client_id, id)
 );
 create index on lens_order (client_id, delivery_date, number);
+create index open_orders on lens_order (delivery_date, number) where status in ('submitted', 'confirmed', 'shipped');
 create index on lens_order (surgery_id) where surgery_id is not null;
 create index on lens_order (plan_line_id) where plan_line_id is not null;
 create index on lens_order (implant_id) where implant_id is not null;

@@ -10,8 +10,8 @@ interface Reader {
   clientName: string;
 }
 
-/** Words the mail for one reader. No patient data may go in it. */
-export type Compose = (reader: Reader) => Omit<Mail, 'to'>;
+/** Words the mail, or mails, for one reader. No patient data may go in them. */
+export type Compose = (reader: Reader) => Omit<Mail, 'to'> | Omit<Mail, 'to'>[];
 
 interface Recipient extends Omit<Reader, 'language'> {
   to: string;
@@ -23,10 +23,9 @@ interface Recipient extends Omit<Reader, 'language'> {
 export const languageOfCountry = { ES: 'es', PT: 'pt' } as const;
 
 function mailEach(scope: Scope, recipients: Recipient[], compose: Compose): Promise<void> {
-  const mails = recipients.map(({ to, locale, country, ...client }) => ({
-    to,
-    ...compose({ ...client, language: locale ?? languageOfCountry[country] }),
-  }));
+  const mails = recipients.flatMap(({ to, locale, country, ...client }) =>
+    [compose({ ...client, language: locale ?? languageOfCountry[country] })].flat().map((mail) => ({ to, ...mail })),
+  );
   return queueMails(scope, mails);
 }
 

@@ -1,4 +1,4 @@
-export { createUnits, type NewUnit } from './create-units';
+export { createUnits, reshipUnits, type NewUnit } from './create-units';
 export { lockTwins, lockUnits, lockUnitsOrTwins } from './lock-units';
 export { moveUnits, releaseHolds } from './move-units';
 export { isAvailable, selectUnits, type UnitQuery } from './select-units';

@@ -1,1 +1,2 @@
 export const shippingHandlers = {};
+export { enterStock } from './entry/enter-stock';

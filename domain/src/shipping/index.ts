@@ -1,0 +1,2 @@
+export * from './stock-entry';
+export * from './stock-entry-words';

@@ -1,0 +1,45 @@
+import {
+  stockLineFaults,
+  type StockEntryKind,
+  type StockLine,
+  type StockLineColumn,
+  type StockLineFault,
+} from '@iol/domain';
+import { sql } from 'kysely';
+import type { Scope } from '../../../scope';
+import { judgeLines, toCreate } from './judge-lines';
+import { writeLines } from './write-lines';
+
+export interface StockLineRefusal {
+  /** The line's place in the list given, from 0. */
+  index: number;
+  column: StockLineColumn;
+  reason: StockLineFault;
+  /** In the scope's language. */
+  message: string;
+}
+
+/** `created` and `unchanged` count lines, and `isNew` says which each one was. */
+export type StockEntryResult =
+  { ok: true; created: number; unchanged: number; isNew: boolean[] } | { ok: false; refusals: StockLineRefusal[] };
+
+/**
+ * The only way in for units, with the supplier's scope and the ids of real clients and products. If any line is
+ * refused, nothing is written. Lines that were entered before change nothing.
+ */
+export async function enterStock(scope: Scope, kind: StockEntryKind, lines: StockLine[]): Promise<StockEntryResult> {
+  // Units that do not exist yet have no row to lock.
+  await sql`select pg_advisory_xact_lock(hashtext('iol.stock-entry'))`.execute(scope.db);
+
+  const judged = await judgeLines(scope, kind, lines);
+  const refusals = judged.flatMap(({ verdict: reason }, index) => {
+    if (reason === 'created' || reason === 'unchanged') return [];
+    return { index, reason, column: stockLineFaults[reason].column, message: stockLineFaults[reason][scope.language] };
+  });
+  if (refusals.length > 0) return { ok: false, refusals };
+
+  const created = toCreate(judged);
+  if (created.length > 0) await writeLines(scope, kind, created);
+  const isNew = judged.map(({ verdict }) => verdict === 'created');
+  return { ok: true, created: created.length, unchanged: lines.length - created.length, isNew };
+}

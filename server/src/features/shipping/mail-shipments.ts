@@ -1,0 +1,49 @@
+import { counted, translations } from '@iol/domain';
+import { mailMembers } from '../../jobs/notify';
+import type { Scope } from '../../scope';
+
+const strings = translations({
+  es: {
+    units: (count: number) => counted(count, 'unidad', 'unidades'),
+    shipped: (document: string, units: string, client: string) => ({
+      subject: `Envío ${document} en camino`,
+      text: `Ha salido hacia ${client} el envío ${document}, con ${units}.`,
+    }),
+    cancelled: (document: string, units: string, client: string) => ({
+      subject: `Envío ${document} cancelado`,
+      text: `Se ha cancelado lo que quedaba por llegar a ${client} del envío ${document}: ${units}.`,
+    }),
+  },
+  pt: {
+    units: (count) => counted(count, 'unidade', 'unidades'),
+    shipped: (document, units, client) => ({
+      subject: `Envio ${document} a caminho`,
+      text: `Saiu para ${client} o envio ${document}, com ${units}.`,
+    }),
+    cancelled: (document, units, client) => ({
+      subject: `Envio ${document} cancelado`,
+      text: `Foi cancelado o que faltava chegar a ${client} do envio ${document}: ${units}.`,
+    }),
+  },
+});
+
+interface ShipmentNews {
+  clientId: string;
+  /** Its document. */
+  name: string;
+  units: number;
+}
+
+/** One mail a shipment, to each of its client's managers. */
+export function mailShipments(scope: Scope, news: 'shipped' | 'cancelled', shipments: ShipmentNews[]): Promise<void> {
+  const byClient = new Map<string, ShipmentNews[]>(shipments.map(({ clientId }) => [clientId, []]));
+  for (const shipment of shipments) byClient.get(shipment.clientId)?.push(shipment);
+
+  return mailMembers(scope, [...byClient.keys()], ['manager'], ({ clientId, clientName, language }) =>
+    (byClient.get(clientId) ?? []).map(({ name, units }) => {
+      const t = strings[language];
+      const { subject, text } = t[news](name, t.units(units), clientName);
+      return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}` };
+    }),
+  );
+}

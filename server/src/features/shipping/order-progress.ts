@@ -1,0 +1,65 @@
+import type { OrderToShip } from '@iol/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/fragments';
+import type { Scope } from '../../scope';
+
+// A unit that arrived damaged, or never did, is owed again.
+const servingLines = sql`from shipment_line line
+  where line.order_id = lens_order.id and line.outcome in ('in_transit', 'received')`;
+
+export const isOpenOrder = sql<boolean>`(lens_order.status in ('submitted', 'confirmed', 'shipped') and not rest_cancelled)`;
+
+/** How many units of the order's lens, or of its injector, are still to ship. */
+export function owedOf(product: 'productId' | 'injectorProductId'): RawBuilder<number> {
+  const id = sql.ref(`lensOrder.${product}`);
+  return sql`case when ${isOpenOrder} and ${id} is not null
+    then lens_order.qty - (select count(*)::integer ${servingLines} and line.product_id = ${id}) else 0 end`;
+}
+
+export const owesUnits = sql<boolean>`(${owedOf('productId')} + ${owedOf('injectorProductId')} > 0)`;
+
+/** Orders are locked after units, and read apart from the lock so that a shipment made meanwhile is seen. */
+async function lockOrders({ db }: Scope, which: RawBuilder<boolean>): Promise<void> {
+  await db.selectFrom('lensOrder').select('id').where(which).orderBy('id').forNoKeyUpdate().execute();
+}
+
+export async function lockOrdersToShip(
+  scope: Scope,
+  numbers: number[],
+): Promise<Map<number, OrderToShip & { id: string }>> {
+  if (numbers.length === 0) return new Map();
+  const which = sql<boolean>`number = any(${numbers}::bigint[])`;
+  await lockOrders(scope, which);
+  const orders = await scope.db
+    .selectFrom('lensOrder')
+    .select(['id', 'number', 'clientId', 'productId', 'injectorProductId', isOpenOrder.as('isOpen')])
+    .select([owedOf('productId').as('lenses'), owedOf('injectorProductId').as('injectors')])
+    .select(sql<boolean>`address is not null`.as('hasAddress'))
+    .where(which)
+    .execute();
+  return new Map(
+    orders.map(({ number, productId, injectorProductId, lenses, injectors, ...order }) => [
+      number,
+      { ...order, owed: { [productId]: lenses, ...(injectorProductId && { [injectorProductId]: injectors }) } },
+    ]),
+  );
+}
+
+/** Brings the orders' statuses in line with their shipments. One left with nothing waits again, if it is still wanted. */
+export async function settleOrders(scope: Scope, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await lockOrders(scope, sql`id = any(${ids})`);
+  const isUnwanted = sql`exists (select from surgery
+    where surgery.id = lens_order.surgery_id and (surgery.status = 'cancelled' or lens_order.plan_line_id is null))`;
+  await scope.db
+    .updateTable('lensOrder')
+    .set({
+      status: sql`case
+        when exists (select ${servingLines} and line.outcome = 'in_transit') then 'shipped'
+        when exists (select ${servingLines}) then case when ${owesUnits} and not ${isUnwanted} then 'shipped' else 'delivered' end
+        when rest_cancelled or ${isUnwanted} then 'cancelled'
+        else 'confirmed' end::order_status`,
+    })
+    .where('id', '=', anyOf(ids))
+    .execute();
+}
