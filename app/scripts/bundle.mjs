@@ -12,11 +12,13 @@ const cli = join(folderOf('react-native'), 'cli.js');
 const run = (program, ...args) => execFileSync(program, args, { stdio: 'inherit' });
 
 function sourcesOf(mapFile) {
-  const { sources, sourcesContent } = JSON.parse(readFileSync(mapFile, 'utf8'));
-  return sources.map((file, index) => ({
-    path: relative('..', file).replaceAll(sep, '/'),
-    code: sourcesContent[index],
-  }));
+  const { sections } = JSON.parse(readFileSync(mapFile, 'utf8'));
+  return sections.flatMap(({ map }) =>
+    map.sources.map((file, index) => ({
+      path: relative('..', file).replaceAll(sep, '/'),
+      code: map.sourcesContent[index],
+    })),
+  );
 }
 
 mkdirSync('dist/phone', { recursive: true });
