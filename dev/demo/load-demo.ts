@@ -7,6 +7,7 @@ import { insertCatalogue } from './catalogue';
 import { openDemo, present, type Demo } from './demo';
 import { openingStock } from './stories/opening-stock';
 import { pastImplants, todaysList } from './stories/operating-lists';
+import { repVisit } from './stories/rep-visit';
 import { returnStory } from './stories/returns';
 import { invoiceStory } from './stories/invoices';
 import { shippingStory } from './stories/shipping';
@@ -16,6 +17,7 @@ const stories: ((demo: Demo) => Promise<void>)[] = [
   // Played once, in this order, on a new database.
   openingStock,
   pastImplants,
+  repVisit,
   returnStory,
   invoiceStory,
   shippingStory,

@@ -59,7 +59,7 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   await screenshot(page, 'inventory-offline');
 });
 
-test('a power with many pages scrolls to its last unit, with no row over another', async () => {
+test('a power with many pages scrolls to its last unit, with no row over another, and keeps its place', async () => {
   const clinic = await buildClinic(server);
   await stockMany(server, clinic, clinic.lensProduct, 160, (n) => ({ serial: `Z${1000 + n}` }));
   const page = await open(clinic.manager, {
@@ -80,4 +80,9 @@ test('a power with many pages scrolls to its last unit, with no row over another
     return boxes.length > 3 && boxes.slice(1).every(({ top }, index) => Math.abs(top - boxes[index].bottom) <= 2);
   });
   await screenshot(page, 'inventory-long-pt');
+
+  await tap(page, 'Z1159');
+  await expect(page).toShow('Receção');
+  await tap(page, 'Voltar');
+  await expect(page).toShow('Z1158');
 });

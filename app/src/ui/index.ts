@@ -31,7 +31,7 @@ export { Screen } from './screen';
 export { Sheet } from './sheet';
 export { SurgeryHeadingText } from './surgery-heading';
 export { Text } from './text';
-export { radius, space, TARGET, themed, useColours, type Icon, type Tone } from './theme';
+export { radius, space, TARGET, themed, typography, useColours, type Icon, type Tone } from './theme';
 export { Touchable } from './touchable';
 export { useLabelText } from './use-label-text';
 export { VerdictCard, VerdictPart } from './verdict-card';

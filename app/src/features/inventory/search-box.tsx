@@ -3,8 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useStrings } from '../../i18n';
-import { radius, space, TARGET, themed, useColours, type Binding } from '../../ui';
-import { typography } from '../../ui/theme';
+import { radius, space, TARGET, themed, typography, useColours, type Binding } from '../../ui';
 import { strings } from './strings';
 
 type Props = Binding<string> & { onSubmit(): void; action: ReactNode };
@@ -49,6 +48,7 @@ const useStyles = themed((colours) => ({
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.xs,
+    borderRadius: radius.small,
     fontSize: typography.body.fontSize,
     color: colours.ink,
   },

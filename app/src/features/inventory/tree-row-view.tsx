@@ -8,9 +8,16 @@ import { Badge, Loaded, space, Spinner, TARGET, Text, Touchable, useColours } fr
 import { EntryRow } from './entry-row';
 import { MarkedLine, markTones } from './marks';
 import { strings } from './strings';
-import type { TreeNode, TreeRow } from './tree-rows';
+import type { TreeRow } from './tree-rows';
 
-function NodeRow({ node, isOpen, onPress }: { node: TreeNode; isOpen: boolean; onPress(): void }): ReactNode {
+const DIOPTRE_DEPTH = 3;
+
+function NodeRow({
+  node,
+  depth,
+  isOpen,
+  onPress,
+}: Extract<TreeRow, { type: 'node' }> & { onPress(): void }): ReactNode {
   const t = useStrings(strings);
   const { muted } = useColours();
   const { label, counts } = node;
@@ -33,7 +40,7 @@ function NodeRow({ node, isOpen, onPress }: { node: TreeNode; isOpen: boolean; o
           <Badge key={mark.label} {...mark} />
         ))}
       >
-        <Text variant={node.power ? 'body' : 'strong'}>{label}</Text>
+        <Text variant={depth === DIOPTRE_DEPTH ? 'body' : 'strong'}>{label}</Text>
       </MarkedLine>
       <Text variant="strong">{counts.count}</Text>
     </Touchable>

@@ -12,13 +12,14 @@ export interface ProductCount extends Optics, Required<StockCounts> {
 
 /** The counts of each product in each warehouse, in the tree's order, by the rule of `markOf`. */
 export async function countStock({ db, client, today }: ClientScope): Promise<ProductCount[]> {
+  // Behind a sub-select the client does not sway the planner, which then keeps one plan for all.
   const tally = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
     select product_id, warehouse_id, count(*)::int as held,
       count(*) filter (where status = 'pending_return')::int as pending,
       count(*) filter (where expiry < ${today} and status <> 'pending_return')::int as expired,
       count(*) filter (where expiry <= ${expiringUntil(today)} and expiry >= ${today} and status <> 'pending_return')::int as expiring
     from stock_item unit
-    where client_id = ${client.id} and status in ('in_stock', 'reserved', 'pending_return') and ${condition}
+    where client_id = (select ${client.id}::uuid) and status in ('in_stock', 'reserved', 'pending_return') and ${condition}
     group by product_id, warehouse_id)`;
 
   // Recalled units are counted apart and taken off, so that the rest never leave the index.
