@@ -17,7 +17,8 @@ function restoreWorkOf(userId: string): Thunk {
 /** Opens the app from what is saved, without waiting for the network. */
 export function restoreSession(): Thunk {
   return async (dispatch, _, { cache, backend, locale }) => {
-    const saved = (await cache.read<SavedSession>(SESSION_KEY))[SESSION_KEY];
+    // A phone's keychain can fail. The app then opens at sign-in, where it would have stayed blank.
+    const saved = (await cache.read<SavedSession>(SESSION_KEY).catch(() => undefined))?.[SESSION_KEY];
     if (saved?.me) {
       backend.resumeSession(saved.me.id);
       await dispatch(restoreWorkOf(saved.me.id));
