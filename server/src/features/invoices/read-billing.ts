@@ -75,12 +75,11 @@ export async function readRelatedDocuments(db: Db, keys: Key[], notes: BillableN
     )
     select id, client_id, number, type, issued_at, currency, total, replaces, corrects, (
       select coalesce(json_agg(json_build_object(
-        'position', position, 'note', note.number, 'qty', qty::text, 'unitPrice', unit_price::text
+        'position', position, 'qty', qty::text, 'unitPrice', unit_price::text,
+        -- As a join this scans every note for each invoice, until a large import's statistics are in.
+        'note', (select note.number from delivery_note note where note.id = delivery_note_id)
       ) order by position), '[]')
-      from invoice_line_note
-        join invoice_line using (invoice_id, position)
-        join delivery_note note on note.id = delivery_note_id
-      where invoice_id = invoice.id
+      from invoice_line_note join invoice_line using (invoice_id, position) where invoice_id = invoice.id
     ) as mentions
     from related join invoice using (client_id, number) order by arrival
   `.execute(db);
