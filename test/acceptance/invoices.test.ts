@@ -47,6 +47,7 @@ test('check 10: 30 months is an error; a valid range with status paid lists only
   await choose(page, spellDay(beforeYearEnd(18), 'es'));
   await expect(page).not.toShow('El periodo no puede superar');
   await tap(page, 'Ver facturas');
+  await expect(page).not.toShow('Ver facturas');
   await choose(page, 'Pagadas');
 
   for (const text of ['Suma · 4 documentos', '1450,30 €', 'F-101']) await expect(page).toShow(text);

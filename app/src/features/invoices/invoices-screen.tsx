@@ -1,11 +1,11 @@
 import type { InvoiceFilter, Output } from '@iol/contract';
-import { formatMoney, invoiceRangesOn, invoiceStatuses } from '@iol/domain';
+import { formatMoney, invoiceRangesOn } from '@iol/domain';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { usePages, useToday } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
-import { Button, Card, EmptyState, Loaded, LongList, Screen, Segmented, Text } from '../../ui';
-import { FilterCard } from './filter-card';
+import { Button, Card, EmptyState, Loaded, LongList, Screen, Text } from '../../ui';
+import { FilterBar } from './filter-bar';
 import { FigureRow, InvoiceRow } from './invoice-row';
 import { strings } from './strings';
 
@@ -42,17 +42,7 @@ export function InvoicesScreen(): ReactNode {
       title={useWords().module.invoices}
       read={read}
       fixed={read.data?.count !== 0}
-      pinned={
-        <>
-          <FilterCard filter={filter} onChange={setFilter} />
-          <Segmented
-            label={t.status}
-            options={(['all', ...invoiceStatuses] as const).map((value) => ({ value, label: t.statuses[value] }))}
-            value={filter.status ?? 'all'}
-            onChange={(status) => setFilter({ ...filter, status: status === 'all' ? undefined : status })}
-          />
-        </>
-      }
+      pinned={<FilterBar filter={filter} onChange={setFilter} />}
       footer={read.data && read.data.count > 0 && <Sums list={read.data} />}
     >
       <Loaded read={read}>

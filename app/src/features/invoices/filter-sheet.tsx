@@ -1,36 +1,25 @@
 import { invoiceFilterShape, type InvoiceFilter } from '@iol/contract';
-import { formatDay, invoicePeriodOf, invoicePeriods, invoiceRangesOn, invoiceTypes } from '@iol/domain';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { invoicePeriodOf, invoicePeriods, invoiceRangesOn, invoiceStatuses, invoiceTypes } from '@iol/domain';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../api';
 import { useStrings } from '../../i18n';
-import {
-  Button,
-  DayField,
-  Field,
-  Fill,
-  ListCard,
-  ListRow,
-  Row,
-  Segmented,
-  Sheet,
-  Text,
-  TextField,
-  useForm,
-} from '../../ui';
+import { Button, DayField, Field, Fill, Row, Segmented, Sheet, TextField, useForm } from '../../ui';
+import { FilterChoice } from './filter-choice';
 import { strings } from './strings';
 
-interface Props {
+export interface FilterProps {
   filter: InvoiceFilter;
   onChange(filter: InvoiceFilter): void;
 }
 
-function FilterSheet({ filter, onChange, onClose }: Props & { onClose(): void }): ReactNode {
+export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
   const t = useStrings(strings);
   const today = useToday();
   const ranges = invoiceRangesOn(today);
   const periodLabels = { ...t.shortPeriods, thisYear: today.slice(0, 4), lastYear: ranges.lastYear.to.slice(0, 4) };
   const form = useForm(invoiceFilterShape, { ...ranges.recent, ...filter });
+  // The form would read "all", which is no value, as its first value.
+  const [status, setStatus] = useState(filter.status);
   const [type, setType] = useState(filter.type);
 
   function show(chosen: InvoiceFilter): void {
@@ -38,7 +27,7 @@ function FilterSheet({ filter, onChange, onClose }: Props & { onClose(): void })
     onClose();
   }
 
-  const apply = form.submit(({ from, to, status, number }) => {
+  const apply = form.submit(({ from, to, number }) => {
     const range = invoicePeriodOf({ from, to }, today) === 'recent' ? {} : { from, to };
     show({ ...range, status, type, number: number || undefined });
   });
@@ -65,44 +54,20 @@ function FilterSheet({ filter, onChange, onClose }: Props & { onClose(): void })
           <DayField byYear label={t.to} {...form.field('to')} />
         </Fill>
       </Row>
-      <Field label={t.type}>
-        <Segmented
-          label={t.type}
-          options={(['all', ...invoiceTypes] as const).map((value) => ({ value, label: t.types[value] }))}
-          value={type ?? 'all'}
-          onChange={(chosen) => setType(chosen === 'all' ? undefined : chosen)}
+      <Field label={t.status}>
+        <FilterChoice
+          label={t.status}
+          values={invoiceStatuses}
+          labels={t.statuses}
+          value={status}
+          onChange={setStatus}
         />
+      </Field>
+      <Field label={t.type}>
+        <FilterChoice label={t.type} values={invoiceTypes} labels={t.types} value={type} onChange={setType} />
       </Field>
       <TextField label={t.number} hint={t.numberHint} kind="reference" onSubmit={apply} {...form.field('number')} />
       {Object.values(filter).some(Boolean) && <Button look="plain" label={t.clear} onPress={() => show({})} />}
     </Sheet>
-  );
-}
-
-/** Says which invoices are listed, and opens the form that changes it. */
-export function FilterCard({ filter, onChange }: Props): ReactNode {
-  const t = useStrings(strings);
-  const today = useToday();
-  const [isOpen, setOpen] = useState(false);
-  const { from, to, type, number } = { ...invoiceRangesOn(today).recent, ...filter };
-  const period = invoicePeriodOf({ from, to }, today);
-  const terms = [`${formatDay(from)} – ${formatDay(to)}`, type && t.types[type], number && t.numbered(number)];
-  return (
-    <>
-      <ListCard>
-        <ListRow
-          icon={CalendarDays}
-          title={period ? t.periods[period] : t.chosenDates}
-          subtitle={terms.filter(Boolean).join(' · ')}
-          trailing={
-            <Text variant="label" colour="brand">
-              {t.filters}
-            </Text>
-          }
-          onPress={() => setOpen(true)}
-        />
-      </ListCard>
-      {isOpen && <FilterSheet filter={filter} onChange={onChange} onClose={() => setOpen(false)} />}
-    </>
   );
 }
