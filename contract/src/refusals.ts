@@ -6,7 +6,6 @@ import { orderRefusals } from './routes/orders';
 import { planRefusals } from './routes/plans';
 import { signInRefusals } from './routes/sign-in';
 import { surgeryRefusals } from './routes/surgeries';
-import { inventoryRefusals } from './routes/inventory';
 import { returnRefusals } from './routes/returns';
 import { repStockRefusals } from './routes/rep-stock';
 import { passkeyRefusals } from './routes/passkeys';
@@ -61,7 +60,6 @@ export const refusals = {
   ...planRefusals,
   ...signInRefusals,
   ...surgeryRefusals,
-  ...inventoryRefusals,
   ...returnRefusals,
   ...repStockRefusals,
   ...passkeyRefusals,

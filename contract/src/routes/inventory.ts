@@ -1,7 +1,7 @@
 import { MAX_CODE_LENGTH, permissions, productKinds, stockEventTypes, unitStatuses } from '@iol/domain';
 import * as z from 'zod';
 import { after, decimal, idOf, instant, nothing, pageOf, text } from '../fields';
-import { defineRefusals, defineRoutes } from '../route';
+import { defineRoutes } from '../route';
 import { unitShape } from '../shapes';
 
 // Marks that are zero are left out, which halves the tree.
@@ -83,5 +83,3 @@ export const inventoryRoutes = defineRoutes({
     output: stockEntry.extend({ history: z.array(unitEvent) }),
   },
 });
-
-export const inventoryRefusals = defineRefusals({});
