@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { signIn, useAppDispatch, useAttempt, useCall } from '../../api';
 import { useStrings } from '../../i18n';
 import { usePorts, type PasskeyMishap } from '../../ports';
-import { Button, FailureNotice, Notice } from '../../ui';
+import { Button, Divider, FailureNotice, Notice } from '../../ui';
 import { strings } from './strings';
 
 export function PasskeyButton(): ReactNode {
@@ -33,6 +33,7 @@ export function PasskeyButton(): ReactNode {
       {mishap &&
         (mishap === 'dismissed' ? <Notice message={t.noPasskey} /> : <Notice tone="red" message={t.passkeyFailed} />)}
       <FailureNotice failure={signingIn.failure} />
+      <Divider />
     </>
   );
 }

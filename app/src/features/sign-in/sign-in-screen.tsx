@@ -42,14 +42,8 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
   const send = form.submit(async (input) => (await sendCode.run(input)).ok && onSent(input.email));
 
   return (
-    <Frame
-      footer={
-        <>
-          <Button label={t.sendCode} busy={sendCode.isPending} onPress={send} />
-          <PasskeyButton />
-        </>
-      }
-    >
+    <Frame footer={<Button label={t.sendCode} busy={sendCode.isPending} onPress={send} />}>
+      <PasskeyButton />
       <TextField label={t.email} hint={t.emailHint} kind="email" onSubmit={send} {...form.field('email')} />
       <FailureNotice failure={sendCode.failure ?? (wasRefused ? { code: 'unauthenticated' } : undefined)} />
     </Frame>

@@ -23,6 +23,7 @@ export async function startAddingPasskey(scope: UserScope): Answer<'startAddingP
     rp: { id: relyingPartyId(settings), name: settings.SUPPLIER_NAME },
     user: { id: userHandleOf(actor.id), name: email, displayName: actor.name },
     pubKeyCredParams: ALGORITHMS.map((alg) => ({ type, alg })),
+    // No `transports`: react-native-passkey cannot decode a list of them on iOS.
     excludeCredentials: credentialIds.map((id) => ({ type, id })),
     authenticatorSelection: { residentKey: 'required', requireResidentKey: true, userVerification: 'required' },
     attestation: 'none',
