@@ -6,6 +6,7 @@ export * from './client/key-keeper';
 export * from './client/request';
 export * from './field-errors';
 export * from './fields';
+export * from './monitoring';
 export * from './refusals';
 export * from './route';
 export * from './routes';

@@ -1,3 +1,4 @@
+import type { BugsnagSettings } from '@iol/contract';
 import * as z from 'zod';
 
 const isTimeZone = (name: string): boolean => Intl.supportedValuesOf('timeZone').includes(name);
@@ -7,6 +8,11 @@ const fingerprint = z
   .trim()
   .toUpperCase()
   .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'Expected SHA-256 fingerprints such as 14:6D:…:E5, separated by commas');
+
+const bugsnagKey = z
+  .string()
+  .regex(/^[0-9a-f]{32}$/i, 'Expected 32 hexadecimal digits')
+  .optional();
 
 const settingsShape = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://user:password@host/database'),
@@ -31,6 +37,9 @@ const settingsShape = z.object({
     .transform((list) => list.split(','))
     .pipe(z.array(fingerprint))
     .default([]),
+  BUGSNAG_SERVER_KEY: bugsnagKey,
+  BUGSNAG_BROWSER_KEY: bugsnagKey,
+  BUGSNAG_ENDPOINT: z.url({ protocol: /^https?$/ }).default('https://notify.bugsnag.com'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -47,4 +56,13 @@ export function readSettings(environment: Record<string, string | undefined>): S
   if (result.success) return result.data;
   const faults = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new SetupError(['Mend these settings, in the environment or in .env:', ...faults].join('\n'));
+}
+
+/** Null without that key, and then nothing is reported. */
+export function bugsnagFor(
+  key: 'BUGSNAG_SERVER_KEY' | 'BUGSNAG_BROWSER_KEY',
+  settings: Settings,
+): BugsnagSettings | null {
+  const apiKey = settings[key];
+  return apiKey ? { apiKey, endpoint: settings.BUGSNAG_ENDPOINT } : null;
 }

@@ -40,9 +40,9 @@ function withValueAt(input, path, value) {
 
 const routesWhere = (matches) => Object.entries(routes).filter(([, { access }]) => matches(access));
 
-test('only sign-in, the health check and the API description are public', () => {
+test('only sign-in, the health check, the monitor settings and the API description are public', () => {
   const publicPaths = routesWhere((access) => access === 'public').map(([, { path }]) => path);
-  expect(publicPaths.filter((path) => !path.startsWith('/auth/'))).toEqual(['/health', '/openapi.json']);
+  expect(publicPaths.filter((path) => !path.startsWith('/auth/'))).toEqual(['/health', '/monitoring', '/openapi.json']);
 });
 
 test.each(routesWhere((access) => access === 'user'))('%s is for signed-in people', async (name) => {

@@ -8,13 +8,14 @@ import {
   type Output,
   type RouteName,
 } from '@iol/contract';
+import { reportSurprise } from './report-surprise';
 import { session, type Thunk } from './session';
 
 const rightsHaveChanged: FailureCode[] = ['not_a_member', 'module_disabled', 'no_access'];
 
 /** Every exchange with the server passes here, so that what it tells of the connection and the session is heard. */
 export function exchange<Result>(run: (backend: Backend, options: CallOptions) => Promise<Result>): Thunk<Result> {
-  return async (dispatch, getState, { backend }) => {
+  return async (dispatch, getState, { backend, monitor }) => {
     const { me, clientId, language } = getState().session;
     const noteConnection = (isOnline: boolean): void => {
       if (getState().session.isOnline !== isOnline) dispatch(session.actions.connectionChanged(isOnline));
@@ -24,6 +25,7 @@ export function exchange<Result>(run: (backend: Backend, options: CallOptions) =
       noteConnection(true);
       return result;
     } catch (error) {
+      reportSurprise(monitor, error);
       const failure = failureOf(error);
       noteConnection(!isUnreachable(failure));
       const isSameUser = me && me.id === getState().session.me?.id;

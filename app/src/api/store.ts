@@ -11,6 +11,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Ports } from '../ports';
 import { reads, type ReadKey } from './reads';
+import { reportSurprise } from './report-surprise';
 import { eraseReads, readsPrefix, type SavedRead } from './saved-reads';
 import { session, type SavedSession } from './session';
 import { SESSION_KEY } from './session-actions';
@@ -22,8 +23,10 @@ export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Ports, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
-function persistence({ cache, backend }: Ports): Middleware {
-  const { startListening, middleware } = createListenerMiddleware<AppState>();
+function persistence({ cache, backend, monitor }: Ports): Middleware {
+  const { startListening, middleware } = createListenerMiddleware<AppState>({
+    onError: (error) => reportSurprise(monitor, error),
+  });
   const { profileLoaded, clientChosen, languageChosen, languageSaved, ended } = session.actions;
 
   startListening({

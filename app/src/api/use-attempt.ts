@@ -1,5 +1,7 @@
 import { failureOf, type Failure } from '@iol/contract';
 import { useRef, useState } from 'react';
+import { usePorts } from '../ports';
+import { reportSurprise } from './report-surprise';
 
 export type Result<Value> = { ok: true; value: Value } | { ok: false; failure?: Failure };
 
@@ -13,6 +15,7 @@ export interface Attempt<Given, Value> {
 
 export function useAttempt<Given, Value>(act: (given: Given) => Promise<Value>): Attempt<Given, Value> {
   const [{ isPending, failure }, setState] = useState<{ isPending: boolean; failure?: Failure }>({ isPending: false });
+  const { monitor } = usePorts();
   const isRunning = useRef(false);
 
   async function run(given: Given): Promise<Result<Value>> {
@@ -21,7 +24,10 @@ export function useAttempt<Given, Value>(act: (given: Given) => Promise<Value>):
     setState({ isPending: true });
     const result = await act(given).then(
       (value): Result<Value> => ({ ok: true, value }),
-      (error): Result<Value> => ({ ok: false, failure: failureOf(error) }),
+      (error): Result<Value> => {
+        reportSurprise(monitor, error);
+        return { ok: false, failure: failureOf(error) };
+      },
     );
     isRunning.current = false;
     setState({ isPending: false, failure: result.ok ? undefined : result.failure });

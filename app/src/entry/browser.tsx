@@ -1,10 +1,11 @@
-import { appRoutes, createHttpBackend } from '@iol/contract';
+import { appRoutes, createHttpBackend, systemRoutes } from '@iol/contract';
 import { createRoot } from 'react-dom/client';
 import { browserHaptics, browserLocale, browserNetwork } from '../adapters/browser/device';
 import { downloadedDocuments } from '../adapters/browser/documents';
 import { indexedCache } from '../adapters/browser/indexed-cache';
 import { onKeyboardScan } from '../adapters/browser/keyboard-scanner';
 import { browserPasskeys } from '../adapters/browser/passkeys';
+import { browserMonitor } from '../adapters/browser/monitor';
 import { createCamera, openWebcam, type OpenStream } from '../adapters/browser/webcam';
 import type { Ports } from '../ports';
 import { createApp } from '../shell/create-app';
@@ -19,6 +20,7 @@ export function browserPorts(openStream: OpenStream = openWebcam): Ports {
     haptics: browserHaptics,
     locale: browserLocale,
     network: browserNetwork,
+    monitor: browserMonitor(createHttpBackend({ routes: systemRoutes, serverUrl: location.origin })),
     links: { prefixes: [location.origin] },
   };
 }

@@ -3,6 +3,7 @@ import { appRoutes, createHttpBackend } from '@iol/contract';
 import { useState, type ReactNode } from 'react';
 import { phoneScanner } from '../adapters/phone/camera';
 import { phoneHaptics, phoneLocale, phoneNetwork } from '../adapters/phone/device';
+import { phoneMonitor } from '../adapters/phone/monitor';
 import { phonePasskeys } from '../adapters/phone/passkeys';
 import { phoneCache, phoneDocuments, secretInKeychain } from '../adapters/phone/storage';
 import type { Ports } from '../ports';
@@ -15,8 +16,10 @@ interface BuildSettings {
   isMonitored: boolean;
 }
 
-function phonePorts({ serverUrl }: BuildSettings): Ports {
+function phonePorts({ serverUrl, isMonitored }: BuildSettings): Ports {
   return {
+    // First, so that it hears of a fault in starting the others.
+    monitor: phoneMonitor(isMonitored),
     backend: createHttpBackend({ routes: appRoutes, serverUrl, secureStore: secretInKeychain('refresh-token') }),
     scanner: phoneScanner,
     cache: phoneCache(),

@@ -5,8 +5,9 @@ import type {
   PasskeyAttestation,
   PasskeyCreationOptions,
   PasskeyRequestOptions,
+  Reporter,
 } from '@iol/contract';
-import type { Language, VerdictColour } from '@iol/domain';
+import type { Language, ProductKind, Reason, VerdictColour } from '@iol/domain';
 import { createContext, use, type ComponentType } from 'react';
 
 export interface SeenCode {
@@ -71,6 +72,20 @@ export interface Network {
   onChange(listener: (connected: boolean) => void): () => void;
 }
 
+/** Codes only: nothing of the label, the surgery or the patient. */
+export interface ScanOutcome {
+  kind: ProductKind;
+  verdict: VerdictColour | 'queued';
+  reason: Reason | null;
+}
+
+export interface Monitor {
+  identify(reporter: Reporter): void;
+  report(error: unknown, kind: 'crash' | 'handled'): void;
+  /** A breadcrumb, which goes out with the next report. */
+  noteScan(outcome: ScanOutcome): void;
+}
+
 export interface Links {
   prefixes: string[];
   /** Where the browser build lives, when not at the root. */
@@ -86,6 +101,7 @@ export interface Ports {
   haptics: Haptics;
   locale: Locale;
   network: Network;
+  monitor: Monitor;
   links: Links;
 }
 

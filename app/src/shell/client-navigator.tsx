@@ -3,18 +3,24 @@ import { checkAccess } from '@iol/domain';
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Lock from 'lucide-react-native/icons/lock';
-import { lazy, Suspense, type FunctionComponent, type ReactNode } from 'react';
+import { lazy, Suspense, type ComponentType, type FunctionComponent, type ReactNode } from 'react';
 import { useClient } from '../api';
 import { useLanguage } from '../i18n';
 import type { Links } from '../ports';
 import { EmptyState, Screen, Spinner, type ScreenDefinition } from '../ui';
+import { Recoverable } from './error-screen';
 import { features } from './features';
 
 export const Stack = createNativeStackNavigator();
 
 /** A URL or a deep link reaches any screen, so each one checks its own permission. */
 function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ route: { params?: object } }> {
-  const Content = lazy(async () => ({ default: await load() }));
+  const onDemand = (): ComponentType => lazy(async () => ({ default: await load() }));
+  let Content = onDemand();
+  // `lazy` remembers a failed download, so trying again needs a new one.
+  const forget = (): void => void (Content = onDemand());
+  const Latest = (params: object): ReactNode => <Content {...params} />;
+
   return function GuardedScreen({ route }) {
     const client = useClient();
     const code = checkAccess(permission, client);
@@ -28,9 +34,15 @@ function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ ro
     }
     // The key starts the screen afresh when a link names another record.
     return (
-      <Suspense fallback={<Spinner />}>
-        <Content key={JSON.stringify(route.params)} {...route.params} />
-      </Suspense>
+      <Recoverable
+        key={JSON.stringify(route.params)}
+        onCrash={forget}
+        frame={(apology) => <Screen title={client.clientName}>{apology}</Screen>}
+      >
+        <Suspense fallback={<Spinner />}>
+          <Latest {...route.params} />
+        </Suspense>
+      </Recoverable>
     );
   };
 }

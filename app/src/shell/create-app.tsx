@@ -5,13 +5,16 @@ import { restoreSession } from '../api/session-actions';
 import { createStore } from '../api/store';
 import { PortsContext, type Ports } from '../ports';
 import { FeaturesContext } from '../ui';
+import { Recoverable } from './error-screen';
 import { features } from './features';
+import { identifyToMonitor } from './identify-to-monitor';
 import { keepInTouch } from './keep-in-touch';
 import { Root } from './root';
 
 /** The whole app, given the outside world by an entry point. */
 export function createApp(ports: Ports): ComponentType {
   const store = createStore(ports);
+  identifyToMonitor(store, ports.monitor);
 
   return function App() {
     useEffect(() => {
@@ -24,7 +27,9 @@ export function createApp(ports: Ports): ComponentType {
         <FeaturesContext value={features}>
           <Provider store={store}>
             <SafeAreaProvider>
-              <Root />
+              <Recoverable>
+                <Root />
+              </Recoverable>
             </SafeAreaProvider>
           </Provider>
         </FeaturesContext>

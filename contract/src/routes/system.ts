@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { nothing } from '../fields';
+import { bugsnagSettings } from '../monitoring';
 import { defineRoutes } from '../route';
 
 export const systemRoutes = defineRoutes({
@@ -10,6 +11,14 @@ export const systemRoutes = defineRoutes({
     access: 'public',
     input: nothing,
     output: z.object({ ok: z.literal(true) }),
+  },
+  getMonitoring: {
+    method: 'GET',
+    path: '/monitoring',
+    summary: 'Where a browser reports its errors, if anywhere',
+    access: 'public',
+    input: nothing,
+    output: z.object({ bugsnag: bugsnagSettings.nullable() }),
   },
   describeApi: {
     method: 'GET',

@@ -1,14 +1,17 @@
 import { diskFiles } from '../adapters/disk-files';
 import { jsonLog } from '../adapters/json-log';
+import { serverMonitor } from '../adapters/monitor';
 import { smtpMailer } from '../adapters/smtp-mailer';
 import type { Ports } from '../ports';
-import type { Settings } from '../settings';
+import { bugsnagFor, type Settings } from '../settings';
 
 export function realPorts(settings: Settings): Ports {
+  const log = jsonLog(settings.LOG_LEVEL);
   return {
     mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: diskFiles(settings.FILES_DIR),
     clock: { now: () => new Date() },
-    log: jsonLog(settings.LOG_LEVEL),
+    log,
+    monitor: serverMonitor(bugsnagFor('BUGSNAG_SERVER_KEY', settings), log),
   };
 }

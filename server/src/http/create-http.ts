@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import { routes, type Route, type RouteName } from '@iol/contract';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
 import { refuse, type Runtime } from '../scope';
+import { bugsnagFor } from '../settings';
 import type { Handlers } from './handler';
 import { refusalFor, sendRefusal } from './send-answer';
 import { serveRoute, type ServedRoute } from './serve-route';
@@ -22,8 +23,10 @@ export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstanc
   http.decorateRequest('caller', null);
   http.decorateRequest('language', null);
 
+  const bugsnag = bugsnagFor('BUGSNAG_BROWSER_KEY', runtime.settings);
+  const connectSrc = bugsnag ? ["'self'", new URL(bugsnag.endpoint).origin] : ["'self'"];
   // The barcode decoder is WebAssembly. Upgrading requests would break an installation served over plain HTTP.
-  const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], upgradeInsecureRequests: null };
+  const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], connectSrc, upgradeInsecureRequests: null };
   http.register(helmet, { contentSecurityPolicy: { directives } });
 
   // The route's pattern and not the URL, so that nothing a user typed reaches the log.
@@ -36,6 +39,9 @@ export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstanc
   http.setErrorHandler((err: FastifyError, request, reply) => {
     const code = refusalFor(err);
     if (code === 'internal_error' || code === 'unavailable') request.log.error({ err }, 'request failed');
+    const { caller } = request;
+    if (code === 'internal_error')
+      runtime.ports.monitor.report(err, { userId: caller?.claims.sub, clientId: caller?.clientId });
     return sendRefusal(reply, refuse(code));
   });
 

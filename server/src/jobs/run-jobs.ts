@@ -12,7 +12,7 @@ export interface ScheduledJob {
 
 /** Works the queue until the function it returns is called. */
 export async function runJobs(runtime: Runtime, scheduled: Record<string, ScheduledJob>): Promise<() => Promise<void>> {
-  const { log, mail } = runtime.ports;
+  const { log, mail, monitor } = runtime.ports;
   const taskList: TaskList = { [SEND_MAIL]: (payload) => mail.send(payload as Mail) };
   for (const [name, job] of Object.entries(scheduled)) taskList[name] = () => job.run(runtime);
 
@@ -24,6 +24,10 @@ export async function runJobs(runtime: Runtime, scheduled: Record<string, Schedu
     concurrency: 2,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[String(level) === 'error' ? 'error' : 'debug'](message)),
+  });
+  runner.events.on('job:error', ({ job, error }) => {
+    // A mail server that is away is no surprise until the last try.
+    if (job.task_identifier !== SEND_MAIL || job.attempts >= job.max_attempts) monitor.report(error);
   });
 
   return async () => {

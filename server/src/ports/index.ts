@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Reporter } from '@iol/contract';
 import type { Logger } from 'pino';
 
 export interface Mail {
@@ -21,9 +22,14 @@ export interface Clock {
   now(): Date;
 }
 
+export interface Monitor {
+  report(error: unknown, reporter?: Reporter): void;
+}
+
 export interface Ports {
   mail: Mailer;
   files: FileStore;
   clock: Clock;
   log: Logger;
+  monitor: Monitor;
 }

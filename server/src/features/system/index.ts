@@ -1,5 +1,6 @@
 import { checkHealth } from './check-health';
 import { describeApi } from './describe-api';
+import { getMonitoring } from './get-monitoring';
 
-export const systemHandlers = { checkHealth, describeApi };
+export const systemHandlers = { checkHealth, describeApi, getMonitoring };
 export { purgeExpired } from './purge-expired';

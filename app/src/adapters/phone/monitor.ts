@@ -1,0 +1,11 @@
+import Bugsnag from '@bugsnag/react-native';
+import { isOurBreadcrumb, scrubReport } from '@iol/contract';
+import type { Monitor } from '../../ports';
+import { bugsnagMonitor } from '../bugsnag-monitor';
+
+/** The native side starts first, and only with a key. Starting this side without it would throw. */
+export function phoneMonitor(hasKey: boolean): Monitor {
+  if (!hasKey) return bugsnagMonitor(() => undefined);
+  const client = Bugsnag.start({ onError: scrubReport, onBreadcrumb: isOurBreadcrumb });
+  return bugsnagMonitor((act) => act(client));
+}
