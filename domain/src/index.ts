@@ -2,6 +2,7 @@ export * from './access';
 export * from './address';
 export * from './dates';
 export * from './implants/check-implant';
+export * from './implants/check-offline';
 export * from './implants/verdict';
 export * from './labels/gtin';
 export * from './labels/identify-unit';

@@ -1,7 +1,7 @@
 import { overridableReasons, permissions, reasons, warnings } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { idOf, optionalText, text } from '../fields';
+import { idOf, instant, optionalText, text } from '../fields';
 import { defineRoutes } from '../route';
 import { productShape, unitShape } from '../shapes';
 import { identifiedShape, scannedCode } from './scans';
@@ -19,6 +19,11 @@ const scanCheck = identifiedShape.extend({
   planned: productShape.nullable().describe('Its primary lens'),
   plannedUnit: unitShape.nullable().describe('After a refusal, where the primary lens is on the shelf'),
   heldFor: surgeryHeadingShape.nullable().describe('The other surgery that the unit is reserved for'),
+  recorded: z
+    .object({ deliveryNoteId: z.guid().nullable(), scannedByName: z.string(), implantedAt: instant })
+    .nullable()
+    .describe('Set when the register already has this lens on this surgery'),
+  checkedAt: instant,
 });
 export type ScanCheck = z.infer<typeof scanCheck>;
 
@@ -47,6 +52,7 @@ export const implantRoutes = defineRoutes({
       .object({
         surgeryId: idOf('surgery'),
         surgeryVersion: z.int32().optional(),
+        scannedAt: instant.optional().describe('The time for the register. By default now, and never later'),
         lensSerial: optionalText(48).nullish(),
         lensItemId: idOf('unit').nullish(),
         injectorSerial: optionalText(48).nullish(),

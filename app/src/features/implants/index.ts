@@ -1,11 +1,12 @@
 import { permissions, words } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { Feature } from '../../ui';
-import { OpenSurgeriesCard, useImplantSummary } from './open-surgeries-card';
+import { ImplantsHomeCard } from './home-card';
+import { useImplantSummary } from './open-surgeries-card';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    ScanImplant: { surgeryId?: string } | undefined;
+    ScanImplant: { surgeryId?: string; scanId?: string } | undefined;
   }
 }
 
@@ -23,5 +24,5 @@ export const implants: Feature = {
     title: (language) => words[language].module.implants,
     useSummary: useImplantSummary,
   },
-  homeCard: { permission: permissions.implants, Component: OpenSurgeriesCard },
+  homeCard: { permission: permissions.implants, Component: ImplantsHomeCard },
 };

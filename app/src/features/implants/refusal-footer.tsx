@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '../../i18n';
 import { Button, Sheet, TextField, useForm } from '../../ui';
-import type { Checked } from './scan-flow';
+import { refusalsOf } from './scan-flow';
 import { strings } from './strings';
 import type { ScanFlowControls } from './use-scan-flow';
 
@@ -24,16 +24,16 @@ function OverrideSheet({ onOverride, onClose }: { onOverride(reason: string): vo
   );
 }
 
-export function RefusalFooter({ flow: { lens, awaited }, send }: ScanFlowControls): ReactNode {
+export function RefusalFooter({ flow: { lens, isChecking }, send, restart }: ScanFlowControls): ReactNode {
   const t = useStrings(strings);
   // Tied to one verdict, so that a scan behind the open sheet cannot inherit the reason.
-  const [overriding, setOverriding] = useState<Checked>();
-  const mayOverride = !awaited && Boolean(lens?.check.overridable.length);
+  const [overriding, setOverriding] = useState<string>();
+  const mayOverride = !isChecking && Boolean(lens?.check?.overridable.length);
   return (
     <>
-      {mayOverride && <Button look="plain" label={t.override} onPress={() => setOverriding(lens)} />}
-      <Button icon={ScanLine} label={t.scanAnother} onPress={() => send({ type: 'restarted' })} />
-      {mayOverride && overriding === lens && (
+      {mayOverride && <Button look="plain" label={t.override} onPress={() => setOverriding(refusalsOf(lens))} />}
+      <Button icon={ScanLine} label={t.scanAnother} onPress={restart} />
+      {overriding === refusalsOf(lens) && (
         <OverrideSheet
           onOverride={(reason) => send({ type: 'overridden', reason })}
           onClose={() => setOverriding(undefined)}

@@ -1,41 +1,34 @@
-import { isUnreachable } from '@iol/contract';
-import { describeProduct } from '@iol/domain';
+import type { ScanCheck } from '@iol/contract';
+import { describeProduct, type ProductKind } from '@iol/domain';
 import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
-import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, CandidateList, FailureNotice, ListCard, ListRow, Notice, Spinner, useLabelText } from '../../ui';
-import { stepOf, type Checked } from './scan-flow';
+import { useIsOnline } from '../../api';
+import { useStrings } from '../../i18n';
+import { Button, CandidateList, ListCard, ListRow, Spinner, useLabelText } from '../../ui';
+import { AlreadyRecorded } from './already-recorded';
+import { QueuedScan } from './queued-scan';
+import { stepOf } from './read-flow';
 import { strings } from './strings';
 import type { ScanFlowControls } from './use-scan-flow';
 import { InjectorVerdict, LensVerdict } from './verdict-cards';
 
-export function ScanResults({ flow, check, send }: ScanFlowControls): ReactNode {
+export function ScanResults(controls: ScanFlowControls): ReactNode {
   const t = useStrings(strings);
-  const common = useCommonStrings();
   const labelText = useLabelText();
-  const { lens, injector, awaited } = flow;
+  const isOnline = useIsOnline();
+  const { flow, pick, restart } = controls;
+  const lens = flow.lens?.check;
+  const injector = flow.injector?.check;
   const step = stepOf(flow);
 
-  if (awaited?.failure) {
-    return (
-      <>
-        {isUnreachable(awaited.failure) ? (
-          <Notice tone="amber" message={t.connectionNeeded} />
-        ) : (
-          <FailureNotice failure={awaited.failure} />
-        )}
-        <Button look="secondary" label={common.tryAgain} onPress={() => check(awaited.scan)} />
-      </>
-    );
-  }
-  if (awaited) return <Spinner />;
+  if (flow.isChecking && (isOnline || step !== 'queued')) return <Spinner />;
+  if (step === 'queued' || step === 'inDoubt') return <QueuedScan {...controls} />;
   if (!lens) return null;
+  if (step === 'recorded') return <AlreadyRecorded check={lens} />;
 
-  const choiceFor = ({ scan, check: { candidates } }: Checked): ReactNode =>
-    candidates.length > 0 && (
-      <CandidateList candidates={candidates} onPick={({ id }) => check({ ...scan, pickedItemId: id })} />
-    );
-  const { item, plannedUnit } = lens.check;
+  const choiceFor = (place: ProductKind, { candidates }: ScanCheck): ReactNode =>
+    candidates.length > 0 && <CandidateList candidates={candidates} onPick={({ id }) => pick(place, id)} />;
+  const { item, plannedUnit } = lens;
 
   // What was refused as the injector may have been an unknown lens, so no green stays beside it.
   if (item && injector && step === 'injector') {
@@ -44,13 +37,13 @@ export function ScanResults({ flow, check, send }: ScanFlowControls): ReactNode 
         <ListCard>
           <ListRow title={describeProduct(item.product)} subtitle={labelText(item)} />
         </ListCard>
-        {choiceFor(injector) || <InjectorVerdict check={injector.check} />}
+        {choiceFor('injector', injector) || <InjectorVerdict check={injector} />}
       </>
     );
   }
   return (
     <>
-      {choiceFor(lens) || <LensVerdict check={lens.check} overrideReason={flow.overrideReason} />}
+      {choiceFor('lens', lens) || <LensVerdict check={lens} overrideReason={flow.overrideReason} />}
       {step === 'refused' && plannedUnit && plannedUnit.id !== item?.id && (
         <ListCard>
           <ListRow
@@ -60,8 +53,8 @@ export function ScanResults({ flow, check, send }: ScanFlowControls): ReactNode 
           />
         </ListCard>
       )}
-      {step === 'confirm' && injector && <InjectorVerdict check={injector.check} />}
-      {step === 'confirm' && <Button look="plain" label={t.scanAnother} onPress={() => send({ type: 'restarted' })} />}
+      {step === 'confirm' && injector && <InjectorVerdict check={injector} />}
+      {step === 'confirm' && !flow.sent && <Button look="plain" label={t.scanAnother} onPress={restart} />}
     </>
   );
 }

@@ -1,57 +1,126 @@
-import { failureOf } from '@iol/contract';
-import { colourOf } from '@iol/domain';
-import { useRef, useState } from 'react';
-import { useCall } from '../../api';
-import { usePorts } from '../../ports';
-import { acceptedLens, advance, type FlowEvent, type ScanFlow, type ScanInput } from './scan-flow';
+import { failureOf, surgeryHeadingShape, type Failure, type Surgery } from '@iol/contract';
+import { colourOf, MAX_CODE_LENGTH, placeOffline, type ProductKind } from '@iol/domain';
+import { useEffect, useEffectEvent } from 'react';
+import { newId, useCall, useIsOnline, useSession } from '../../api';
+import { usePorts, type ScanOutcome } from '../../ports';
+import { verdictOn, verdictsAgain, type CheckScan } from './ask-verdict';
+import { keptOf, stepOf } from './read-flow';
+import type { Checked, FlowEvent, KeptScan, Scan, ScanInput } from './scan-flow';
+import { useKeptFlow, useKeptScans, type KeptFlow } from './use-kept-flow';
+import { useOfflineCheck, type OfflineCheck } from './use-offline-check';
+import { useTurns } from './use-turns';
 
-export interface ScanFlowControls {
-  flow: ScanFlow;
-  check(scan: ScanInput): void;
-  send(event: FlowEvent): void;
+export interface ScanFlowControls extends Pick<KeptFlow, 'flow' | 'isUnsaved' | 'send' | 'latest'> {
+  offline: OfflineCheck;
+  isOnScreen(): boolean;
+  check(input: ScanInput): void;
+  pick(place: ProductKind, itemId: string): void;
+  recheck(): void;
+  resume(kept: KeptScan): void;
+  /** Clears the screen for another lens. A kept scan stays kept. */
+  restart(): void;
+  discard(id: string): void;
 }
 
-export function useScanFlow(surgeryId: string): ScanFlowControls {
+const OFFLINE: Failure = { code: 'offline' };
+
+const outcomeOf = (kind: ProductKind, { check }: Checked): ScanOutcome => ({
+  kind,
+  verdict: colourOf(check),
+  reason: check.reason,
+});
+
+export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): ScanFlowControls {
   const call = useCall();
-  const { haptics } = usePorts();
-  const [flow, setFlow] = useState<ScanFlow>({});
-  const latest = useRef(flow);
-  const queue = useRef(Promise.resolve());
+  const { haptics, monitor } = usePorts();
+  const { drop } = useKeptScans();
+  const isOnline = useIsOnline();
+  const offline = useOfflineCheck(surgery);
+  const { flow, isUnsaved, latest, send, keep } = useKeptFlow(resumedId);
+  const { inTurn, isLast, isOnScreen } = useTurns();
+  const ask: CheckScan = (input) => call('checkScan', input);
 
-  function send(event: FlowEvent): void {
-    latest.current = advance(latest.current, event);
-    setFlow(latest.current);
+  function announce(outcome: ScanOutcome): void {
+    monitor.noteScan(outcome);
+    const colour = outcome.verdict === 'queued' ? (outcome.reason ? 'red' : 'amber') : outcome.verdict;
+    // By now the hand may hold another box, or the screen show another patient.
+    if (colour !== 'green' || (isLast() && isOnScreen())) haptics.signal(colour);
   }
 
-  async function verdictOn(scan: ScanInput): Promise<FlowEvent> {
-    const lens = acceptedLens(latest.current);
-    if (lens && !lens.product.preloaded) {
-      const check = await call('checkScan', { ...scan, lensItemId: lens.id });
-      const units = check.item ? [check.item] : check.candidates;
-      if (units.length === 0 || units.some(({ product }) => product.kind === 'injector'))
-        return { type: 'injectorChecked', checked: { scan, check } };
-      // Another barcode of the same box adds nothing to a lens that was read whole.
-      const wasReadWhole = !latest.current.lens?.check.warnings.includes('compare_with_box');
-      if (wasReadWhole && check.reason !== 'label_mismatch' && units.every(({ id }) => id === lens.id))
-        return { type: 'sameLensSeen' };
+  function queue(scan: Scan, failure: Failure): void {
+    const before = keptOf(latest()) ? latest() : {};
+    const { lens, injector } = offline.verdictsOf(before);
+    const place = placeOffline(offline.glimpseOf({ scan }), lens, injector);
+    // A code that gives way to the real injector may have been a lens.
+    const displaced = place === 'injector' && !injector?.product && before.injector?.scan;
+    if (displaced) void keep({ id: displaced.id, lens: displaced });
+
+    void send({ type: 'queued', scan, place, failure });
+    if (place !== 'repeat')
+      announce({ kind: place, verdict: 'queued', reason: offline.verdictsOf(latest())[place]?.reason ?? null });
+  }
+
+  async function check(scan: Scan): Promise<void> {
+    if (latest().sent) return;
+    if (!isOnline || stepOf(latest()) === 'queued') return queue(scan, latest().failure ?? OFFLINE);
+    void send({ type: 'checking' });
+    try {
+      const event = await verdictOn(ask, latest(), scan, offline.glimpseOf({ scan }).product?.kind === 'lens');
+      void send(event);
+      if ('checked' in event) announce(outcomeOf(event.type === 'lensChecked' ? 'lens' : 'injector', event.checked));
+    } catch (error) {
+      queue(scan, failureOf(error));
     }
-    // A lens shown in place of the injector takes the first one's place, and gets its own verdict.
-    return { type: 'lensChecked', checked: { scan, check: await call('checkScan', { ...scan, surgeryId }) } };
   }
 
-  // In turn, because a fast hand scans the injector before the lens has its verdict.
-  function check(scan: ScanInput): void {
-    queue.current = queue.current.then(async () => {
-      send({ type: 'scanned', scan });
-      const event = await verdictOn(scan).catch((error): FlowEvent => ({
-        type: 'failed',
-        scan,
-        failure: failureOf(error),
-      }));
-      send(event);
-      if (event.type !== 'sameLensSeen') haptics.signal('checked' in event ? colourOf(event.checked.check) : 'red');
-    });
+  async function recheck(first?: FlowEvent): Promise<void> {
+    if (first) void send(first);
+    const { lens, injector, sent } = latest();
+    if (!lens || sent) return;
+    void send({ type: 'checking' });
+    try {
+      for (const event of await verdictsAgain(ask, lens.scan, injector?.scan)) {
+        void send(event);
+        if ('checked' in event) monitor.noteScan(outcomeOf('lens', event.checked));
+      }
+      if (stepOf(latest()) === 'refused') haptics.signal('red');
+    } catch (error) {
+      void send({ type: 'failed', failure: failureOf(error) });
+    }
   }
 
-  return { flow, check, send };
+  // A verdict stands only while the server could take it back: a plan changes, a lot is recalled.
+  const review = useEffectEvent(() =>
+    inTurn(async () => {
+      if (keptOf(latest()) && !latest().sent) await (isOnline ? recheck() : send({ type: 'failed', failure: OFFLINE }));
+    }),
+  );
+  const revision = useSession((session) => session.revision);
+  useEffect(() => review(), [revision, isOnline]);
+
+  return {
+    flow,
+    isUnsaved,
+    offline,
+    latest,
+    send,
+    isOnScreen,
+    check(input) {
+      // Too long to be a label, so it is unreadable.
+      const code = input.code.length > MAX_CODE_LENGTH ? '' : input.code;
+      const scan = {
+        id: newId(),
+        at: new Date().toISOString(),
+        surgery: surgeryHeadingShape.parse(surgery),
+        input: { ...input, code },
+      };
+      inTurn(() => check(scan));
+    },
+    pick: (place, itemId) => inTurn(() => recheck({ type: 'picked', place, itemId })),
+    recheck: () => inTurn(() => recheck()),
+    resume: (kept) => inTurn(() => recheck({ type: 'resumed', kept })),
+    restart: () => inTurn(() => send({ type: 'restarted' })),
+    discard: (id) =>
+      inTurn(() => Promise.all([latest().lens?.scan.id === id && send({ type: 'restarted' }), drop([id])])),
+  };
 }

@@ -5,7 +5,7 @@ import { useStrings, useWords } from '../../i18n';
 import { SurgeryHeadingText, Text, useLabelText, VerdictCard, VerdictPart } from '../../ui';
 import { strings } from './strings';
 
-function OpticsText({ optics, wrong = [] }: { optics: Optics; wrong?: (keyof Optics)[] }): ReactNode {
+export function OpticsText({ optics, wrong = [] }: { optics: Optics; wrong?: (keyof Optics)[] }): ReactNode {
   const colourFor = (part: keyof Optics): 'red' | 'ink' => (wrong.includes(part) ? 'red' : 'ink');
   const cylinder = formatCylinder(optics.cylinder);
   return (
@@ -24,6 +24,15 @@ function OpticsText({ optics, wrong = [] }: { optics: Optics; wrong?: (keyof Opt
         </Text>
       ) : null}
     </>
+  );
+}
+
+export function PlannedPart({ planned }: { planned: Optics }): ReactNode {
+  return (
+    <VerdictPart>
+      <Text variant="caption">{useStrings(strings).planned}</Text>
+      <OpticsText optics={planned} />
+    </VerdictPart>
   );
 }
 
@@ -62,12 +71,7 @@ export function LensVerdict({ check, overrideReason }: { check: ScanCheck; overr
           {overrideReason ? <Text variant="label">{`${t.overridden}: ${overrideReason}`}</Text> : null}
         </VerdictPart>
       )}
-      {planned && differences.length > 0 && !overrideReason && (
-        <VerdictPart>
-          <Text variant="caption">{t.planned}</Text>
-          <OpticsText optics={planned} />
-        </VerdictPart>
-      )}
+      {planned && differences.length > 0 && !overrideReason && <PlannedPart planned={planned} />}
       {heldFor && (
         <VerdictPart>
           <Text variant="label">{t.heldFor}</Text>

@@ -6,6 +6,7 @@ import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { identify } from '../scans';
 import { findSurgeryToCheck } from '../surgeries';
+import { findRecorded } from './find-recorded';
 
 const headingOf = ({ id, startsAt, room, patientRef, eye }: SurgeryHeading): SurgeryHeading => ({
   id,
@@ -47,9 +48,10 @@ export async function checkScan(scope: ClientScope, input: Given<'checkScan'>): 
 
   const { item, candidates } = scanned;
   const planned = (surgery && primaryOf(surgery.plan)?.product) ?? null;
-  const [holder, plannedUnit] = await Promise.all([
+  const [holder, plannedUnit, recorded] = await Promise.all([
     item?.heldFor && item.heldFor !== surgery?.id ? findSurgeryToCheck(scope, item.heldFor) : null,
     surgery && planned && !lens && !verdict.ok ? findOnShelf(scope, planned, surgery.id) : null,
+    surgery && item && verdict.reason === 'already_used' ? findRecorded(scope, item.id, surgery.id) : null,
   ]);
 
   return accept({
@@ -60,5 +62,7 @@ export async function checkScan(scope: ClientScope, input: Given<'checkScan'>): 
     planned,
     plannedUnit: plannedUnit ?? null,
     heldFor: holder ? headingOf(holder) : null,
+    recorded,
+    checkedAt: scope.now,
   });
 }

@@ -137,3 +137,30 @@ test('a serial that two lenses share is ambiguous', async () => {
 
   expect(answer).toEqual({ ok: false, reason: 'ambiguous', deliveryNoteId: null });
 });
+
+async function recordedAfter(scannedAt) {
+  const clinic = await buildClinic(server);
+  const { surgery, lens, confirmation } = await clinic.prepareImplant();
+  const { deliveryNoteId } = await clinic.nurse.call('confirmImplant', { ...confirmation, scannedAt });
+  const checkOn = ({ id }) => clinic.surgeon.call('checkScan', { code: lens.serial, surgeryId: id });
+  return { clinic, deliveryNoteId, checkOn, ...(await checkOn(surgery)) };
+}
+
+test("the register takes the scan's time, and the lens then reads as recorded on that surgery alone", async () => {
+  const { clinic, deliveryNoteId, recorded, checkOn } = await recordedAfter('2024-03-05T10:15:00+01:00');
+
+  expect(recorded).toEqual({
+    deliveryNoteId,
+    scannedByName: clinic.nurse.fullName,
+    implantedAt: '2024-03-05T09:15:00.000Z',
+  });
+  expect(await checkOn(await clinic.schedule())).toMatchObject({ reason: 'already_used', recorded: null });
+});
+
+test('a scan dated in the future is recorded as now', async () => {
+  const before = server.clock.now().getTime();
+  const { recorded, checkedAt } = await recordedAfter('2199-01-01T00:00:00Z');
+
+  expect(Date.parse(recorded.implantedAt)).toBeGreaterThanOrEqual(before);
+  expect(Date.parse(recorded.implantedAt)).toBeLessThanOrEqual(Date.parse(checkedAt));
+});

@@ -32,7 +32,13 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
   await changeSurgery(scope, surgery.id, { status: 'done' });
 
   const override = { refusals: verdict.overridable, reason: input.overrideReason };
-  const implantId = await recordImplant(scope, { surgery, lens: lens.item, injector: injector?.item, override });
+  const implantId = await recordImplant(scope, {
+    surgery,
+    lens: lens.item,
+    injector: injector?.item,
+    scannedAt: input.scannedAt,
+    override,
+  });
   if (input.restock ?? scope.client.autoRestock) {
     await orderRestock(scope, {
       implantId,

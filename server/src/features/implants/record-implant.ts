@@ -1,17 +1,19 @@
 import type { Surgery } from '@iol/contract';
 import type { OverridableReason, Unit } from '@iol/domain';
+import { min } from 'date-fns/min';
 import type { ClientScope } from '../../scope';
 
 interface NewImplant {
   surgery: Surgery;
   lens: Unit;
   injector?: Unit | null;
+  scannedAt?: string;
   override: { refusals: OverridableReason[]; reason?: string | null };
 }
 
 export async function recordImplant(
   scope: ClientScope,
-  { surgery, lens, injector, override }: NewImplant,
+  { surgery, lens, injector, scannedAt = scope.now, override }: NewImplant,
 ): Promise<string> {
   const clientId = scope.client.id;
   const { id } = await scope.db
@@ -25,7 +27,8 @@ export async function recordImplant(
       surgeonName: surgery.surgeonName,
       scannedBy: scope.actor.id,
       scannedByName: scope.actor.name,
-      implantedAt: scope.now,
+      // A device's clock may run ahead.
+      implantedAt: min([scannedAt, scope.now]).toISOString(),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
