@@ -36,11 +36,11 @@ export default {
       displayName: 'app',
       roots: ['app/src'],
       transform: {
+        '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: './app/babel.config.js' }],
         ...nativePreset.transform,
-        '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: './app/babel.config.js' }],
       },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|react-redux|@reduxjs|immer|uuid))',
+        'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|react-redux|@reduxjs|immer|uuid|lucide|react-error-boundary))',
       ],
     },
   ],

@@ -1,0 +1,121 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { sql } from 'kysely';
+import { startBugsnagReceiver } from '../stand-ins/bugsnag-receiver';
+import { browserForFile, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { buildClinic } from '../support/clinic';
+import { eventually } from '../support/eventually';
+
+const settings = { BUGSNAG_BROWSER_KEY: 'b'.repeat(32), BUGSNAG_SERVER_KEY: 'a'.repeat(32) };
+let bugsnag;
+beforeAll(async () => {
+  bugsnag = await startBugsnagReceiver();
+  settings.BUGSNAG_ENDPOINT = bugsnag.url;
+});
+beforeEach(() => void bugsnag.reports.splice(0));
+afterAll(() => bugsnag.close());
+
+const { server, open } = browserForFile({ settings });
+
+const nextReport = () => eventually(() => bugsnag.reports.shift());
+
+test('a crash in the browser is reported with its scan outcomes and two ids, and nothing else of the user', async () => {
+  const clinic = await buildClinic(server);
+  const { surgery, lens } = await clinic.prepareImplant();
+  const page = await open(clinic.nurse);
+  await tap(page, 'Escanear lente');
+  await expect(page).toShow('Escribir serie');
+  await scanByKeyboard(page, lens);
+  await expect(page).toShow('Lente correcta');
+
+  await page.evaluate((patientRef) => {
+    console.log(patientRef);
+    dispatchEvent(
+      new ErrorEvent('error', { lineno: 1, error: new Error(`Cannot read "${patientRef}" at ${location.href}`) }),
+    );
+  }, surgery.patientRef);
+
+  const report = await nextReport();
+  const [event] = report.events;
+  expect(report.apiKey).toBe(settings.BUGSNAG_BROWSER_KEY);
+  expect(event).toMatchObject({ unhandled: true, exceptions: [{ message: 'Cannot read … at …' }] });
+  expect([event.user, event.metaData, event.request]).toEqual([
+    { id: clinic.nurse.id },
+    { client: { id: clinic.id } },
+    { clientIp: '[REDACTED]' },
+  ]);
+  expect(event.breadcrumbs).toMatchObject([{ name: 'Scan', metaData: { kind: 'lens', verdict: 'green' } }]);
+  for (const secret of [surgery.patientRef, surgery.id, lens.serial, clinic.nurse.email])
+    expect(JSON.stringify(report)).not.toContain(secret);
+});
+
+test('a screen that cannot be drawn is reported, and the user can go on', async () => {
+  const clinic = await buildClinic(server);
+  const { lens } = await clinic.prepareImplant();
+  const page = await open(clinic.nurse);
+  await tap(page, 'Escanear lente');
+  await expect(page).toShow('Escribir serie');
+  const garble = async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), candidates: null } });
+  await page.route('**/scans/check', garble, { times: 1 });
+
+  await scanByKeyboard(page, lens);
+
+  await expect(page).toShow('No se ha podido mostrar esta pantalla');
+  await screenshot(page, 'error-screen');
+  expect((await nextReport()).events).toMatchObject([{ unhandled: true, exceptions: [{ errorClass: 'TypeError' }] }]);
+  await tap(page, 'Reintentar');
+  await tap(page, lens.serial);
+  await expect(page).toShowVerdict('green', 'Lente correcta');
+});
+
+test('without a key the browser never fetches the SDK', async () => {
+  const page = await open(null);
+  const scripts = [];
+  await page.route('**/api/monitoring', (route) => route.fulfill({ json: { bugsnag: null } }));
+  await page.goto('about:blank');
+  page.on('request', (request) => scripts.push(request.url()));
+
+  await page.goto('/', { waitUntil: 'networkidle' });
+  expect(scripts.filter((url) => /bugsnag/i.test(url))).toEqual([]);
+
+  await page.unroute('**/api/monitoring');
+  await Promise.all([page.waitForRequest(/bugsnag/i), page.reload()]);
+});
+
+test("the server reports a fault without the request or PostgreSQL's row, and no refusal", async () => {
+  const clinic = await buildClinic(server);
+  await sql`alter table surgery add constraint broken check (room <> 'Sala reservada')`.execute(server.db);
+  const surgery = { startsAt: new Date().toISOString(), room: 'Sala reservada', patientRef: 'P-SECRETO', eye: 'OD' };
+
+  expect(await clinic.rep.refusal('createSurgery', surgery)).toBe('no_access');
+  expect(await clinic.nurse.refusal('createSurgery', surgery)).toBe('internal_error');
+
+  const report = await nextReport();
+  const [event] = report.events;
+  expect(report.apiKey).toBe(settings.BUGSNAG_SERVER_KEY);
+  expect([event.user, event.metaData, event.request, event.breadcrumbs]).toEqual([
+    { id: clinic.nurse.id },
+    { client: { id: clinic.id } },
+    {},
+    [],
+  ]);
+  expect(JSON.stringify(report)).not.toMatch(/Sala reservada|P-SECRETO|Failing row|127\.0\.0\.1|\/api\//);
+  expect(bugsnag.reports).toEqual([]);
+});
+
+test('a rejection that nobody handles is reported, and still ends the server', async () => {
+  const program = `
+    import { jsonLog } from './server/src/adapters/json-log';
+    import { serverMonitor } from './server/src/adapters/monitor';
+    serverMonitor({ apiKey: '${settings.BUGSNAG_SERVER_KEY}', endpoint: '${bugsnag.url}' }, jsonLog('silent'));
+    Promise.reject(new Error('Forgotten'));`;
+
+  const [code] = await once(
+    spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '--eval', program]),
+    'exit',
+  );
+
+  expect(code).toBe(1);
+  expect(bugsnag.reports).toMatchObject([{ events: [{ unhandled: true, exceptions: [{ message: 'Forgotten' }] }] }]);
+});
