@@ -1,7 +1,7 @@
 import nativePreset from '@react-native/jest-preset';
 
 // These are ES modules or call `import()`, so Jest cannot load them untransformed.
-const esmOnly = ['@fastify/cookie', '@fastify/static', 'content-disposition', 'cookie'];
+const esmOnly = ['@fastify/cookie', '@fastify/static', 'content-disposition', 'cookie', 'saxen'];
 const underPdfkit = '@noble/\\w+|fontkit|brotli|dfa|linebreak|unicode-(properties|trie)';
 
 const inNode = {

@@ -24,3 +24,4 @@ export * from './invoices';
 export * from './rep-stock';
 export * from './shipping';
 export * from './losses';
+export * from './imports';
