@@ -1,8 +1,10 @@
 import '../adapters/phone/random-values';
 import { appRoutes, createHttpBackend } from '@iol/contract';
 import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { phoneScanner } from '../adapters/phone/camera';
 import { phoneHaptics, phoneLocale, phoneNetwork } from '../adapters/phone/device';
+import { linksFollowedOnce } from '../adapters/phone/links';
 import { phoneMonitor } from '../adapters/phone/monitor';
 import { phonePasskeys } from '../adapters/phone/passkeys';
 import { phoneCache, phoneDocuments, secretInKeychain } from '../adapters/phone/storage';
@@ -28,7 +30,7 @@ function phonePorts({ serverUrl, isMonitored }: BuildSettings): Ports {
     haptics: phoneHaptics,
     locale: phoneLocale,
     network: phoneNetwork(serverUrl),
-    links: { prefixes: ['iol://', serverUrl] },
+    links: linksFollowedOnce(Linking, serverUrl),
   };
 }
 

@@ -90,6 +90,9 @@ export interface Links {
   prefixes: string[];
   /** Where the browser build lives, when not at the root. */
   basePath?: string;
+  /** How links reach a phone. A browser has its address bar instead. */
+  getInitialURL?(): Promise<string | null | undefined>;
+  subscribe?(listener: (url: string) => void): () => void;
 }
 
 export interface Ports {

@@ -51,9 +51,9 @@ const screens = features
   .flatMap((feature) => Object.entries(feature.screens) as [string, ScreenDefinition][])
   .map(([name, definition]) => ({ name, path: definition.path, component: guarded(definition) }));
 
-export function linkingFor({ prefixes, basePath }: Links): LinkingOptions<ParamListBase> {
+export function linkingFor({ basePath, ...links }: Links): LinkingOptions<ParamListBase> {
   const paths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
-  return { prefixes, config: { path: basePath, initialRouteName: 'Home', screens: paths } };
+  return { ...links, config: { path: basePath, initialRouteName: 'Home', screens: paths } };
 }
 
 export function ClientNavigator(): ReactNode {
