@@ -1,4 +1,4 @@
-import { createKeyKeeper, type Input, type Output, type WriteName } from '@iol/contract';
+import { appRoutes, createKeyKeeper, type Route, type Input, type Output, type WriteName } from '@iol/contract';
 import { useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { call } from './call';
@@ -12,7 +12,7 @@ export type Write<Name extends WriteName> = Attempt<Input<Name>, Output<Name>>;
 export function useWrite<Name extends WriteName>(name: Name): Write<Name> {
   const dispatch = useAppDispatch();
   const clientId = useClientId() ?? undefined;
-  const [withKey] = useState(() => createKeyKeeper(newId));
+  const [withKey] = useState(() => createKeyKeeper(newId, (appRoutes as Record<string, Route>)[name]));
 
   return useAttempt(async (input) => {
     try {

@@ -2,6 +2,7 @@ import {
   createKeyKeeper,
   failureOf,
   fetchFile,
+  routes,
   type Failure,
   type FileRequest,
   type FileRouteName,
@@ -81,7 +82,7 @@ export function useAttempt<Given, Value>(act: (given: Given) => Promise<Value>):
 export function useWrite<Name extends WriteName>(name: Name): Attempt<Input<Name> & { file?: Blob }, Output<Name>> {
   const { backend, language } = useSession();
   const queries = useQueryClient();
-  const [withKey] = useState(() => createKeyKeeper(newId));
+  const [withKey] = useState(() => createKeyKeeper(newId, routes[name]));
   return useAttempt(({ file, ...input }) =>
     withKey(input, (idempotencyKey) =>
       backend.call(name, input as Input<Name>, { language, idempotencyKey, file }),
