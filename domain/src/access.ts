@@ -21,6 +21,8 @@ export const permissions = {
   // A client without the Surgeries module picks or creates the surgery inside the scan flow.
   theatre: { roles: clinicStaff, modules: ['surgeries', 'implants'] },
   inventory: { roles, modules: ['inventory'] },
+  // A lens still in transit may turn up in theatre.
+  receiveUnit: { roles, modules: ['inventory', 'implants'] },
   returns: { roles, modules: ['returns'] },
   scanning: { roles, modules: ['implants', 'inventory', 'returns'] },
   invoices: { roles: decisionMakers, modules: ['invoices'] },

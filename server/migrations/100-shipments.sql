@@ -7,9 +7,10 @@ create table lot_entry (
   document text not null,
   product_id uuid not null references product,
   lot text not null, -- In upper case.
-  quantities integer[] not null, -- Of each row, since a document may split a lot between warehouses or orders.
-  primary key (client_id, document, product_id, lot)
+  order_number bigint, -- One parcel may serve several orders from the same lot.
+  quantities integer[] not null -- Of each row, since a document may split a lot between warehouses.
 );
+create unique index on lot_entry (client_id, document, product_id, lot, coalesce(order_number, 0));
 call tenant_table('lot_entry', 'select', 'select, insert');
 
 -- A shipment's status follows from its lines' outcomes, so it is not stored.
@@ -50,7 +51,7 @@ create table receiving_difference (
   client_id uuid not null,
   shipment_id uuid not null,
   kind receiving_difference_kind not null,
-  gtin text,
+  gtin text not null,
   serial text,
   lot text,
   qty integer not null check (qty > 0),

@@ -98,7 +98,7 @@ const sum = (quantities: number[]): number => quantities.reduce((total, qty) => 
 interface Entering {
   kind: StockEntryKind;
   today: Day;
-  /** Of all the lines being entered with this one's document and lot. */
+  /** Of all the lines being entered with this one's document, lot and order. */
   lotQuantities: number[];
 }
 

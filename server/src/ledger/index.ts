@@ -1,4 +1,5 @@
 export { createUnits, reshipUnits, type NewUnit } from './create-units';
+export { holdUnits, type Hold } from './hold-units';
 export { lockTwins, lockUnits, lockUnitsOrTwins } from './lock-units';
 export { moveUnits, releaseHolds } from './move-units';
 export { isAvailable, selectUnits, type UnitQuery } from './select-units';

@@ -1,20 +1,24 @@
 import { plusDays, type Day } from '@iol/domain';
 import type { InsertObject } from 'kysely';
-import { defaultAddressOf } from '../../db/fragments';
+import { defaultAddressOf, productOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
+import { mailNewOrder } from './mail-new-order';
 
 type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'clientId' | 'createdAt'>;
 
 export const afterLeadTime = ({ today, settings }: ClientScope): Day => plusDays(today, settings.RESTOCK_LEAD_DAYS);
 
 /** Every order is made here. */
-export function placeOrder({ db, client, now }: ClientScope, order: NewOrder): Promise<{ id: string }> {
-  return db
+export async function placeOrder(scope: ClientScope, order: NewOrder): Promise<{ id: string }> {
+  const { id, ...placed } = await scope.db
     .insertInto('lensOrder')
-    .values({ ...order, clientId: client.id, createdAt: now })
-    .returning('id')
+    .values({ ...order, clientId: scope.client.id, createdAt: scope.now })
+    .returning(['id', 'number', 'qty', 'deliveryDate', 'address'])
+    .returning([productOf('productId').as('product'), productOf('injectorProductId').as('injector')])
     .executeTakeFirstOrThrow();
+  await mailNewOrder(scope, placed);
+  return { id };
 }
 
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */

@@ -1,10 +1,9 @@
-import { counted, translations } from '@iol/domain';
+import { shippingWords, translations } from '@iol/domain';
 import { mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 
 const strings = translations({
   es: {
-    units: (count: number) => counted(count, 'unidad', 'unidades'),
     shipped: (document: string, units: string, client: string) => ({
       subject: `Envío ${document} en camino`,
       text: `Ha salido hacia ${client} el envío ${document}, con ${units}.`,
@@ -15,7 +14,6 @@ const strings = translations({
     }),
   },
   pt: {
-    units: (count) => counted(count, 'unidade', 'unidades'),
     shipped: (document, units, client) => ({
       subject: `Envio ${document} a caminho`,
       text: `Saiu para ${client} o envio ${document}, com ${units}.`,
@@ -41,8 +39,7 @@ export function mailShipments(scope: Scope, news: 'shipped' | 'cancelled', shipm
 
   return mailMembers(scope, [...byClient.keys()], ['manager'], ({ clientId, clientName, language }) =>
     (byClient.get(clientId) ?? []).map(({ name, units }) => {
-      const t = strings[language];
-      const { subject, text } = t[news](name, t.units(units), clientName);
+      const { subject, text } = strings[language][news](name, shippingWords[language].units(units), clientName);
       return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}` };
     }),
   );

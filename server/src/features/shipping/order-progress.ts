@@ -19,7 +19,7 @@ export function owedOf(product: 'productId' | 'injectorProductId'): RawBuilder<n
 export const owesUnits = sql<boolean>`(${owedOf('productId')} + ${owedOf('injectorProductId')} > 0)`;
 
 /** Orders are locked after units, and read apart from the lock so that a shipment made meanwhile is seen. */
-async function lockOrders({ db }: Scope, which: RawBuilder<boolean>): Promise<void> {
+export async function lockOrders({ db }: Scope, which: RawBuilder<boolean>): Promise<void> {
   await db.selectFrom('lensOrder').select('id').where(which).orderBy('id').forNoKeyUpdate().execute();
 }
 

@@ -17,7 +17,7 @@ import { readFacts } from './read-facts';
 export interface JudgedLine {
   line: StockLine;
   verdict: StockLineVerdict;
-  /** One list, shared by the lines of a document's lot. */
+  /** One list, shared by the lines of a document's lot and order. */
   lotQuantities?: number[];
   knownUnit?: KnownSerial | null;
   orderId?: string;
@@ -35,8 +35,8 @@ async function judgeAlone(kind: StockEntryKind, lines: StockLine[]): Promise<Jud
     if (line.serial)
       return { line, verdict: isRepeat(keyOf(line.productId, line.serial)) ? 'repeated_serial' : 'created' };
 
-    const lot = keyOf(line.clientId, line.document, line.productId, line.lot?.toUpperCase());
-    if (isRepeat(keyOf(lot, line.warehouse.toLowerCase(), line.order))) return { line, verdict: 'repeated_lot' };
+    const lot = keyOf(line.clientId, line.document, line.productId, line.lot?.toUpperCase(), line.order);
+    if (isRepeat(keyOf(lot, line.warehouse.toLowerCase()))) return { line, verdict: 'repeated_lot' };
     const lotQuantities = lots.get(lot) ?? [];
     lots.set(lot, lotQuantities);
     lotQuantities.push(qtyOfLine(line));

@@ -18,12 +18,13 @@ async function selectFacts({ db }: Scope, lines: StockLine[]): Promise<Map<numbe
   const { rows } = await sql<StockLineFacts & { index: number }>`
     select position::integer - 1 as index, ${knownSerial} as unit, entry.quantities as entered, recalled
     from unnest(${column('clientId')}::uuid[], ${column('productId')}::uuid[], ${column('serial')}::text[],
-      ${lots}::text[], ${column('expiry')}::date[], ${column('document')}::text[])
-      with ordinality as line (client_id, product_id, serial, lot, expiry, document, position)
+      ${lots}::text[], ${column('expiry')}::date[], ${column('document')}::text[], ${column('order')}::bigint[])
+      with ordinality as line (client_id, product_id, serial, lot, expiry, document, order_number, position)
     left join lateral (select * from stock_item where serial = line.serial and product_id = line.product_id limit 1) unit on true
     left join lateral (
-      select quantities from lot_entry where line.serial is null
-        and (client_id, document, product_id, lot) = (line.client_id, line.document, line.product_id, line.lot) limit 1
+      select array_agg(qty) as quantities from lot_entry, unnest(quantities) as qty
+      where line.serial is null and (order_number = line.order_number) is not false
+        and (client_id, document, product_id, lot) = (line.client_id, line.document, line.product_id, line.lot)
     ) entry on true,
     lateral (select line.product_id, line.serial, coalesce(unit.lot, line.lot) as lot, line.expiry) label,
     lateral (select ${isRecalled('label')} as recalled) recalls

@@ -21,6 +21,7 @@ async function rememberLots({ db }: Scope, judged: JudgedLine[]): Promise<void> 
     document: line.document,
     product_id: line.productId,
     lot: line.lot?.toUpperCase(),
+    order_number: line.order,
     quantities: lotQuantities,
   }));
   // The lines of a split lot all give the same entry.
