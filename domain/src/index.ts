@@ -25,3 +25,4 @@ export * from './rep-stock';
 export * from './shipping';
 export * from './losses';
 export * from './imports';
+export * from './client';

@@ -1,3 +1,5 @@
 import { listClients } from './list-clients';
 
+export { storeClients } from './store-clients';
+
 export const clientHandlers = { listClients };

@@ -1,1 +1,3 @@
+export { storeProducts } from './store-products';
+
 export const productHandlers = {};
