@@ -1,6 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { DataProvider, LayoutProvider, RecyclerListView, type Dimension } from 'recyclerlistview';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import {
+  DataProvider,
+  LayoutProvider,
+  RecyclerListView,
+  type Dimension,
+  type RecyclerListViewProps,
+} from 'recyclerlistview';
 import type { Read } from '../api';
 import { radius, space, themed } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -36,6 +42,13 @@ const renderItemContainer = (props: ViewProps, slot: object, children?: ReactNod
     {children}
   </MeasuredRow>
 );
+
+/** In a browser the last scroll event comes late. From a screen hidden meanwhile it reads zero, and would blank the list. */
+function Scroller({ onScroll, ...props }: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView {...props} onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)} />
+  );
+}
 
 interface Props<Item> {
   items: Item[];
@@ -79,6 +92,7 @@ export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, chil
           key={width}
           dataProvider={data}
           layoutProvider={layout}
+          externalScrollView={Scroller as unknown as RecyclerListViewProps['externalScrollView']}
           extendedState={children}
           renderItemContainer={renderItemContainer}
           rowRenderer={(_, item: Item, index) => (
