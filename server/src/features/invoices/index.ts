@@ -4,3 +4,4 @@ import { countUnpaidInvoices, listInvoices } from './list-invoices';
 
 export const invoiceHandlers = { listInvoices, countUnpaidInvoices, getInvoice, getInvoicePdf };
 export { storeInvoices } from './store-invoices';
+export { importInvoiceXml } from './xml/import-invoice-xml';
