@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Scope } from '../../../scope';
 import { judgeLines, toCreate } from './judge-lines';
-import { writeLines } from './write-lines';
+import { writeLines, type OnProgress } from './write-lines';
 
 export interface StockLineRefusal {
   /** The line's place in the list given, from 0. */
@@ -27,7 +27,12 @@ export type StockEntryResult =
  * The only way in for units, with the supplier's scope and the ids of real clients and products. If any line is
  * refused, nothing is written. Lines that were entered before change nothing.
  */
-export async function enterStock(scope: Scope, kind: StockEntryKind, lines: StockLine[]): Promise<StockEntryResult> {
+export async function enterStock(
+  scope: Scope,
+  kind: StockEntryKind,
+  lines: StockLine[],
+  onProgress?: OnProgress,
+): Promise<StockEntryResult> {
   // Units that do not exist yet have no row to lock.
   await sql`select pg_advisory_xact_lock(hashtext('iol.stock-entry'))`.execute(scope.db);
 
@@ -39,7 +44,7 @@ export async function enterStock(scope: Scope, kind: StockEntryKind, lines: Stoc
   if (refusals.length > 0) return { ok: false, refusals };
 
   const created = toCreate(judged);
-  if (created.length > 0) await writeLines(scope, kind, created);
+  if (created.length > 0) await writeLines(scope, kind, created, onProgress);
   const isNew = judged.map(({ verdict }) => verdict === 'created');
   return { ok: true, created: created.length, unchanged: lines.length - created.length, isNew };
 }

@@ -44,7 +44,15 @@ async function shipUnits(scope: Scope, units: EnteringUnit[]): Promise<void> {
       ${column('expiry')}::date[])`.execute(scope.db);
 }
 
-export async function writeLines(scope: Scope, kind: StockEntryKind, judged: JudgedLine[]): Promise<void> {
+/** Hears what fraction of the units is written. */
+export type OnProgress = (fraction: number) => Promise<void>;
+
+export async function writeLines(
+  scope: Scope,
+  kind: StockEntryKind,
+  judged: JudgedLine[],
+  onProgress?: OnProgress,
+): Promise<void> {
   const lines = judged.map(({ line }) => line);
   const warehouses = await findOrCreate(scope, 'warehouse', lines);
   const shipments = kind === 'shipments' ? await findOrCreate(scope, 'shipment', lines) : undefined;
@@ -67,8 +75,11 @@ export async function writeLines(scope: Scope, kind: StockEntryKind, judged: Jud
     }
   }
 
+  const total = lines.reduce((sum, line) => sum + qtyOfLine(line), 0);
+  let written = 0;
   for await (const units of inBatches(eachUnit())) {
     await (shipments ? shipUnits(scope, units) : createUnits(scope, units, 'in_stock'));
+    await onProgress?.((written += units.length) / total);
   }
   for await (const lots of inBatches(judged.filter((each) => each.lotQuantities))) await rememberLots(scope, lots);
   if (!shipments) return;
