@@ -16,6 +16,8 @@ const reloadsOffline = VitePWA({
   },
   workbox: {
     globPatterns: ['**/*.{js,css,html,wasm,png,svg}'],
+    // Only an installation with a key fetches it.
+    globIgnores: ['**/bugsnag-*.js'],
     navigateFallbackDenylist: [/^\/(api|admin|\.well-known)([/?]|$)/],
     // The first visit works offline at once. A later version waits for open pages to close: they need the old files.
     clientsClaim: true,

@@ -78,6 +78,7 @@ test('without a key the browser never fetches the SDK', async () => {
 
   await page.goto('/', { waitUntil: 'networkidle' });
   expect(scripts.filter((url) => /bugsnag/i.test(url))).toEqual([]);
+  expect(await (await fetch(`${server.url}/sw.js`)).text()).not.toMatch(/bugsnag/i);
 
   await page.unroute('**/api/monitoring');
   await Promise.all([page.waitForRequest(/bugsnag/i), page.reload()]);
