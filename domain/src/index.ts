@@ -16,6 +16,7 @@ export * from './readiness';
 export * from './sign-in-words';
 export * from './stock/transitions';
 export * from './stock/unit';
+export * from './stock/unit-words';
 export * from './surgery';
 export * from './words';
 export * from './inventory';

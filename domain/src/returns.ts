@@ -9,6 +9,9 @@ export type ReturnReason = (typeof returnReasons)[number];
 export const returnOutcomes = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
 export type ReturnOutcome = (typeof returnOutcomes)[number];
 
+export const returnDecisions = ['accepted', 'rejected'] as const satisfies ReturnOutcome[];
+export type ReturnDecision = (typeof returnDecisions)[number];
+
 export const returnStatuses = [...returnOutcomes, 'partly_accepted'] as const;
 export type ReturnStatus = (typeof returnStatuses)[number];
 
@@ -24,6 +27,10 @@ export function returnStatusOf(lines: { outcome: ReturnOutcome }[]): ReturnStatu
 export const statusWhenKept = (reason: ReturnReason): 'in_stock' | 'damaged' =>
   reason === 'damaged_pack' ? 'damaged' : 'in_stock';
 
+/** Whether an accepted unit may be shipped again. The clinic saw the box, so its word on expiry counts too. */
+export const staysSaleable = (unit: Pick<Unit, 'expiry'> & { reason: ReturnReason }, today: Day): boolean =>
+  unit.reason !== 'damaged_pack' && unit.reason !== 'expired' && !isExpired(unit, today);
+
 /** Expiry and recalls are reasons to return a unit, so they never refuse one. */
 export function judgeForReturn(unit: Pick<Unit, 'status'>): VerdictColour {
   if (!isOnShelf(unit)) return 'red';
@@ -38,12 +45,16 @@ export const suggestReturnReason = (unit: Pick<Unit, 'expiry'>, today: Day): Ret
   isExpired(unit, today) ? 'expired' : undefined;
 
 interface ReturnWords {
+  numbered(number: number): string;
+  supplierComment(comment: string): string;
   reason: Record<ReturnReason, string>;
   status: Record<ReturnStatus, string>;
 }
 
 export const returnWords: Translations<ReturnWords> = {
   es: {
+    numbered: (number) => `Devolución n.º ${number}`,
+    supplierComment: (comment) => `Comentario del proveedor: ${comment}`,
     reason: {
       not_needed: 'No se necesita',
       wrong_power: 'Potencia incorrecta',
@@ -60,6 +71,8 @@ export const returnWords: Translations<ReturnWords> = {
     },
   },
   pt: {
+    numbered: (number) => `Devolução n.º ${number}`,
+    supplierComment: (comment) => `Comentário do fornecedor: ${comment}`,
     reason: {
       not_needed: 'Não é necessária',
       wrong_power: 'Potência errada',

@@ -37,5 +37,6 @@ create table delivery_note_line (
   foreign key (client_id, delivery_note_id) references delivery_note (client_id, id)
 );
 create index on delivery_note_line (delivery_note_id);
+create index on delivery_note_line (stock_item_id);
 create unique index one_live_note_a_unit on delivery_note_line (stock_item_id) where live;
 call tenant_table('delivery_note_line', 'select, insert, update (live)', 'select, insert, update (live)');

@@ -26,6 +26,7 @@ create table return_line (
   reason return_reason not null,
   outcome return_outcome not null default 'pending',
   decided_at timestamptz,
+  supplier_comment text,
   unique (client_id, id),
   check ((outcome = 'pending') = (decided_at is null)),
   foreign key (client_id, return_id) references return_request (client_id, id)
@@ -33,7 +34,22 @@ create table return_line (
 create index on return_line (return_id);
 create index pending_returns on return_line (client_id, return_id) where outcome = 'pending';
 create unique index one_open_return_a_unit on return_line (stock_item_id) where outcome = 'pending';
-call tenant_table('return_line', 'select, insert, update (outcome, decided_at)', 'select, update (outcome, decided_at)');
+call tenant_table(
+  'return_line',
+  'select, insert, update (outcome, decided_at)',
+  'select, update (outcome, decided_at, supplier_comment)'
+);
+
+-- A unit that is reported as implanted is no longer there to be returned.
+create function withdraw_implanted_line() returns trigger language plpgsql as $$
+begin
+  update return_line set outcome = 'withdrawn', decided_at = new.at
+  where stock_item_id = new.stock_item_id and outcome = 'pending';
+  return null;
+end $$;
+create trigger withdraw_implanted_line after insert on stock_event for each row
+  when (new.from_status = 'pending_return' and new.to_status = 'implanted')
+  execute function withdraw_implanted_line();
 
 create table return_reason_text (
   return_line_id uuid primary key,

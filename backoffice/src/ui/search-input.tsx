@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 
 export function SearchInput({
   label,
+  initial,
   onSearch,
 }: {
   label: string;
+  initial?: string;
   onSearch(text: string | undefined): void;
 }): ReactNode {
   const search = useDebouncedCallback(onSearch, 200);
@@ -15,6 +17,7 @@ export function SearchInput({
     <TextInput
       type="search"
       w={300}
+      defaultValue={initial}
       maxLength={48}
       aria-label={label}
       placeholder={label}

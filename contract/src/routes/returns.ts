@@ -21,15 +21,16 @@ export const returnLineInput = z
     saying({ es: 'Explique el motivo', pt: 'Explique o motivo' }, 'reasonText'),
   );
 
-const returnLineShape = deviceShape.extend({
+export const returnLineShape = deviceShape.extend({
   qty: z.int().describe('Units of one lot with the same reason and outcome are counted together'),
   reason: z.enum(returnReasons),
   reasonText: z.string().nullable().describe('Always null for a rep'),
   outcome: z.enum(returnOutcomes),
+  supplierComment: z.string().nullable(),
 });
 export type ReturnLine = z.infer<typeof returnLineShape>;
 
-const returnShape = z.object({
+export const returnShape = z.object({
   id: z.guid(),
   number: z.int(),
   createdAt: instant,

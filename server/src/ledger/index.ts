@@ -1,3 +1,4 @@
+export { correctUnits } from './correct-unit';
 export { createUnits, reshipUnits, type NewUnit } from './create-units';
 export { holdUnits, type Hold } from './hold-units';
 export { lockTwins, lockUnits, lockUnitsOrTwins } from './lock-units';

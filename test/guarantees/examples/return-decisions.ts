@@ -1,1 +1,6 @@
-export const returnDecisionExamples = {};
+import { returnExamples } from './returns';
+
+export const returnDecisionExamples = {
+  getClientReturn: returnExamples.getReturn,
+  decideReturn: async (clinic) => ({ ...(await returnExamples.getReturn(clinic)), outcome: 'accepted' }),
+};

@@ -1,1 +1,4 @@
-export const stockExamples = {};
+export const stockExamples = {
+  traceUnit: async (clinic) => ({ id: (await clinic.stock()).id }),
+  correctUnit: async (clinic) => ({ id: (await clinic.stock()).id, lot: 'L2301', reason: 'Leído en la caja' }),
+};

@@ -1,1 +1,4 @@
-export const returnDecisionHandlers = {};
+import { decideReturn } from './decide-return';
+import { countReturnsToDecide, getClientReturn, listClientReturns } from './read-client-returns';
+
+export const returnDecisionHandlers = { countReturnsToDecide, decideReturn, getClientReturn, listClientReturns };

@@ -11,3 +11,4 @@ export const returnHandlers = {
   requestReturn,
   withdrawReturn,
 };
+export { closeReturnLines, type ClosedUnit } from './close-return-lines';

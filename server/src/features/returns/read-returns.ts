@@ -19,10 +19,10 @@ function selectReturns({ db, client }: ClientScope): SelectQueryBuilder<DB, 'ret
         selectFrom('returnLine as line')
           // Row security leaves the text null for a rep.
           .leftJoin('returnReasonText', 'returnLineId', 'line.id')
-          .select(['serial', 'lot', 'expiry', 'reason', 'text as reasonText', 'outcome'])
+          .select(['serial', 'lot', 'expiry', 'reason', 'text as reasonText', 'outcome', 'supplierComment'])
           .select([productOf('line.productId').as('product'), sql<number>`count(*)::int`.as('qty')])
           .whereRef('returnId', '=', 'returnRequest.id')
-          .groupBy(['line.productId', 'serial', 'lot', 'expiry', 'reason', 'text', 'outcome'])
+          .groupBy(['line.productId', 'serial', 'lot', 'expiry', 'reason', 'text', 'outcome', 'supplierComment'])
           .orderBy('serial')
           .orderBy('lot')
           .orderBy('outcome'),

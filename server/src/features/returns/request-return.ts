@@ -4,6 +4,7 @@ import type { Answer, Given } from '../../http/handler';
 import { lockTwins, lockUnits, moveUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { insertReturn, type UnitToReturn } from './insert-return';
+import { mailNewReturn } from './mail-new-return';
 
 const strings = translations({
   es: { only: (count: number) => `Solo hay ${count} en stock` },
@@ -39,5 +40,6 @@ export async function requestReturn(scope: ClientScope, { lines }: Given<'reques
 
   const id = await insertReturn(scope, returned);
   await moveUnits(scope, returned, { event: 'return_requested', to: 'pending_return' });
+  await mailNewReturn(scope, id, returned);
   return accept({ id });
 }

@@ -1,0 +1,27 @@
+import { day, stockRoutes, type ClientUnit } from '@iol/contract';
+import { unitWords } from '@iol/domain';
+import { Checkbox, Text, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../api';
+import { useStrings } from '../../i18n';
+import { FormDialog, useForm } from '../../ui';
+import { strings } from './strings';
+
+const correction = stockRoutes.correctUnit.input.extend({ expiry: day });
+
+export function CorrectUnitDialog({ unit, onClose }: { unit: ClientUnit; onClose(): void }): ReactNode {
+  const [t, label] = [useStrings(strings), useStrings(unitWords)];
+  const { id, serial, lot, expiry } = unit;
+  const form = useForm(correction, { id, lot: lot ?? '', expiry, reason: '', wholeLot: !serial });
+  const correct = useWrite('correctUnit');
+  const save = form.onSubmit((input) => correct.run(input, onClose));
+  return (
+    <FormDialog title={t.correct} attempt={correct} onSubmit={save} onClose={onClose}>
+      <Text size="sm">{t.correctHint}</Text>
+      <TextInput data-autofocus label={label.lot} {...form.getInputProps('lot')} />
+      <TextInput type="date" label={label.expiry} {...form.getInputProps('expiry')} />
+      <TextInput label={t.reason} {...form.getInputProps('reason')} />
+      {!serial && <Checkbox label={t.wholeLot} {...form.getInputProps('wholeLot', { type: 'checkbox' })} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,83 @@
+import { stockAlerts, stockRoutes } from '@iol/contract';
+import { formatDay, stockMarkWords, unitStatuses, unitWords } from '@iol/domain';
+import { Select, Text, type ComboboxData } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useSearchParams } from 'react-router';
+import { usePages, useRead } from '../../api';
+import { useCommonStrings, useStrings, useWords } from '../../i18n';
+import { ClientSelect, DataTable, Page, SearchInput } from '../../ui';
+import { strings } from './strings';
+import { UnitBadges } from './unit-badges';
+import { UnitLink } from './unit-cells';
+
+export function StockPage(): ReactNode {
+  const t = useStrings(strings);
+  const [common, words, label] = [useCommonStrings(), useWords(), useStrings(unitWords)];
+  const alertWords = { ...useStrings(stockMarkWords), lot_unknown: t.lotUnknown };
+
+  // The filters live in the address, so that they are still set on the way back from a unit.
+  const [address, setAddress] = useSearchParams();
+  const filter = stockRoutes.listStock.input.safeParse(Object.fromEntries(address)).data ?? {};
+  const setter = (name: keyof typeof filter) => (value: string | null | undefined) => {
+    const others = [...address].filter(([each]) => each !== name);
+    setAddress(value ? [...others, [name, value]] : others, { replace: true });
+  };
+  const choice = (name: keyof typeof filter, title: string, data: ComboboxData | undefined): ReactNode => (
+    <Select
+      flex="1 0 130px"
+      maw={240}
+      searchable
+      clearable
+      aria-label={title}
+      placeholder={title}
+      clearButtonProps={{ 'aria-label': common.clear }}
+      comboboxProps={{ width: 240, position: 'bottom-start' }}
+      data={data}
+      value={filter[name] ?? null}
+      onChange={setter(name)}
+    />
+  );
+
+  const models = useRead('listStockModels', {});
+  const statuses = unitStatuses.map((value) => ({ value, label: words.unitStatus[value] }));
+  const alerts = stockAlerts.map((value) => ({ value, label: alertWords[value] }));
+  const units = usePages('listStock', filter);
+  return (
+    <Page
+      title={t.title}
+      description={t.description}
+      filters={
+        <>
+          <SearchInput label={t.search} initial={filter.search} onSearch={setter('search')} />
+          <ClientSelect value={filter.clientId} onChange={setter('clientId')} />
+          {choice('model', t.model, models.data?.items)}
+          {choice('status', common.status, statuses)}
+          {choice('alert', t.alert, alerts)}
+        </>
+      }
+    >
+      <DataTable
+        read={units}
+        empty={t.empty}
+        columns={[
+          { title: label.product, cell: (unit) => <UnitLink unit={unit} /> },
+          { title: label.lot, cell: ({ lot }) => lot },
+          { title: label.expiry, cell: ({ expiry }) => formatDay(expiry) },
+          {
+            title: common.client,
+            cell: ({ clientName, warehouseName }) => (
+              <>
+                {clientName}
+                <Text inherit c="dimmed">
+                  {warehouseName}
+                </Text>
+              </>
+            ),
+          },
+          { title: common.status, cell: (unit) => units.data && <UnitBadges unit={unit} today={units.data.today} /> },
+          { title: label.qty, numeric: true, cell: ({ qty }) => qty },
+        ]}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import type { CorrectableLabel, Unit } from '@iol/domain';
+import { sql } from 'kysely';
+import type { Scope } from '../scope';
+
+/** Changes the recorded label of locked units. They keep their status and place, and any hold for a surgery. */
+export async function correctUnits(
+  { db, actor, now }: Scope,
+  units: Pick<Unit, 'id'>[],
+  { lot, expiry, note }: CorrectableLabel & { note: string },
+): Promise<void> {
+  await sql`
+    with corrected as (
+      update stock_item set lot = ${lot}, expiry = ${expiry}, updated_at = ${now}
+      where id = any(${units.map(({ id }) => id)})
+      returning *
+    )
+    insert into stock_event (type, note, at, actor_id, actor_name,
+      client_id, stock_item_id, from_status, to_status, from_warehouse_id, to_warehouse_id)
+    select 'corrected', ${note}, ${now}, ${actor.id}, ${actor.name},
+      client_id, id, status, status, warehouse_id, warehouse_id
+    from corrected
+  `.execute(db);
+}
