@@ -27,6 +27,7 @@ create table app_user (
   is_administrator boolean not null default false,
   disabled_at timestamptz
 );
+create index on app_user (full_name, id);
 
 create table membership (
   user_id uuid not null references app_user,
@@ -84,6 +85,12 @@ create policy colleague on app_user for select to iol_member
 create policy supplier on app_user to iol_supplier using (true);
 grant select, update (full_name, licence_no, specialty, locale) on app_user to iol_member;
 grant select, insert, update on app_user to iol_supplier;
+
+-- A clinic's records go on naming someone who has left, and whom row security now hides from it.
+create function name_of_user(user_id uuid) returns text language plpgsql stable security definer as $$
+begin
+  return (select full_name from public.app_user where id = user_id);
+end $$;
 
 create type address_kind as enum ('shipping', 'billing');
 

@@ -12,6 +12,7 @@ create table product (
   retired_at timestamptz,
   check ((kind = 'lens') = (dioptre is not null))
 );
+create index on product (model, coalesce(dioptre, 0), coalesce(cylinder, 0), id);
 grant select on product to iol_member;
 grant select, insert, update on product to iol_supplier;
 

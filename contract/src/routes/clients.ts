@@ -1,9 +1,9 @@
 import { countries, hasValidPostalCode, modules, sectors } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { email, nothing, text } from '../fields';
+import { created, email, idOf, nothing, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
-import { addressFields, wrongPostalCode } from './addresses';
+import { addressFields, addressRoutes, wrongPostalCode } from './addresses';
 
 const timeZone = text(64).refine(
   (name) => name === 'UTC' || Intl.supportedValuesOf('timeZone').includes(name),
@@ -14,6 +14,7 @@ const timeZone = text(64).refine(
 );
 
 const clientSettings = z.object({
+  code: text(40),
   name: text(200),
   taxId: text(20),
   sector: z.enum(sectors),
@@ -30,17 +31,23 @@ const clientSettings = z.object({
 
 const { line1, city, postalCode } = addressFields.shape;
 
-export const clientRow = z
-  .object({ code: text(40), ...clientSettings.shape, line1, city, postalCode })
-  .refine(hasValidPostalCode, wrongPostalCode);
+export const clientRow = clientSettings.extend({ line1, city, postalCode }).refine(hasValidPostalCode, wrongPostalCode);
 export type ClientRow = z.infer<typeof clientRow>;
 
-const client = z.object({
+export const warehouseFields = z.object({ name: text(100) });
+
+const client = clientSettings.pick({ code: true, name: true, taxId: true, country: true, modules: true }).extend({
   id: z.guid(),
-  code: z.string(),
-  name: z.string(),
   warehouses: z.array(z.object({ id: z.guid(), name: z.string() })),
 });
+
+const clientDetails = client.extend({
+  ...clientSettings.required().shape,
+  addresses: addressRoutes.listAddresses.output.shape.items,
+});
+export type ClientDetails = z.infer<typeof clientDetails>;
+
+const clientId = idOf('client');
 
 export const clientRoutes = defineRoutes({
   listClients: {
@@ -51,6 +58,66 @@ export const clientRoutes = defineRoutes({
     input: nothing,
     output: z.object({ items: z.array(client) }),
   },
+  getClient: {
+    method: 'GET',
+    path: '/admin/clients/:clientId',
+    summary: "A client's settings, warehouses and addresses",
+    access: 'supplier',
+    input: z.object({ clientId }),
+    output: clientDetails,
+  },
+  createClient: {
+    method: 'POST',
+    path: '/admin/clients',
+    summary: 'Create a client, with one address for shipping and billing',
+    access: 'supplier',
+    input: clientRow.safeExtend({ warehouse: warehouseFields.shape.name.optional().describe('Its first warehouse') }),
+    output: created,
+  },
+  editClient: {
+    method: 'PUT',
+    path: '/admin/clients/:clientId',
+    summary: "Change a client's settings",
+    access: 'supplier',
+    input: clientSettings.extend({ clientId }),
+    output: nothing,
+  },
+  addWarehouse: {
+    method: 'POST',
+    path: '/admin/clients/:clientId/warehouses',
+    summary: 'Add a warehouse to a client',
+    access: 'supplier',
+    input: warehouseFields.extend({ clientId }),
+    output: created,
+  },
+  renameWarehouse: {
+    method: 'PUT',
+    path: '/admin/warehouses/:id',
+    summary: 'Rename a warehouse',
+    access: 'supplier',
+    input: warehouseFields.extend({ id: idOf('warehouse') }),
+    output: nothing,
+  },
+  addClientAddress: {
+    ...addressRoutes.addAddress,
+    path: '/admin/clients/:clientId/addresses',
+    access: 'supplier',
+    input: addressRoutes.addAddress.input.safeExtend({ clientId }),
+  },
+  editClientAddress: {
+    ...addressRoutes.editAddress,
+    path: '/admin/clients/:clientId/addresses/:id',
+    access: 'supplier',
+    input: addressRoutes.editAddress.input.safeExtend({ clientId }),
+  },
+  deleteClientAddress: {
+    ...addressRoutes.deleteAddress,
+    path: '/admin/clients/:clientId/addresses/:id',
+    access: 'supplier',
+    input: addressRoutes.deleteAddress.input.extend({ clientId }),
+  },
 });
 
-export const clientRefusals = defineRefusals({});
+export const clientRefusals = defineRefusals({
+  client_code_taken: { status: 409, es: 'Ya hay un cliente con este código', pt: 'Já há um cliente com este código' },
+});

@@ -1,8 +1,9 @@
 import { productKinds, toGtin14 } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { text } from '../fields';
+import { created, idOf, nothing, optionalText, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
+import { productShape } from '../shapes';
 
 const MAX_INJECTORS = 50;
 
@@ -37,6 +38,69 @@ export const productRow = z.object({
 });
 export type ProductRow = z.infer<typeof productRow>;
 
-export const productRoutes = defineRoutes({});
+export const productStatuses = ['active', 'retired'] as const;
 
-export const productRefusals = defineRefusals({});
+const listedProduct = productShape.extend({ status: z.enum(productStatuses) });
+export type ListedProduct = z.infer<typeof listedProduct>;
+
+const oneProduct = z.object({ id: idOf('product') });
+
+export const productRoutes = defineRoutes({
+  listProducts: {
+    method: 'GET',
+    path: '/admin/products',
+    summary: 'The catalogue, by model and power',
+    access: 'supplier',
+    input: z.object({
+      search: optionalText(100).optional().describe('Words of the model, a power, or a GTIN'),
+      kind: z.enum(productKinds).optional(),
+      status: z.enum(productStatuses).optional(),
+      after: idOf('product').optional(),
+    }),
+    output: pageOf(listedProduct),
+  },
+  listInjectors: {
+    method: 'GET',
+    path: '/admin/injectors',
+    summary: 'Every injector that a lens can name',
+    access: 'supplier',
+    input: nothing,
+    output: z.object({ items: z.array(listedProduct) }),
+  },
+  createProduct: {
+    method: 'POST',
+    path: '/admin/products',
+    summary: 'Add a product. A lens has a dioptre, and is preloaded or has injectors',
+    access: 'supplier',
+    input: productRow,
+    output: created,
+  },
+  editProduct: {
+    method: 'PUT',
+    path: '/admin/products/:id',
+    summary: 'Change a product. Units, plans or orders fix its kind, model and power',
+    access: 'supplier',
+    input: productRow.omit({ gtin: true }).extend(oneProduct.shape),
+    output: nothing,
+  },
+  retireProduct: {
+    method: 'POST',
+    path: '/admin/products/:id/retire',
+    summary: 'Stop offering a product. Its units can still be implanted',
+    access: 'supplier',
+    input: oneProduct,
+    output: nothing,
+  },
+  restoreProduct: {
+    method: 'POST',
+    path: '/admin/products/:id/restore',
+    summary: 'Offer a retired product again',
+    access: 'supplier',
+    input: oneProduct,
+    output: nothing,
+  },
+});
+
+export const productRefusals = defineRefusals({
+  gtin_taken: { status: 409, es: 'Ya hay un producto con este GTIN', pt: 'Já há um produto com este GTIN' },
+});

@@ -1,17 +1,42 @@
+import type { ClientDetails } from '@iol/contract';
+import type { Module } from '@iol/domain';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Answer } from '../../http/handler';
-import { accept, type Scope } from '../../scope';
+import type { Answer, Given } from '../../http/handler';
+import { accept, refuse, type Scope } from '../../scope';
+import { addressHandlers } from '../addresses';
+
+const warehouses = jsonArrayFrom(
+  sql<ClientDetails['warehouses'][number]>`(select id, name from warehouse where client_id = client.id order by name)`,
+).as('warehouses');
+
+export function findClient({ db }: Scope, key: { id: string } | { code: string }): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('client')
+    .select('id')
+    .where((client) => client.and(key))
+    .executeTakeFirst();
+}
 
 export async function listClients({ db }: Scope): Answer<'listClients'> {
   const items = await db
     .selectFrom('client')
-    .select(['id', 'code', 'name'])
-    .select(({ selectFrom }) =>
-      jsonArrayFrom(
-        selectFrom('warehouse').select(['id', 'name']).whereRef('clientId', '=', 'client.id').orderBy('name'),
-      ).as('warehouses'),
-    )
+    .select(['id', 'code', 'name', 'taxId', 'country', 'modules', warehouses])
+    .$narrowType<{ modules: Module[] }>()
     .orderBy('name')
     .execute();
   return accept({ items });
+}
+
+export async function getClient({ db }: Scope, { clientId }: Given<'getClient'>): Answer<'getClient'> {
+  const client = await db
+    .selectFrom('client')
+    .select(['id', 'code', 'name', 'taxId', 'sector', 'country', 'timeZone', 'modules', warehouses])
+    .select(['specialistPhone', 'specialistEmail', 'autoRestock'])
+    .$narrowType<{ modules: Module[] }>()
+    .where('id', '=', clientId)
+    .executeTakeFirst();
+  if (!client) return refuse('not_found');
+  const addresses = await addressHandlers.listAddresses({ db, client });
+  return addresses.ok ? accept({ ...client, addresses: addresses.value.items }) : addresses;
 }

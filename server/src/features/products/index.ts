@@ -1,3 +1,14 @@
+import { listInjectors, listProducts } from './list-products';
+import { restoreProduct, retireProduct } from './retire-product';
+import { createProduct, editProduct } from './save-product';
+
 export { storeProducts } from './store-products';
 
-export const productHandlers = {};
+export const productHandlers = {
+  listProducts,
+  listInjectors,
+  createProduct,
+  editProduct,
+  retireProduct,
+  restoreProduct,
+};

@@ -1,4 +1,14 @@
-import type { Scope } from '../../scope';
+import type { Selectable } from 'kysely';
+import type { DB } from '../../db/schema.generated';
+import { takeTurn } from '../../db/upsert';
+import { found, refuse, type Outcome, type Scope } from '../../scope';
 
 /** An API token has no session. */
 export const isInPerson = (scope: Scope): boolean => 'sessionId' in scope;
+
+/** Starts every command on one person's account. */
+export async function lockAccount(scope: Scope, id: string): Promise<Outcome<Selectable<DB['appUser']>>> {
+  await takeTurn(scope.db, 'appUser');
+  const account = await scope.db.selectFrom('appUser').selectAll().where('id', '=', id).executeTakeFirst();
+  return account?.isAdministrator && !isInPerson(scope) ? refuse('administrator_account') : found(account);
+}
