@@ -15,13 +15,18 @@ create table delivery_note (
   ) stored,
   implant_id uuid unique, -- Null on a note that bills a wasted or missing unit.
   parties jsonb not null,
+  purchase_order text, -- The hospital's own number, which it wants quoted on the invoice.
   created_at timestamptz not null,
   voided_at timestamptz,
+  is_billed boolean not null default false, -- Whether it has rows in billed_unit, kept here to be indexed.
   unique (client_id, id),
   foreign key (client_id, implant_id) references implant (client_id, id)
 );
 create index on delivery_note (client_id, created_at);
-call tenant_table('delivery_note', 'select, insert, update (voided_at)', 'select, insert, update (voided_at)');
+create index on delivery_note (year, sequence);
+create index uninvoiced_notes on delivery_note (year, sequence) where not is_billed and voided_at is null;
+create index void_notes on delivery_note (is_billed, year, sequence) where voided_at is not null;
+call tenant_table('delivery_note', 'select, insert, update (voided_at)', 'select, insert, update (voided_at, is_billed)');
 
 create table delivery_note_line (
   id uuid primary key default gen_random_uuid(),

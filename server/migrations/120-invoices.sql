@@ -5,7 +5,8 @@ create type invoice_status as enum ('open', 'overdue', 'paid');
 create table invoice (
   id uuid primary key default gen_random_uuid(),
   client_id uuid not null references client,
-  number text not null,
+  issuer_number text not null, -- As printed.
+  number text not null, -- The same, with the year added if the issuer had used it before: 17 (2027).
   type invoice_type not null,
   issued_at date not null,
   due_at date,
@@ -24,11 +25,13 @@ create table invoice (
   unique (client_id, number),
   check (case type when 'credit' then total <= 0 else total >= 0 end)
 );
-create index on invoice (client_id, issued_at, number);
+create index on invoice (client_id, issuer_number);
+create index on invoice (client_id, issued_at, issuer_number);
+create index on invoice (issued_at, issuer_number, id);
 create index on invoice (client_id, replaces) where replaces is not null;
 create index on invoice (client_id, corrects) where corrects is not null;
 create index unpaid_invoices on invoice (client_id) where status <> 'paid';
-call tenant_table('invoice', 'select', 'select, insert, update');
+call tenant_table('invoice', 'select', 'select, insert, update, delete');
 
 create table invoice_tax (
   client_id uuid not null,
@@ -39,7 +42,7 @@ create table invoice_tax (
   base numeric not null,
   amount numeric not null,
   primary key (invoice_id, position),
-  foreign key (client_id, invoice_id) references invoice (client_id, id)
+  foreign key (client_id, invoice_id) references invoice (client_id, id) on delete cascade
 );
 call tenant_table('invoice_tax', 'select', 'select, insert, delete');
 
@@ -53,7 +56,7 @@ create table invoice_line (
   tax_rate numeric not null,
   amount numeric,
   primary key (invoice_id, position),
-  foreign key (client_id, invoice_id) references invoice (client_id, id)
+  foreign key (client_id, invoice_id) references invoice (client_id, id) on delete cascade
 );
 call tenant_table('invoice_line', 'select', 'select, insert, delete');
 
@@ -63,12 +66,13 @@ create table invoice_line_note (
   invoice_id uuid not null,
   position integer not null,
   delivery_note_id uuid not null,
+  by_hand boolean not null, -- Linked after the invoice was published.
   primary key (invoice_id, position, delivery_note_id),
   foreign key (invoice_id, position) references invoice_line on delete cascade,
   foreign key (client_id, delivery_note_id) references delivery_note (client_id, id)
 );
 create index on invoice_line_note (delivery_note_id);
-call tenant_table('invoice_line_note', 'select', 'select, insert');
+call tenant_table('invoice_line_note', 'select', 'select, insert, delete');
 
 -- The live invoice line of each note line. A credit or a replacing invoice removes the row; voiding the note does not.
 create table billed_unit (

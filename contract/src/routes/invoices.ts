@@ -74,7 +74,7 @@ export const invoiceFilterShape = z
   });
 export type InvoiceFilter = z.infer<typeof invoiceFilterShape>;
 
-const invoiceHeading = z.object({
+export const invoiceHeadingShape = z.object({
   id: z.guid(),
   number: z.string(),
   type: z.enum(invoiceTypes),
@@ -85,9 +85,9 @@ const invoiceHeading = z.object({
   status: z.enum(invoiceStatuses),
   isReplaced: z.boolean().describe('Another invoice took its place, so no sum counts it'),
 });
-export type InvoiceHeading = z.infer<typeof invoiceHeading>;
+export type InvoiceHeading = z.infer<typeof invoiceHeadingShape>;
 
-const invoice = invoiceHeading.extend({
+export const invoiceShape = invoiceHeadingShape.extend({
   netTotal: decimal.nullable(),
   taxes: z.array(tax).describe('Empty when the issuer gave no breakdown'),
   payable: decimal.nullable(),
@@ -106,7 +106,7 @@ const invoice = invoiceHeading.extend({
   ),
   hasOriginalPdf: z.boolean(),
 });
-export type Invoice = z.infer<typeof invoice>;
+export type Invoice = z.infer<typeof invoiceShape>;
 
 export const invoiceRoutes = defineRoutes({
   listInvoices: {
@@ -115,7 +115,7 @@ export const invoiceRoutes = defineRoutes({
     summary: 'Invoices and credit notes, newest first, with the sums of all that match',
     access: permissions.invoices,
     input: invoiceFilterShape,
-    output: pageOf(invoiceHeading).extend({
+    output: pageOf(invoiceHeadingShape).extend({
       count: z.int(),
       sums: z.array(z.object({ currency: z.string(), total: decimal })),
     }),
@@ -134,7 +134,7 @@ export const invoiceRoutes = defineRoutes({
     summary: 'An invoice with its lines, taxes and delivery notes',
     access: permissions.invoices,
     input: z.object({ id: idOf('invoice') }),
-    output: invoice,
+    output: invoiceShape,
   },
   getInvoicePdf: {
     method: 'GET',

@@ -1,6 +1,8 @@
 export * from './bill-notes';
 export * from './invoice';
+export * from './namesakes';
+export * from './note-links';
 export * from './range';
-export * from './standing-charges';
+export type { BillingDocument, NoteMention } from './standing-charges';
 export * from './totals';
 export * from './words';

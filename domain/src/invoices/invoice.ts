@@ -94,9 +94,3 @@ export function normaliseInvoice(invoice: IssuedInvoice): IssuedInvoice {
     })),
   };
 }
-
-type Identity = Pick<IssuedInvoice, 'type' | 'issuedAt'>;
-
-/** Some systems restart their numbers each year, or for credit notes. Such a namesake must not overwrite the first. */
-export const isNamesake = (one: Identity, other: Identity): boolean =>
-  one.type !== other.type || one.issuedAt.slice(0, 4) !== other.issuedAt.slice(0, 4);

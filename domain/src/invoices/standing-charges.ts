@@ -6,6 +6,8 @@ import { invoiceKey, type IssuedInvoice, type IssuedLine } from './invoice';
 export interface NoteMention extends Pick<IssuedLine, 'qty' | 'unitPrice'> {
   position: number;
   note: string;
+  /** Linked after the invoice was published. */
+  byHand?: boolean;
 }
 
 export interface BillingDocument extends Pick<
@@ -23,7 +25,7 @@ export interface Charge {
 }
 
 // Neither Node 20 nor Hermes has `Map.groupBy`.
-function grouped<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
+export function grouped<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
   const groups = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const group = groups.get(keyOf(item));

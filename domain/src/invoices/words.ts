@@ -52,8 +52,8 @@ export const invoiceFaultWords: Record<InvoiceFault, Translations<Wording>> = {
   unknown_client: { es: () => 'El cliente no existe', pt: () => 'O cliente não existe' },
   repeated_number: { es: () => 'El número de factura está repetido', pt: () => 'O número da fatura está repetido' },
   number_taken: {
-    es: () => 'Este número ya pertenece a un documento de otro tipo o de otro año',
-    pt: () => 'Este número já pertence a um documento de outro tipo ou de outro ano',
+    es: () => 'Este número ya pertenece a un documento de otro tipo del mismo año',
+    pt: () => 'Este número já pertence a um documento de outro tipo do mesmo ano',
   },
   replaces_itself: {
     es: () => 'Una factura no puede sustituirse a sí misma ni a la que la sustituye',

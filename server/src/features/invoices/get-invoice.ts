@@ -1,7 +1,7 @@
 import type { Invoice } from '@iol/contract';
 import { sql } from 'kysely';
 import type { Answer, Given } from '../../http/handler';
-import { found, type ClientScope } from '../../scope';
+import { found, type Scope } from '../../scope';
 import { selectInvoices } from './select-invoices';
 
 // Decimals go out as text, because JSON numbers are not exact.
@@ -35,7 +35,7 @@ const related = sql<Invoice['related']>`(
     where (later.client_id, later.corrects) = (invoice.client_id, invoice.number)
   ) as other)`;
 
-export async function getInvoice(scope: ClientScope, { id }: Given<'getInvoice'>): Answer<'getInvoice'> {
+export async function getInvoice(scope: Scope, { id }: Given<'getInvoice'>): Answer<'getInvoice'> {
   const invoice = await selectInvoices(scope)
     .select(['netTotal', 'payable', taxes.as('taxes'), lines.as('lines'), related.as('related')])
     .select(sql<boolean>`pdf_key is not null`.as('hasOriginalPdf'))

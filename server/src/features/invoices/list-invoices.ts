@@ -3,23 +3,21 @@ import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
-import { selectInvoices } from './select-invoices';
+import { isMatch, selectInvoices } from './select-invoices';
 
 export async function listInvoices(scope: ClientScope, filter: Given<'listInvoices'>): Answer<'listInvoices'> {
   const { recent } = invoiceRangesOn(scope.today);
-  const { from = recent.from, to = recent.to, status, type, number, after } = filter;
+  const { from = recent.from, to = recent.to, after } = filter;
 
-  let matching = scope.db
+  const matching = scope.db
     .selectFrom(selectInvoices(scope).as('heading'))
-    .where((eb) => eb.between('issuedAt', from, to));
-  if (status) matching = matching.where('status', '=', status).where((eb) => eb.not(eb.ref('isReplaced')));
-  if (type) matching = matching.where('type', '=', type);
-  if (number) matching = matching.where(sql<boolean>`strpos(lower(number), lower(${number})) > 0`);
+    .where((eb) => eb.between('issuedAt', from, to))
+    .where(isMatch(filter));
 
   let ordered = matching.selectAll().orderBy('issuedAt', 'desc').orderBy('number', 'desc');
   if (after) {
     ordered = ordered.where(
-      sql<boolean>`(issued_at, number) < (select issued_at, number from invoice where id = ${after})`,
+      sql<boolean>`(issued_at, number) < (select issued_at, issuer_number from invoice where id = ${after})`,
     );
   }
 

@@ -1,22 +1,47 @@
-import { invoiceKey, type BillableNote, type BillingDocument, type IssuedInvoice } from '@iol/domain';
+import { invoiceKey, type BillableNote, type BillingDocument, type IssuedInvoice, type Numbered } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 
 type Key = Pick<IssuedInvoice, 'clientId' | 'number'>;
 
 export interface Known extends Key {
-  stored: (Pick<IssuedInvoice, 'type' | 'issuedAt' | 'status'> & { id: string; contentHash: string }) | null;
+  stored: (Pick<IssuedInvoice, 'type' | 'status'> & { id: string; contentHash: string }) | null;
 }
 
 const keyRows = (keys: Key[]): RawBuilder<Key> =>
   sql`unnest(${keys.map(({ clientId }) => clientId)}::uuid[], ${keys.map(({ number }) => number)}::text[])
     as given (client_id, number)`;
 
+const namedKeys = (documents: Omit<Numbered, 'issuerNumber'>[]): Key[] =>
+  documents.flatMap(({ clientId, number, replaces, corrects }) =>
+    [number, replaces, corrects].flatMap((each) => (each ? [{ clientId, number: each }] : [])),
+  );
+
+/** An invoice bears on others that may not exist yet, so there is no row to lock. */
+export async function lockInvoices(db: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('iol.invoices'))`.execute(db);
+}
+
+/** The invoices of any year that have, or cite, a number that these have or cite. */
+export async function readNamesakes(db: Db, issued: IssuedInvoice[]): Promise<Numbered[]> {
+  const { rows } = await sql<Numbered>`
+    select distinct found.client_id, found.number, issuer_number, issued_at, replaces, corrects
+    from ${keyRows(namedKeys(issued))}, lateral (
+      select * from invoice where client_id = given.client_id and issuer_number = given.number
+      union all
+      select * from invoice where client_id = given.client_id and replaces = given.number
+      union all
+      select * from invoice where client_id = given.client_id and corrects = given.number
+    ) as found
+  `.execute(db);
+  return rows;
+}
+
 /** What is stored under each key, locked. A key whose client does not exist is left out. */
 export async function readKnown(db: Db, keys: Key[]): Promise<Map<string, Known>> {
   const { rows } = await sql<Known>`
     select given.*, (
-      select json_build_object('id', id, 'type', type, 'issuedAt', issued_at, 'status', status, 'contentHash', content_hash)
+      select json_build_object('id', id, 'type', type, 'status', status, 'contentHash', content_hash)
       from invoice where (client_id, number) = (given.client_id, given.number) for no key update
     ) as stored
     from ${keyRows(keys)} join client on client.id = given.client_id
@@ -26,9 +51,7 @@ export async function readKnown(db: Db, keys: Key[]): Promise<Map<string, Known>
 
 /** The notes named by these documents, by their stored versions, and by whatever either replaces or corrects. */
 export async function readAffectedNotes(db: Db, documents: BillingDocument[]): Promise<BillableNote[]> {
-  const keys = documents.flatMap(({ clientId, number, replaces, corrects }) =>
-    [number, replaces, corrects].flatMap((each) => (each ? [{ clientId, number: each }] : [])),
-  );
+  const keys = namedKeys(documents);
   const numbers = documents.flatMap(({ mentions }) => mentions.map(({ note }) => note));
   const { rows } = await sql<BillableNote>`
     with recursive family as (
@@ -75,7 +98,7 @@ export async function readRelatedDocuments(db: Db, keys: Key[], notes: BillableN
     )
     select id, client_id, number, type, issued_at, currency, total, replaces, corrects, (
       select coalesce(json_agg(json_build_object(
-        'position', position, 'qty', qty::text, 'unitPrice', unit_price::text,
+        'position', position, 'qty', qty::text, 'unitPrice', unit_price::text, 'byHand', by_hand,
         -- As a join this scans every note for each invoice, until a large import's statistics are in.
         'note', (select note.number from delivery_note note where note.id = delivery_note_id)
       ) order by position), '[]')

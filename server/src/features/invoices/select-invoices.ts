@@ -1,19 +1,35 @@
-import type { InvoiceHeading } from '@iol/contract';
+import type { InvoiceFilter, InvoiceHeading } from '@iol/contract';
 import type { InvoiceStatus } from '@iol/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.generated';
-import type { ClientScope } from '../../scope';
+import type { Scope } from '../../scope';
 
 const isReplaced = sql<boolean>`exists (
   select from invoice later where later.client_id = invoice.client_id and later.replaces = invoice.number)`;
 
-/** The client's invoices as they stand on the client's today. */
-export function selectInvoices({ db, client, today }: ClientScope): SelectQueryBuilder<DB, 'invoice', InvoiceHeading> {
+/** A member sees one client's invoices, and the supplier everyone's. */
+export const isVisibleIn = ({ client }: Scope): RawBuilder<boolean> =>
+  client ? sql`invoice.client_id = ${client.id}` : sql`true`;
+
+/** Invoices as they stand on their client's today. */
+export function selectInvoices(scope: Scope): SelectQueryBuilder<DB, 'invoice', InvoiceHeading> {
+  const today = scope.client
+    ? scope.today
+    : sql`(select (${scope.now}::timestamptz at time zone time_zone)::date from client where id = invoice.client_id)`;
   const status = sql<InvoiceStatus>`case
     when status = 'open' and type = 'invoice' and due_at < ${today} then 'overdue' else status end`;
-  return db
+  return scope.db
     .selectFrom('invoice')
-    .select(['id', 'number', 'type', 'issuedAt', 'dueAt', 'total', 'currency'])
+    .select(['invoice.id', 'issuerNumber as number', 'type', 'issuedAt', 'dueAt', 'total', 'currency'])
     .select([status.as('status'), isReplaced.as('isReplaced')])
-    .where('clientId', '=', client.id);
+    .where(isVisibleIn(scope));
+}
+
+/** A condition on the rows of `selectInvoices`. */
+export function isMatch({ status, type, number }: InvoiceFilter): RawBuilder<boolean> {
+  const conditions = [sql`true`];
+  if (status) conditions.push(sql`status = ${status} and not is_replaced`);
+  if (type) conditions.push(sql`type = ${type}`);
+  if (number) conditions.push(sql`strpos(lower(number), lower(${number})) > 0`);
+  return sql`${sql.join(conditions, sql` and `)}`;
 }

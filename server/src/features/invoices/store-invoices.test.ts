@@ -87,10 +87,47 @@ test('each refusal names its invoice and line, and nothing is stored', async () 
   expect((await clinic.manager.call('listInvoices')).items).toEqual([]);
 });
 
-test('a number used again in another year, or for a credit note, overwrites nothing', async () => {
+test('a number used again in a new year is another invoice, and a credit takes the latest before it', async () => {
+  const dated = (months, fields) => ({ number: '17', issuedAt: plusMonths(clinic.today(), months), ...fields });
+  const [old, recent] = [billing(dated(-12)), invoiceOf(clinic, dated(0))];
+  const credit = (months, total) =>
+    invoiceOf(clinic, dated(months, { number: `R${months}`, type: 'credit', corrects: '17', total }));
+  const [first, second] = await publish(server, [old, recent]);
+  await publish(server, [credit(-1, '10'), credit(0, '110')]);
+
+  expect(await changes(recent, old, credit(-1, '10'))).toEqual(Array(3).fill('unchanged'));
+  expect(await clinic.manager.call('getInvoice', { id: first.id })).toMatchObject({
+    number: '17',
+    related: [{ number: 'R-1' }],
+  });
+  expect(await clinic.manager.call('getInvoice', { id: second.id })).toMatchObject({
+    number: '17',
+    related: [{ number: 'R0' }],
+  });
+  expect(await liveInvoices()).toEqual(['17']);
+});
+
+test('a credit of an invoice never published does not cancel a later one with that number', async () => {
+  await publish(server, [
+    invoiceOf(clinic, { type: 'credit', corrects: '17', issuedAt: plusMonths(clinic.today(), -6) }),
+  ]);
+  await publish(server, [billing({ number: '17' })]);
+
+  expect(await reasons(billing())).toEqual(['note_already_billed']);
+});
+
+test('a version that names no note keeps the links, and one that names others replaces them', async () => {
+  const [invoice] = await publish(server, [billing()]);
+
+  await publish(server, [invoiceOf(clinic, { number: invoice.number, status: 'paid' })]);
+  expect(await reasons(billing())).toEqual(['note_already_billed']);
+  await publish(server, [billing({ number: invoice.number, notes: [await implantedNote(clinic)] })]);
+  expect(await reasons(billing())).toBeUndefined();
+});
+
+test('a number used again for a credit note overwrites nothing', async () => {
   const [invoice] = await publish(server, [invoiceOf(clinic)]);
 
-  expect(await reasons({ ...invoice, issuedAt: plusMonths(invoice.issuedAt, 12) })).toEqual(['number_taken']);
   expect(await reasons({ ...invoice, type: 'credit' })).toEqual(['number_taken']);
 });
 
@@ -127,7 +164,10 @@ test.each([
 
   expect(await liveInvoices()).toEqual([second.number]);
   expect(await reasons(billing())).toEqual(['note_already_billed']);
-  expect(await reasons(invoiceOf(clinic, { number: undoing.number, type: undoing.type }))).toEqual(['revives_charge']);
+  const notes = [await implantedNote(clinic)];
+  expect(await reasons(invoiceOf(clinic, { number: undoing.number, type: undoing.type, notes }))).toEqual([
+    'revives_charge',
+  ]);
 });
 
 test('a part credit that names no note, or a credit older than the invoice, frees nothing', async () => {

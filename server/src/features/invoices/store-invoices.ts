@@ -3,15 +3,23 @@ import {
   billNotes,
   invoiceFaultWords,
   invoiceKey,
-  isNamesake,
+  mentionsAfterUpdate,
+  tellYearsApart,
+  type Numbered,
   normaliseInvoice,
   type BillingRefusal,
   type InvoiceFault,
   type IssuedInvoice,
 } from '@iol/domain';
-import { sql } from 'kysely';
 import type { Scope } from '../../scope';
-import { readAffectedNotes, readKnown, readRelatedDocuments, type Known } from './read-billing';
+import {
+  lockInvoices,
+  readAffectedNotes,
+  readKnown,
+  readNamesakes,
+  readRelatedDocuments,
+  type Known,
+} from './read-billing';
 import { writeBilling, writeInvoices, type InvoiceToWrite } from './write-invoices';
 
 export interface StoredInvoice {
@@ -35,10 +43,10 @@ type Entry = InvoiceToWrite & StoredInvoice & { fault: InvoiceFault | null };
 function faultOf(invoice: IssuedInvoice, known: Known | undefined, isRepeat: boolean): InvoiceFault | null {
   if (!known) return 'unknown_client';
   if (isRepeat) return 'repeated_number';
-  return known.stored && isNamesake(known.stored, invoice) ? 'number_taken' : null;
+  return known.stored && known.stored.type !== invoice.type ? 'number_taken' : null;
 }
 
-function toEntry(invoice: IssuedInvoice, known: Known | undefined, isRepeat: boolean): Entry {
+function toEntry(invoice: IssuedInvoice & Numbered, known: Known | undefined, isRepeat: boolean): Entry {
   const stored = isRepeat ? null : known?.stored;
   const contentHash = createHash('sha256').update(JSON.stringify(invoice)).digest('base64');
   return {
@@ -56,24 +64,27 @@ function toEntry(invoice: IssuedInvoice, known: Known | undefined, isRepeat: boo
 
 /**
  * The only way in for invoices, with the supplier's scope and values that passed `issuedInvoiceShape`. An invoice is
- * known by its client and number. If any is refused, none is stored.
+ * known by its client, number and year. If any is refused, none is stored.
  */
 export async function storeInvoices({ db, language }: Scope, issued: IssuedInvoice[]): Promise<StoreResult> {
-  // An invoice bears on others that may not exist yet, so there is no row to lock.
-  await sql`select pg_advisory_xact_lock(hashtext('iol.invoices'))`.execute(db);
+  await lockInvoices(db);
 
-  const known = await readKnown(db, issued);
+  const numbered = tellYearsApart(issued.map(normaliseInvoice), await readNamesakes(db, issued));
+  const known = await readKnown(db, numbered);
   const seen = new Set<string>();
-  const entries = issued.map(normaliseInvoice).map((invoice) => {
+  const entries = numbered.map((invoice) => {
     const key = invoiceKey(invoice);
     const entry = toEntry(invoice, known.get(key), seen.has(key));
     seen.add(key);
     return entry;
   });
 
-  const changed = entries.filter(({ change, fault }) => change !== 'unchanged' && !fault);
-  const notes = await readAffectedNotes(db, changed);
-  const billing = billNotes(notes, await readRelatedDocuments(db, changed, notes), changed);
+  const sent = entries.filter(({ change, fault }) => change !== 'unchanged' && !fault);
+  const notes = await readAffectedNotes(db, sent);
+  const stored = await readRelatedDocuments(db, sent, notes);
+  const before = new Map(stored.map(({ id, mentions }) => [id, mentions]));
+  const changed = sent.map((entry) => ({ ...entry, mentions: mentionsAfterUpdate(entry, before.get(entry.id) ?? []) }));
+  const billing = billNotes(notes, stored, changed);
 
   const refusals: BillingRefusal[] = [
     ...entries.flatMap(({ id, fault }) => (fault ? [{ invoiceId: id, reason: fault }] : [])),

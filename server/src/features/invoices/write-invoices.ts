@@ -3,12 +3,15 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { anyOf } from '../../db/fragments';
 
-export type InvoiceToWrite = IssuedInvoice & BillingDocument & { contentHash: string };
+export type InvoiceToWrite = IssuedInvoice & BillingDocument & { issuerNumber: string; contentHash: string };
 
 // One parameter carries every row, where `values` would run into PostgreSQL's limit of 65,535.
 const records = (rows: object[]): RawBuilder<unknown> => sql`json_to_recordset(${JSON.stringify(rows)})`;
 
-function partsOf(invoices: InvoiceToWrite[], pick: (invoice: InvoiceToWrite) => object[]): RawBuilder<unknown> {
+function partsOf<Invoice extends BillingDocument>(
+  invoices: Invoice[],
+  pick: (invoice: Invoice) => object[],
+): RawBuilder<unknown> {
   return records(
     invoices.flatMap((invoice) =>
       pick(invoice).map((part, position) => ({ clientId: invoice.clientId, invoiceId: invoice.id, position, ...part })),
@@ -27,10 +30,10 @@ export async function writeInvoices(db: Db, invoices: InvoiceToWrite[], notes: B
   const headings = invoices.map((invoice) => ({ ...invoice, lines: undefined, taxes: undefined, mentions: undefined }));
   await sql`
     insert into invoice (id, client_id, number, type, issued_at, due_at, status, currency, net_total, total, payable,
-      replaces, corrects, content_hash)
+      replaces, corrects, content_hash, issuer_number)
     select * from ${records(headings)} as given (id uuid, "clientId" uuid, number text, type invoice_type,
       "issuedAt" date, "dueAt" date, status invoice_status, currency text, "netTotal" numeric, total numeric,
-      payable numeric, replaces text, corrects text, "contentHash" text)
+      payable numeric, replaces text, corrects text, "contentHash" text, "issuerNumber" text)
     on conflict (id) do update set issued_at = excluded.issued_at, due_at = excluded.due_at, status = excluded.status,
       currency = excluded.currency, net_total = excluded.net_total, total = excluded.total, payable = excluded.payable,
       replaces = excluded.replaces, corrects = excluded.corrects, content_hash = excluded.content_hash
@@ -45,14 +48,17 @@ export async function writeInvoices(db: Db, invoices: InvoiceToWrite[], notes: B
     select * from ${partsOf(invoices, ({ lines }) => lines)}
       as given (${place}, description text, qty numeric, "unitPrice" numeric, "taxRate" numeric, amount numeric)
   `.execute(db);
+  await writeLinks(db, invoices, notes);
+}
 
+export async function writeLinks(db: Db, invoices: BillingDocument[], notes: BillableNote[]): Promise<void> {
   const noteIds = new Map(notes.map(({ number, id }) => [number, id]));
   const links = partsOf(invoices, ({ mentions }) =>
-    mentions.map(({ position, note }) => ({ position, noteId: noteIds.get(note) })),
+    mentions.map(({ position, note, byHand = false }) => ({ position, noteId: noteIds.get(note), byHand })),
   );
   await sql`
-    insert into invoice_line_note (client_id, invoice_id, position, delivery_note_id)
-    select * from ${links} as given (${place}, "noteId" uuid)
+    insert into invoice_line_note (client_id, invoice_id, position, delivery_note_id, by_hand)
+    select * from ${links} as given (${place}, "noteId" uuid, "byHand" boolean)
   `.execute(db);
 }
 
@@ -63,5 +69,12 @@ export async function writeBilling(db: Db, notes: BillableNote[], units: BilledU
   await sql`
     insert into billed_unit (client_id, invoice_id, position, note_line_id, stock_item_id)
     select * from ${records(units)} as given (${place}, "noteLineId" uuid, "stockItemId" uuid)
+  `.execute(db);
+
+  const billed = new Set(units.map(({ note }) => note));
+  const flags = records(notes.map(({ id, number }) => ({ id, billed: billed.has(number) })));
+  await sql`
+    update delivery_note note set is_billed = given.billed from ${flags} as given (id uuid, billed boolean)
+    where note.id = given.id and is_billed <> given.billed
   `.execute(db);
 }

@@ -1,0 +1,43 @@
+import { invoiceKey, type IssuedInvoice } from './invoice';
+import { grouped } from './standing-charges';
+
+export interface Numbered extends Pick<IssuedInvoice, 'clientId' | 'number' | 'issuedAt' | 'replaces' | 'corrects'> {
+  /** As printed, whereas `number` is unique within the client. */
+  issuerNumber: string;
+}
+
+const yearOf = ({ issuedAt }: Numbered): string => issuedAt.slice(0, 4);
+const byDate = (one: Numbered, other: Numbered): number => one.issuedAt.localeCompare(other.issuedAt);
+const keyOf = ({ clientId }: Numbered, number: string | null): string => invoiceKey({ clientId, number: number ?? '' });
+
+/**
+ * Some systems restart their numbers each year. Such a namesake is another invoice, known here as `17 (2027)`, and a
+ * correction means the latest one issued by its own date.
+ */
+export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): (IssuedInvoice & Numbered)[] {
+  const incoming = issued.map((invoice) => ({ ...invoice, issuerNumber: invoice.number }));
+  const namesakes = grouped(stored, (each) => keyOf(each, each.issuerNumber));
+  const corrections = grouped([...stored, ...incoming], (each) => keyOf(each, each.replaces ?? each.corrects));
+
+  for (const invoice of [...incoming].sort(byDate)) {
+    const key = keyOf(invoice, invoice.issuerNumber);
+    const known: Numbered[] = namesakes.get(key) ?? [];
+    const same = known.find((each) => yearOf(each) === yearOf(invoice));
+    // A correction older than this invoice tells of a namesake that was never published.
+    const isTaken = known.length > 0 || corrections.get(key)?.some((each) => byDate(each, invoice) < 0);
+    invoice.number = same?.number ?? (isTaken ? `${invoice.number} (${yearOf(invoice)})` : invoice.number);
+    namesakes.set(key, [invoice, ...known.filter((each) => each !== same)]);
+  }
+
+  function cited(invoice: Numbered, number: string | null): string | null {
+    const earlier = namesakes
+      .get(keyOf(invoice, number))
+      ?.filter((each) => each !== invoice && byDate(each, invoice) <= 0);
+    return earlier?.sort(byDate).pop()?.number ?? number;
+  }
+  return incoming.map((invoice) => ({
+    ...invoice,
+    replaces: cited(invoice, invoice.replaces),
+    corrects: cited(invoice, invoice.corrects),
+  }));
+}
