@@ -7,6 +7,7 @@ import { outbox } from '../features/outbox';
 import { surgeries } from '../features/surgeries';
 import type { Feature } from '../ui';
 import { inventory } from '../features/inventory';
+import { receiving } from '../features/receiving';
 import { returns } from '../features/returns';
 import { invoices } from '../features/invoices';
 import { profile } from '../features/profile';
@@ -22,6 +23,7 @@ export const features: Feature[] = [
   outbox,
   deliveryNotes,
   inventory,
+  receiving,
   returns,
   invoices,
   profile,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api';
 import { useStrings } from '../../i18n';
 import { Button, CandidateList, ListCard, ListRow, Spinner, useLabelText } from '../../ui';
+import { ReceiveOnTheSpot } from '../receiving';
 import { AlreadyRecorded } from './already-recorded';
 import { QueuedScan } from './queued-scan';
 import { stepOf } from './read-flow';
@@ -16,7 +17,7 @@ export function ScanResults(controls: ScanFlowControls): ReactNode {
   const t = useStrings(strings);
   const labelText = useLabelText();
   const isOnline = useIsOnline();
-  const { flow, pick, restart } = controls;
+  const { flow, pick, recheck, restart } = controls;
   const lens = flow.lens?.check;
   const injector = flow.injector?.check;
   const step = stepOf(flow);
@@ -28,6 +29,8 @@ export function ScanResults(controls: ScanFlowControls): ReactNode {
 
   const choiceFor = (place: ProductKind, { candidates }: ScanCheck): ReactNode =>
     candidates.length > 0 && <CandidateList candidates={candidates} onPick={({ id }) => pick(place, id)} />;
+  const receiptFor = ({ reason, item: unit }: ScanCheck): ReactNode =>
+    reason === 'not_received' && unit && <ReceiveOnTheSpot unitId={unit.id} onReceived={recheck} />;
   const { item, plannedUnit } = lens;
 
   // What was refused as the injector may have been an unknown lens, so no green stays beside it.
@@ -38,12 +41,14 @@ export function ScanResults(controls: ScanFlowControls): ReactNode {
           <ListRow title={describeProduct(item.product)} subtitle={labelText(item)} />
         </ListCard>
         {choiceFor('injector', injector) || <InjectorVerdict check={injector} />}
+        {receiptFor(injector)}
       </>
     );
   }
   return (
     <>
       {choiceFor('lens', lens) || <LensVerdict check={lens} overrideReason={flow.overrideReason} />}
+      {receiptFor(lens)}
       {step === 'refused' && plannedUnit && plannedUnit.id !== item?.id && (
         <ListCard>
           <ListRow

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { useWords } from '../../i18n';
 import { Screen, useAppNavigation } from '../../ui';
+import { IncomingCard } from '../receiving';
 import { StockFinder } from './stock-finder';
 import { StockTree } from './stock-tree';
 
@@ -13,6 +14,7 @@ export function InventoryScreen(): ReactNode {
   return (
     <Screen fixed title={useWords().module.inventory} read={inventory}>
       <StockFinder onOpen={openUnit}>
+        <IncomingCard />
         <StockTree inventory={inventory} onOpen={openUnit} />
       </StockFinder>
     </Screen>

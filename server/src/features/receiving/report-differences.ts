@@ -55,6 +55,9 @@ export async function reportDifferences(
     const list = rows.map(
       (row) => `${outcome[row.kind]}: ${row.qty} × ${nameBoxProduct(row)} · ${nameBox(row, language)}`,
     );
-    return { subject, text: [subject, list.join('\n'), `${scope.settings.PUBLIC_URL}/admin/differences`].join('\n\n') };
+    return {
+      subject,
+      text: [subject, list.join('\n'), `${scope.settings.PUBLIC_URL}/admin/shipments/differences`].join('\n\n'),
+    };
   });
 }

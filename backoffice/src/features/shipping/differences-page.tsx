@@ -1,0 +1,60 @@
+import { nameBox, nameBoxProduct } from '@iol/domain';
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { usePages } from '../../api';
+import { useLanguage, useStrings } from '../../i18n';
+import { ActionButton, DataTable, formatMoment, Page } from '../../ui';
+import { Aside, OutcomeBadge, ShipmentLink } from './parts';
+import { strings } from './strings';
+import { useFilters } from './use-filters';
+
+export function DifferencesPage(): ReactNode {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const { input, controls } = useFilters(t.differenceViews);
+  return (
+    <Page title={t.waiting.differences} description={t.differencesHint} filters={controls}>
+      <DataTable
+        read={usePages('listReceivingDifferences', input)}
+        empty={t.noDifferences}
+        columns={[
+          {
+            title: t.document,
+            cell: ({ shipmentId, document, clientName }) => (
+              <>
+                <ShipmentLink id={shipmentId} document={document} />
+                <Aside>{clientName}</Aside>
+              </>
+            ),
+          },
+          { title: t.difference, cell: ({ kind }) => <OutcomeBadge outcome={kind} /> },
+          {
+            title: t.product,
+            cell: (box) => (
+              <>
+                {box.qty} × {nameBoxProduct(box)}
+                <Aside>{nameBox(box, language)}</Aside>
+              </>
+            ),
+          },
+          {
+            title: t.reported,
+            cell: ({ reportedAt, reportedByName }) => (
+              <>
+                {formatMoment(reportedAt)}
+                <Aside>{reportedByName}</Aside>
+              </>
+            ),
+          },
+        ]}
+        actions={({ id, reviewedAt }) =>
+          reviewedAt ? (
+            <Badge color="gray">{t.reviewed}</Badge>
+          ) : (
+            <ActionButton label={t.review} route="reviewReceivingDifference" input={{ id }} />
+          )
+        }
+      />
+    </Page>
+  );
+}

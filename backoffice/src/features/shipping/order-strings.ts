@@ -1,0 +1,58 @@
+import { translations } from '@iol/domain';
+
+export const orderStrings = translations({
+  es: {
+    search: 'Número, modelo o cliente',
+    views: {
+      open: 'Abiertos',
+      to_confirm: 'Por confirmar',
+      to_ship: 'Por enviar',
+      awaiting_address: 'Sin dirección',
+      shipped: 'En camino',
+      delivered: 'Entregados',
+      cancelled: 'Cancelados',
+      all: 'Todos',
+    },
+    number: 'N.º',
+    delivery: 'Entrega',
+    forSurgery: 'Para cirugía',
+    origin: { manual: 'Para stock', restock: 'Reposición' },
+    noAddress: 'Espera una dirección',
+    owed: (count: number) => `${count} por enviar`,
+    restCancelled: 'Resto cancelado',
+    confirm: 'Confirmar',
+    cancel: 'Cancelar',
+    cancelRest: 'Cancelar resto',
+    cancelConsequence: (number: number, client: string) =>
+      `Se cancelará lo que queda por enviar del pedido n.º ${number}, y se avisará a ${client}.`,
+    surgeryWarning: 'Una cirugía puede quedarse sin su lente.',
+    empty: 'No hay pedidos con estos filtros.',
+  },
+  pt: {
+    search: 'Número, modelo ou cliente',
+    views: {
+      open: 'Em aberto',
+      to_confirm: 'Por confirmar',
+      to_ship: 'Por enviar',
+      awaiting_address: 'Sem morada',
+      shipped: 'A caminho',
+      delivered: 'Entregues',
+      cancelled: 'Canceladas',
+      all: 'Todas',
+    },
+    number: 'N.º',
+    delivery: 'Entrega',
+    forSurgery: 'Para cirurgia',
+    origin: { manual: 'Para stock', restock: 'Reposição' },
+    noAddress: 'Aguarda uma morada',
+    owed: (count) => `${count} por enviar`,
+    restCancelled: 'Resto cancelado',
+    confirm: 'Confirmar',
+    cancel: 'Cancelar',
+    cancelRest: 'Cancelar resto',
+    cancelConsequence: (number, client) =>
+      `O que falta enviar da encomenda n.º ${number} será cancelado, e ${client} receberá um aviso.`,
+    surgeryWarning: 'Uma cirurgia pode ficar sem a sua lente.',
+    empty: 'Não há encomendas com estes filtros.',
+  },
+});

@@ -1,0 +1,74 @@
+import type { Shipment } from '@iol/contract';
+import { shippingWords, statusOfShipment, type ReceivingDifferenceKind, type ShipmentOutcome } from '@iol/domain';
+import { Anchor, Badge, Text } from '@mantine/core';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useStrings } from '../../i18n';
+import { ActionButton } from '../../ui';
+import { strings } from './strings';
+
+const colours = {
+  in_transit: 'brand',
+  received: 'green',
+  cancelled: 'gray',
+  damaged: 'red',
+  missing: 'red',
+  unexpected: 'yellow',
+};
+
+export function Aside({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Text size="xs" c="dimmed">
+      {children}
+    </Text>
+  );
+}
+
+export function ShipmentLink({ id, document }: Pick<Shipment, 'id' | 'document'>): ReactNode {
+  return (
+    <Anchor component={Link} to={`/shipments/${id}`} size="sm" fw={600}>
+      {document}
+    </Anchor>
+  );
+}
+
+export function OutcomeBadge({ outcome }: { outcome: ShipmentOutcome | ReceivingDifferenceKind }): ReactNode {
+  return <Badge color={colours[outcome]}>{useStrings(shippingWords).outcome[outcome]}</Badge>;
+}
+
+export function ShipmentStatus({ shipment }: { shipment: Shipment }): ReactNode {
+  const t = useStrings(strings);
+  const { units, received, inTransit, cancelled } = shipment;
+  const status = statusOfShipment(shipment);
+  return (
+    <>
+      <Badge color={colours[status]}>{useStrings(shippingWords).status[status]}</Badge>
+      {![received, inTransit, cancelled].includes(units) && <Aside>{t.received(received, units)}</Aside>}
+    </>
+  );
+}
+
+interface Delivery {
+  route: 'deliverOrder' | 'deliverShipment';
+  of: Pick<Shipment, 'id' | 'inTransit' | 'clientName'>;
+}
+
+export function DeliverButton({ route, of: { id, inTransit, clientName } }: Delivery): ReactNode {
+  const t = useStrings(strings);
+  const consequence = t.deliverConsequence(useStrings(shippingWords).units(inTransit), clientName);
+  return inTransit > 0 && <ActionButton label={t.deliver} route={route} input={{ id }} consequence={consequence} />;
+}
+
+export function ShipmentActions({ shipment }: { shipment: Shipment }): ReactNode {
+  const t = useStrings(strings);
+  const { id, inTransit } = shipment;
+  const consequence = t.cancelConsequence(useStrings(shippingWords).units(inTransit));
+  return (
+    <>
+      <DeliverButton route="deliverShipment" of={shipment} />
+      {inTransit > 0 && (
+        <ActionButton danger label={t.cancelShipment} route="cancelShipment" input={{ id }} consequence={consequence} />
+      )}
+    </>
+  );
+}

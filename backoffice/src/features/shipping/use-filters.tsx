@@ -1,0 +1,35 @@
+import { Select } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useSearchParams } from 'react-router';
+import { useCommonStrings } from '../../i18n';
+import { ClientSelect, SearchInput } from '../../ui';
+
+interface Filters<View> {
+  input: { view: View | undefined; clientId?: string; search?: string };
+  controls: ReactNode;
+}
+
+/** The view is in the URL, so that the first page can link to it. The first one is the default. */
+export function useFilters<View extends string>(titles: Record<View, string>, searchLabel?: string): Filters<View> {
+  const common = useCommonStrings();
+  const [params, setParams] = useSearchParams();
+  const [clientId, setClientId] = useState<string>();
+  const [search, setSearch] = useState<string>();
+  const views = Object.keys(titles) as View[];
+  const view = views.find((each) => each === params.get('view')) ?? views[0];
+
+  const controls = (
+    <>
+      {searchLabel && <SearchInput label={searchLabel} onSearch={setSearch} />}
+      <ClientSelect value={clientId} onChange={setClientId} />
+      <Select<string>
+        aria-label={common.status}
+        allowDeselect={false}
+        data={views.map((value) => ({ value, label: titles[value] }))}
+        value={view}
+        onChange={(chosen) => setParams({ view: chosen ?? '' }, { replace: true })}
+      />
+    </>
+  );
+  return { input: { view, clientId, search }, controls };
+}
