@@ -1,5 +1,24 @@
 import type { Translations } from '../language';
-import type { ImportColumn } from './columns';
+import type { ImportColumn, ImportKind } from './columns';
+
+export const importKindWords: Translations<Record<ImportKind, string>> = {
+  es: {
+    clients: 'Clientes',
+    users: 'Usuarios',
+    products: 'Productos',
+    stock: 'Existencias',
+    shipments: 'Envíos',
+    invoices: 'Facturas',
+  },
+  pt: {
+    clients: 'Clientes',
+    users: 'Utilizadores',
+    products: 'Produtos',
+    stock: 'Stock',
+    shipments: 'Envios',
+    invoices: 'Faturas',
+  },
+};
 
 /** The templates' headings, and others that people give the same column. */
 export const importHeadings: Record<ImportColumn, Translations<string> & { also?: string[] }> = {
