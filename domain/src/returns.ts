@@ -47,6 +47,7 @@ export const suggestReturnReason = (unit: Pick<Unit, 'expiry'>, today: Day): Ret
 interface ReturnWords {
   numbered(number: number): string;
   supplierComment(comment: string): string;
+  kept: Record<ReturnType<typeof statusWhenKept>, string>;
   reason: Record<ReturnReason, string>;
   status: Record<ReturnStatus, string>;
 }
@@ -55,6 +56,7 @@ export const returnWords: Translations<ReturnWords> = {
   es: {
     numbered: (number) => `Devolución n.º ${number}`,
     supplierComment: (comment) => `Comentario del proveedor: ${comment}`,
+    kept: { in_stock: 'Vuelve a su stock', damaged: 'Queda como dañada: no la implante' },
     reason: {
       not_needed: 'No se necesita',
       wrong_power: 'Potencia incorrecta',
@@ -73,6 +75,7 @@ export const returnWords: Translations<ReturnWords> = {
   pt: {
     numbered: (number) => `Devolução n.º ${number}`,
     supplierComment: (comment) => `Comentário do fornecedor: ${comment}`,
+    kept: { in_stock: 'Volta ao seu stock', damaged: 'Fica como danificada: não a implante' },
     reason: {
       not_needed: 'Não é necessária',
       wrong_power: 'Potência errada',

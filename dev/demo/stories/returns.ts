@@ -15,6 +15,15 @@ export async function returnStory(demo: Demo): Promise<void> {
     const mistake = await sendBack('nurse', 'NORTE', ['23.00', 'not_needed']);
     await (await demo.as('manager', 'NORTE')).call('withdrawReturn', mistake);
   });
+  await demo.daysAgo(12, async () => {
+    const { id } = await sendBack('manager', 'NORTE', ['28.00', 'not_needed'], ['21.50', 'wrong_power']);
+    const admin = await demo.as('admin');
+    const { lines } = await admin.call('getClientReturn', { id });
+    const lineIds = lines.filter(({ reason }) => reason === 'wrong_power').map((line) => line.id);
+    const comment = 'Es una de las potencias que más implantan: consérvenla en el depósito.';
+    await admin.call('decideReturn', { id, outcome: 'rejected', lineIds, comment });
+    await admin.call('decideReturn', { id, outcome: 'accepted' });
+  });
   await demo.daysAgo(5, () => sendBack('cirurgiao', 'TEJO', ['29.50', 'not_needed']));
   await demo.daysAgo(2, () => sendBack('manager', 'NORTE', ['12.50', 'wrong_power'], ['20.00', 'damaged_pack']));
 }

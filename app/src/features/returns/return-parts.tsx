@@ -1,5 +1,5 @@
 import type { ReturnLine, ReturnRequest } from '@iol/contract';
-import { describeProduct, formatInstant, returnWords, type ReturnStatus } from '@iol/domain';
+import { describeProduct, formatInstant, returnWords, statusWhenKept, type ReturnStatus } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
@@ -41,6 +41,12 @@ export function ReturnLineText({ line }: { line: ReturnLine }): ReactNode {
       </Row>
       <Text variant="caption">{useLabelText()(line)}</Text>
       <Text variant="caption">{[words.reason[line.reason], line.reasonText].filter(Boolean).join(': ')}</Text>
+      {line.outcome === 'rejected' && <Text variant="caption">{words.kept[statusWhenKept(line.reason)]}</Text>}
+      {line.supplierComment ? (
+        <Text variant="caption" colour="ink">
+          {words.supplierComment(line.supplierComment)}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

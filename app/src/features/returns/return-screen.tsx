@@ -1,3 +1,4 @@
+import { returnWords } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { useStrings } from '../../i18n';
@@ -8,10 +9,11 @@ import { WithdrawReturn } from './withdraw-return';
 
 export function ReturnScreen({ id }: ScreenProps<'Return'>): ReactNode {
   const t = useStrings(strings);
+  const { numbered } = useStrings(returnWords);
   const read = useRead('getReturn', { id });
   const footer = read.data?.status === 'pending' && <WithdrawReturn request={read.data} />;
   return (
-    <Screen title={read.data ? t.numbered(read.data.number) : t.aReturn} read={read} footer={footer}>
+    <Screen title={read.data ? numbered(read.data.number) : t.aReturn} read={read} footer={footer}>
       <Loaded read={read}>
         {(request) => (
           <>

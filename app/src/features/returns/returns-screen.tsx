@@ -1,4 +1,5 @@
 import type { ReturnRequest } from '@iol/contract';
+import { returnWords } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -16,7 +17,7 @@ function ReturnCard({ request }: { request: ReturnRequest }): ReactNode {
   const { id, number, lines } = request;
   return (
     <Card onPress={() => navigation.navigate('Return', { id })}>
-      <ReturnHeading title={t.numbered(number)} request={request} />
+      <ReturnHeading title={useStrings(returnWords).numbered(number)} request={request} />
       <Divider />
       {lines.slice(0, LINES_SHOWN).map((line, index) => (
         <ReturnLineText key={index} line={line} />

@@ -21,7 +21,6 @@ export const strings = translations({
     incomplete: (count: number) => `Falta el motivo en ${counted(count, 'línea', 'líneas')}`,
     submit: 'Enviar devolución',
     aReturn: 'Devolución',
-    numbered: (number: number) => `Devolución n.º ${number}`,
     awaitingSupplier: 'Enviada al proveedor. Guarde las cajas aparte: mientras esté pendiente no se pueden implantar.',
     withdraw: 'Retirar devolución',
     withdrawTitle: '¿Retirar la devolución?',
@@ -51,7 +50,6 @@ export const strings = translations({
     incomplete: (count) => `Falta o motivo em ${counted(count, 'linha', 'linhas')}`,
     submit: 'Enviar devolução',
     aReturn: 'Devolução',
-    numbered: (number) => `Devolução n.º ${number}`,
     awaitingSupplier:
       'Enviada ao fornecedor. Guarde as caixas à parte: enquanto estiver pendente não podem ser implantadas.',
     withdraw: 'Retirar devolução',

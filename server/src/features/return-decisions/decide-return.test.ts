@@ -56,7 +56,7 @@ test('lines are decided apart, and the clinic reads each outcome and comment', a
   expect(status).toBe('partly_accepted');
   expect(lines.map((line) => line.supplierComment).sort()).toEqual(['Fuera de plazo', 'Fuera de plazo', null]);
   const { text } = await takeMail(server, clinic.manager.email, /rechazado la devolución de 2 unidades/);
-  expect(text).toContain(`${units[1].serial} · Estado actual: Dañada`);
+  expect(text).toContain(`${units[1].serial} · Queda como dañada`);
   expect(text).toContain('Fuera de plazo');
 });
 
