@@ -1,5 +1,6 @@
 import { defineConfig, mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { precompress } from '../../precompress.mts';
 import { reactNativeWeb } from './react-native-web.mts';
 
 const reloadsOffline = VitePWA({
@@ -30,7 +31,7 @@ const assetFileNames = ({ names }: { names: string[] }): string =>
 
 export default defineConfig(({ mode }) =>
   mergeConfig(reactNativeWeb(mode), {
-    plugins: [reloadsOffline],
+    plugins: [reloadsOffline, precompress()],
     build: {
       outDir: '../dist/web',
       emptyOutDir: true,

@@ -18,8 +18,6 @@ import { stockRefusals } from './routes/stock';
 import { userRefusals } from './routes/users';
 import { productRefusals } from './routes/products';
 import { importRefusals } from './routes/imports';
-import { exportRefusals } from './routes/exports';
-import { changeLogRefusals } from './routes/change-log';
 
 const generalRefusals = defineRefusals({
   invalid_input: { status: 400, es: 'Revise los datos introducidos', pt: 'Reveja os dados introduzidos' },
@@ -72,8 +70,6 @@ export const refusals = {
   ...userRefusals,
   ...productRefusals,
   ...importRefusals,
-  ...exportRefusals,
-  ...changeLogRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

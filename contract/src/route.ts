@@ -27,6 +27,8 @@ export interface Route {
   maxBodyBytes?: number;
   /** The answer holds a secret, so it is never stored for a repeat. */
   secretAnswer?: true;
+  /** Its file is a stream of any number of rows, which may go on reading from the request's transaction. */
+  longRead?: true;
 }
 
 export const defineRoutes = <const Table extends Record<string, Route>>(table: Table): Table => table;
@@ -38,6 +40,8 @@ export const defineRefusals = <Code extends string>(
   table: Record<Code, RefusalDefinition>,
 ): Record<Code, RefusalDefinition> => table;
 
+export const isForSupplier = (access: Access): access is 'supplier' | 'administrator' =>
+  access === 'supplier' || access === 'administrator';
 export const isWrite = (route: Route): boolean => route.method !== 'GET' && !route.readOnly;
 export const takesJsonBody = (route: Route): boolean => !['GET', 'DELETE'].includes(route.method) && !route.upload;
 export const isFileOutput = (output: Route['output']): output is FileOutput => 'mediaType' in output;

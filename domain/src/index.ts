@@ -1,6 +1,7 @@
 export * from './access';
 export * from './address';
 export * from './dates';
+export * from './exports';
 export * from './implants/check-implant';
 export * from './implants/check-offline';
 export * from './implants/verdict';

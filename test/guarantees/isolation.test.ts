@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { routes } from '@iol/contract';
+import { isWrite, routes } from '@iol/contract';
 import { modules, roles } from '@iol/domain';
 import * as z from 'zod';
 import { callerWith } from '../support/caller';
@@ -55,7 +55,7 @@ test.each(routesWhere((access) => access === 'user'))('%s is for signed-in peopl
 });
 
 for (const [name, { access }] of routesWhere((access) => ['supplier', 'administrator'].includes(access))) {
-  test(`${name} is for the supplier`, async () => {
+  test(`${name} is for the supplier, and logged if it writes`, async () => {
     const clinic = await buildClinic(server);
     const { input, file } = await exampleOf(name, clinic, world);
     const refused = [...roles.map((role) => clinic[role]), ...(access === 'administrator' ? [world.erp] : [])];
@@ -63,6 +63,11 @@ for (const [name, { access }] of routesWhere((access) => ['supplier', 'administr
     expect(await callerWith(server).refusal(name, input, { file })).toBe('unauthenticated');
     for (const caller of refused) expect(await caller.refusal(name, input, { file })).toBe('no_access');
     await (access === 'supplier' ? world.erp : world.administrator).call(name, input, { file });
+
+    const [change] = (await world.administrator.call('listChanges', { action: name })).items;
+    // An entry that names nothing needs its table in `subjectKinds`, or a field in `loggedFields`.
+    if (isWrite(routes[name])) expect([...change.subjects, ...change.details]).not.toEqual([]);
+    else expect(change).toBeUndefined();
   });
 }
 

@@ -7,5 +7,6 @@ export { FormDialog } from './form-dialog';
 export { LanguageSwitch } from './language-switch';
 export { FailureAlert, Loaded } from './loaded';
 export { Page } from './page';
+export { PeriodInputs } from './period-inputs';
 export { SearchInput } from './search-input';
 export { useForm } from './use-form';

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import { routes, type Route, type RouteName } from '@iol/contract';
@@ -9,6 +10,8 @@ import { refusalFor, sendRefusal } from './send-answer';
 import { serveRoute, type ServedRoute } from './serve-route';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+// A smaller answer arrives in the first round trip as it is, so compressing it would only delay it.
+const COMPRESS_FROM_BYTES = 8 * 1024;
 
 export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstance {
   const http = fastify({
@@ -52,6 +55,12 @@ export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstanc
   http.register(
     async (api) => {
       await api.register(cookie);
+      await api.register(compress, {
+        threshold: COMPRESS_FROM_BYTES,
+        encodings: ['gzip'],
+        zlibOptions: { level: 3 },
+        globalDecompression: false,
+      });
       api.addHook('onRequest', (_request, reply, next) => {
         reply.header('Cache-Control', 'no-store');
         next();

@@ -1,4 +1,4 @@
-import type { Access } from '@iol/contract';
+import { isForSupplier, type Access } from '@iol/contract';
 import { checkAccess, dayIn, languageOf, type Language, type Role } from '@iol/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
@@ -50,7 +50,7 @@ export async function enterScope(
   caller: Caller,
 ): Promise<Outcome<Scope | UserScope | ClientScope>> {
   const now = ports.clock.now().toISOString();
-  const forSupplier = access === 'supplier' || access === 'administrator';
+  const forSupplier = isForSupplier(access);
   const identity = await identify(db, caller, forSupplier ? SUPPLIER_ROLE : MEMBER_ROLE, now);
   if (!identity) return refuse('unauthenticated');
 

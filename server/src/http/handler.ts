@@ -14,7 +14,7 @@ export interface PublicScope extends Runtime {
 
 export interface FileAnswer {
   fileName: string;
-  /** A stream is sent before the transaction ends, so it may go on reading from `scope.db`. */
+  /** Only the stream of a `longRead` route may read from `scope.db`. */
   body: Uint8Array | Readable;
   /** When it differs from the route's. */
   mediaType?: string;

@@ -1,9 +1,11 @@
-import { isFileOutput, isWrite, type Access, type Route } from '@iol/contract';
+import { isFileOutput, isForSupplier, isWrite, type Access, type Route } from '@iol/contract';
 import { languageOf, type Language } from '@iol/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { logged } from '../change-log/logged';
 import { refuse, type Outcome, type Runtime, type Scope } from '../scope';
 import { enterScope, type Caller } from './enter-scope';
 import type { FileAnswer, PublicScope } from './handler';
+import { inTurn, spool } from './long-read';
 import { readCaller, readInput } from './read-request';
 import { repeatably } from './repeatable-write';
 import { sendFile, sendRefusal } from './send-answer';
@@ -41,12 +43,25 @@ async function runPublicly(runtime: Runtime, route: ServedRoute, reply: FastifyR
   return route.handle(scope, input.value);
 }
 
+/** Every supplier write passes here, so no feature can forget the change log. */
+function handleAndLog(
+  scope: Scope,
+  route: ServedRoute,
+  input: { dryRun?: boolean },
+  file?: Buffer,
+): Promise<Outcome<unknown>> {
+  const handle = (): Promise<Outcome<unknown>> => route.handle(scope, file ? { ...input, file } : input);
+  if (!isForSupplier(route.access) || !isWrite(route) || input.dryRun) return handle();
+  const isEdit = route.method === 'PUT' || route.method === 'PATCH';
+  return logged(scope, { action: route.name, by: 'sessionId' in scope ? 'person' : 'token', input, isEdit }, handle);
+}
+
 async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequest): Promise<Outcome<unknown>> {
   const input = readInput(request, route, scope.language);
   if (!input.ok) return input;
 
   const file = route.upload && ((request.body as Buffer | undefined) ?? Buffer.alloc(0));
-  const run = (): Promise<Outcome<unknown>> => route.handle(scope, file ? { ...input.value, file } : input.value);
+  const run = (): Promise<Outcome<unknown>> => handleAndLog(scope, route, input.value, file);
 
   const key = request.headers['idempotency-key'];
   if (!key || !isWrite(route) || route.secretAnswer) return run();
@@ -62,9 +77,7 @@ function runAs(caller: Caller, runtime: Runtime, route: ServedRoute, reply: Fast
       reply.request.language = scope.value.language;
 
       const outcome = await runInScope(scope.value, route, reply.request);
-      if (outcome.ok && isFileOutput(route.output))
-        await sendFile(reply, outcome.value as FileAnswer, route.output.mediaType);
-      return outcome;
+      return outcome.ok && route.longRead ? spool(outcome.value as FileAnswer, reply) : outcome;
     },
     (outcome) => outcome.ok,
   );
@@ -82,9 +95,12 @@ export function serveRoute(api: FastifyInstance, runtime: Runtime, route: Served
       return request.caller ? next() : void sendRefusal(reply, refuse('unauthenticated'));
     },
     async handler({ caller }, reply) {
-      const outcome = await (caller ? runAs(caller, runtime, route, reply) : runPublicly(runtime, route, reply));
+      const run = (): Promise<Outcome<unknown>> =>
+        caller ? runAs(caller, runtime, route, reply) : runPublicly(runtime, route, reply);
+      const outcome = await (route.longRead ? inTurn(runtime, reply, run) : run());
       if (!outcome.ok) return sendRefusal(reply, outcome);
-      return isFileOutput(route.output) ? reply : reply.code(route.status ?? 200).send(outcome.value);
+      if (isFileOutput(route.output)) return sendFile(reply, outcome.value as FileAnswer, route.output.mediaType);
+      return reply.code(route.status ?? 200).send(outcome.value);
     },
   });
 }

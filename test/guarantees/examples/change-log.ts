@@ -1,1 +1,1 @@
-export const changeLogExamples = {};
+export const changeLogExamples = { listChanges: ({ id }) => ({ clientId: id }) };

@@ -1,1 +1,3 @@
-export const exportExamples = {};
+const ofStock = ({ id }) => ({ kind: 'stock', clientId: id });
+
+export const exportExamples = { exportCsv: ofStock, exportXlsx: ofStock };

@@ -1,3 +1,13 @@
+import { Download } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { strings } from './strings';
 
-export const exportFiles: Feature = { pages: [] };
+export const exportFiles: Feature = {
+  pages: [
+    {
+      path: '/exports',
+      menu: { icon: Download, title: (language) => strings[language].title },
+      load: async () => (await import('./exports-page')).ExportsPage,
+    },
+  ],
+};

@@ -1,1 +1,3 @@
-export const changeLogHandlers = {};
+import { listChanges } from './list-changes';
+
+export const changeLogHandlers = { listChanges };

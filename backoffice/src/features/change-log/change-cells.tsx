@@ -1,0 +1,74 @@
+import type { LoggedChange } from '@iol/contract';
+import { Anchor, Group, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { useLanguage, useStrings } from '../../i18n';
+import { actions } from './actions';
+import { describeValue, fieldLabels } from './details';
+import { strings } from './strings';
+import { subjectPrefixes } from './subjects';
+
+const FIRST_NAMES = 3;
+
+export function Names({ subjects }: Pick<LoggedChange, 'subjects'>): ReactNode {
+  const language = useLanguage();
+  const [shown, setShown] = useState(FIRST_NAMES);
+  const names = subjects.map(({ kind, name }) => `${subjectPrefixes[kind]?.[language] ?? ''} ${name}`.trim());
+  return (
+    <>
+      {names.slice(0, shown).join(' · ')}{' '}
+      {names.length > shown && (
+        <Anchor component="button" inherit onClick={() => setShown(names.length)}>
+          {strings[language].more(names.length - shown)}
+        </Anchor>
+      )}
+    </>
+  );
+}
+
+export function Author({ by, actorName }: LoggedChange): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <>
+      {by === 'command' ? t.command : actorName}
+      {by === 'token' && (
+        <Text size="xs" c="dimmed">
+          {t.token}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function Act({ action, subjects }: LoggedChange): ReactNode {
+  const language = useLanguage();
+  return (
+    <>
+      <Text inherit fw={600} miw={200}>
+        {actions[action]?.[language] ?? strings[language].otherChange}
+      </Text>
+      <Names subjects={subjects.filter(({ kind }) => kind !== 'client')} />
+    </>
+  );
+}
+
+export function Details({ details }: LoggedChange): ReactNode {
+  const language = useLanguage();
+  return (
+    <Group gap="0 1em" maw={520} fz="xs">
+      {details.map(({ field, before, value }) => {
+        const now = describeValue(field, value, language);
+        const text = before === undefined ? now : `${describeValue(field, before, language) || '—'} → ${now || '—'}`;
+        return (
+          text && (
+            <span key={field}>
+              <Text span inherit c="dimmed">
+                {fieldLabels[field][language]}:
+              </Text>{' '}
+              {text}
+            </span>
+          )
+        );
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Input } from '@iol/contract';
+import { Select } from '@mantine/core';
+import { useSetState } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { usePages } from '../../api';
+import { useCommonStrings, useLanguage } from '../../i18n';
+import { ClientSelect, DataTable, formatMoment, Page, PeriodInputs, SearchInput } from '../../ui';
+import { actions } from './actions';
+import { Act, Author, Details, Names } from './change-cells';
+import { strings } from './strings';
+
+export function ChangeLogPage(): ReactNode {
+  const language = useLanguage();
+  const t = strings[language];
+  const common = useCommonStrings();
+  const [filter, setFilter] = useSetState<Input<'listChanges'>>({});
+  return (
+    <Page
+      title={t.title}
+      description={t.description}
+      filters={
+        <>
+          <SearchInput label={t.search} onSearch={(search) => setFilter({ search })} />
+          <ClientSelect value={filter.clientId} onChange={(clientId) => setFilter({ clientId })} />
+          <Select
+            w={280}
+            searchable
+            clearable
+            aria-label={t.change}
+            placeholder={t.change}
+            clearButtonProps={{ 'aria-label': common.clear }}
+            data={Object.entries(actions).map(([value, wording]) => ({ value, label: wording[language] }))}
+            onChange={(action) => setFilter({ action: action ?? undefined })}
+          />
+          <PeriodInputs value={filter} onChange={setFilter} />
+        </>
+      }
+    >
+      <DataTable
+        read={usePages('listChanges', filter)}
+        empty={t.empty}
+        columns={[
+          { title: t.when, cell: ({ at }) => formatMoment(at) },
+          { title: t.who, cell: (change) => <Author {...change} /> },
+          { title: t.change, cell: (change) => <Act {...change} /> },
+          {
+            title: common.client,
+            cell: ({ subjects }) => <Names subjects={subjects.filter(({ kind }) => kind === 'client')} />,
+          },
+          { title: t.details, cell: (change) => <Details {...change} /> },
+        ]}
+      />
+    </Page>
+  );
+}
