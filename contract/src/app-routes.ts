@@ -14,6 +14,13 @@ import { invoiceRoutes } from './routes/invoices';
 import { repStockRoutes } from './routes/rep-stock';
 import { passkeyRoutes } from './routes/passkeys';
 import { receivingRoutes } from './routes/receiving';
+import { mishapRoutes } from './routes/mishaps';
+import { reportRoutes } from './routes/reports';
+import { recallNoticeRoutes } from './routes/recall-notices';
+import { registerRoutes } from './routes/register';
+import { countRoutes } from './routes/counts';
+import { targetRoutes } from './routes/targets';
+import { expiryRoutes } from './routes/expiry';
 
 /** The routes that the app calls. They stand apart so that its bundle leaves out the supplier's. */
 export const appRoutes = {
@@ -33,4 +40,11 @@ export const appRoutes = {
   ...repStockRoutes,
   ...passkeyRoutes,
   ...receivingRoutes,
+  ...mishapRoutes,
+  ...reportRoutes,
+  ...recallNoticeRoutes,
+  ...registerRoutes,
+  ...countRoutes,
+  ...targetRoutes,
+  ...expiryRoutes,
 };

@@ -18,6 +18,15 @@ import { stockRefusals } from './routes/stock';
 import { userRefusals } from './routes/users';
 import { productRefusals } from './routes/products';
 import { importRefusals } from './routes/imports';
+import { mishapRefusals } from './routes/mishaps';
+import { reportRefusals } from './routes/reports';
+import { reportSettlementRefusals } from './routes/report-settlement';
+import { recallRefusals } from './routes/recalls';
+import { recallNoticeRefusals } from './routes/recall-notices';
+import { registerRefusals } from './routes/register';
+import { countRefusals } from './routes/counts';
+import { targetRefusals } from './routes/targets';
+import { expiryRefusals } from './routes/expiry';
 
 const generalRefusals = defineRefusals({
   invalid_input: { status: 400, es: 'Revise los datos introducidos', pt: 'Reveja os dados introduzidos' },
@@ -70,6 +79,15 @@ export const refusals = {
   ...userRefusals,
   ...productRefusals,
   ...importRefusals,
+  ...mishapRefusals,
+  ...reportRefusals,
+  ...reportSettlementRefusals,
+  ...recallRefusals,
+  ...recallNoticeRefusals,
+  ...registerRefusals,
+  ...countRefusals,
+  ...targetRefusals,
+  ...expiryRefusals,
 };
 
 export type RefusalCode = keyof typeof refusals;

@@ -10,6 +10,8 @@ import { productRoutes } from './routes/products';
 import { importRoutes } from './routes/imports';
 import { exportRoutes } from './routes/exports';
 import { changeLogRoutes } from './routes/change-log';
+import { reportSettlementRoutes } from './routes/report-settlement';
+import { recallRoutes } from './routes/recalls';
 
 /** What the back office and the supplier's ERP call. */
 export const supplierRoutes = {
@@ -25,4 +27,6 @@ export const supplierRoutes = {
   ...importRoutes,
   ...exportRoutes,
   ...changeLogRoutes,
+  ...reportSettlementRoutes,
+  ...recallRoutes,
 };

@@ -12,6 +12,11 @@ import { returnStory } from './stories/returns';
 import { invoiceStory } from './stories/invoices';
 import { shippingStory } from './stories/shipping';
 import { lossStory } from './stories/losses';
+import { mishapStory } from './stories/mishaps';
+import { reportStory } from './stories/reports';
+import { recallStory } from './stories/recalls';
+import { countStory } from './stories/counts';
+import { targetStory } from './stories/targets';
 
 const stories: ((demo: Demo) => Promise<void>)[] = [
   // Played once, in this order, on a new database.
@@ -22,6 +27,11 @@ const stories: ((demo: Demo) => Promise<void>)[] = [
   invoiceStory,
   shippingStory,
   lossStory,
+  mishapStory,
+  reportStory,
+  recallStory,
+  countStory,
+  targetStory,
 ];
 
 async function insertCast(db: Db): Promise<void> {

@@ -28,3 +28,7 @@ export * from './shipping';
 export * from './losses';
 export * from './imports';
 export * from './client';
+export * from './mishaps';
+export * from './recalls';
+export * from './counts';
+export * from './targets';

@@ -13,6 +13,13 @@ import { invoices } from '../features/invoices';
 import { profile } from '../features/profile';
 import { repStock } from '../features/rep-stock';
 import { settings } from '../features/settings';
+import { mishaps } from '../features/mishaps';
+import { reports } from '../features/reports';
+import { recallNotices } from '../features/recall-notices';
+import { register } from '../features/register';
+import { counts } from '../features/counts';
+import { targets } from '../features/targets';
+import { expiry } from '../features/expiry';
 
 export const features: Feature[] = [
   // Tiles and cards appear on the home screen in this order.
@@ -30,4 +37,11 @@ export const features: Feature[] = [
   repStock,
   settings,
   passkeys,
+  mishaps,
+  reports,
+  recallNotices,
+  register,
+  counts,
+  targets,
+  expiry,
 ];

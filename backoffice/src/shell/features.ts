@@ -12,6 +12,8 @@ import { products } from '../features/products';
 import { imports } from '../features/imports';
 import { exportFiles } from '../features/export-files';
 import { changeLog } from '../features/change-log';
+import { reports } from '../features/reports';
+import { recalls } from '../features/recalls';
 
 export const features: Feature[] = [
   // The menu lists the pages in this order.
@@ -28,4 +30,6 @@ export const features: Feature[] = [
   exportFiles,
   changeLog,
   tokens,
+  reports,
+  recalls,
 ];

@@ -29,6 +29,13 @@ import { productHandlers } from '../features/products';
 import { importHandlers } from '../features/imports';
 import { exportHandlers } from '../features/exports';
 import { changeLogHandlers } from '../features/change-log';
+import { mishapHandlers } from '../features/mishaps';
+import { reportHandlers } from '../features/reports';
+import { recallHandlers } from '../features/recalls';
+import { registerHandlers } from '../features/register';
+import { countHandlers } from '../features/counts';
+import { targetHandlers } from '../features/targets';
+import { expiryHandlers } from '../features/expiry';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -60,6 +67,13 @@ export const handlers: Handlers = {
   ...importHandlers,
   ...exportHandlers,
   ...changeLogHandlers,
+  ...mishapHandlers,
+  ...reportHandlers,
+  ...recallHandlers,
+  ...registerHandlers,
+  ...countHandlers,
+  ...targetHandlers,
+  ...expiryHandlers,
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {

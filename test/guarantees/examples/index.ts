@@ -20,6 +20,13 @@ import { productExamples } from './products';
 import { importExamples } from './imports';
 import { exportExamples } from './exports';
 import { changeLogExamples } from './change-log';
+import { mishapExamples } from './mishaps';
+import { reportExamples } from './reports';
+import { recallExamples } from './recalls';
+import { registerExamples } from './register';
+import { countExamples } from './counts';
+import { targetExamples } from './targets';
+import { expiryExamples } from './expiry';
 
 /**
  * For each route that takes input: builds what the request needs in the clinic, and returns an input that succeeds.
@@ -47,6 +54,13 @@ const examples = {
   ...importExamples,
   ...exportExamples,
   ...changeLogExamples,
+  ...mishapExamples,
+  ...reportExamples,
+  ...recallExamples,
+  ...registerExamples,
+  ...countExamples,
+  ...targetExamples,
+  ...expiryExamples,
 };
 
 export async function exampleOf(name, clinic, world) {

@@ -1,0 +1,3 @@
+import type { Feature } from '../../ui';
+
+export const mishaps: Feature = { screens: {} };

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const countRoutes = defineRoutes({});
+
+export const countRefusals = defineRefusals({});

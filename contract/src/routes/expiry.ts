@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const expiryRoutes = defineRoutes({});
+
+export const expiryRefusals = defineRefusals({});

@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const recallNoticeRoutes = defineRoutes({});
+
+export const recallNoticeRefusals = defineRefusals({});

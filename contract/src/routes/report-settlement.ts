@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const reportSettlementRoutes = defineRoutes({});
+
+export const reportSettlementRefusals = defineRefusals({});

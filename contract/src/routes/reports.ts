@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const reportRoutes = defineRoutes({});
+
+export const reportRefusals = defineRefusals({});

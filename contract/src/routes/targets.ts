@@ -1,0 +1,5 @@
+import { defineRefusals, defineRoutes } from '../route';
+
+export const targetRoutes = defineRoutes({});
+
+export const targetRefusals = defineRefusals({});
