@@ -30,7 +30,7 @@ test('an order is confirmed, shipped in part by scanner and delivered, and its r
   await expect(page).toShow('1 por enviar');
   await screenshot(page, 'admin-orders');
 
-  for (const act of ['Entregado', 'Cancelar resto']) {
+  for (const act of ['Marcar entregado', 'Cancelar resto']) {
     await tap(page, act);
     await tap(dialog, act);
     await dialog.waitFor({ state: 'detached' });

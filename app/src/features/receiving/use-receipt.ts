@@ -44,7 +44,12 @@ export function useReceipt(lines: ShipmentLine[]): ReceiptDraft {
     remove: () => collector.remove(unit),
     setQty: unit.serial ? undefined : (count: number) => collector.setQty(unit, count),
   }));
-  const arrived = [...strangers.map((box) => ({ ...box, product: null, qty: 1 })), ...known].map((box) => {
+  const unknown = strangers.map((box) => ({
+    ...box,
+    qty: 1,
+    product: units.find(({ gtin }) => gtin === box.gtin)?.product ?? null,
+  }));
+  const arrived = [...unknown, ...known].map((box) => {
     const key = keyOfBox(box);
     return {
       ...box,

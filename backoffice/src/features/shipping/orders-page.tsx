@@ -1,6 +1,6 @@
 import type { SupplierOrder } from '@iol/contract';
 import { describeAddress, describeProduct, formatDay } from '@iol/domain';
-import { Badge, Button } from '@mantine/core';
+import { Badge, Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
@@ -32,7 +32,7 @@ function OrderActions({ order, onShip }: { order: SupplierOrder; onShip(): void 
   const { ship } = useStrings(strings);
   const { id, number, status, deliveryDate, clientName, forSurgery } = order;
   return (
-    <>
+    <Group gap={6} justify="flex-end" maw={260}>
       {status === 'submitted' && <ActionButton label={t.confirm} route="confirmOrder" input={{ id, deliveryDate }} />}
       <DeliverButton route="deliverOrder" of={order} />
       {unitsOwed(order) > 0 && (
@@ -49,7 +49,7 @@ function OrderActions({ order, onShip }: { order: SupplierOrder; onShip(): void 
           />
         </>
       )}
-    </>
+    </Group>
   );
 }
 

@@ -20,7 +20,7 @@ export const strings = translations({
     shippedAt: 'Salida',
     received: (count: number, of: number) => `${count} de ${of} recibidas`,
     noShipments: 'No hay envíos con estos filtros.',
-    deliver: 'Entregado',
+    deliver: 'Marcar entregado',
     deliverConsequence: (units: string, client: string) =>
       `Lo que está en camino (${units}) entrará en el stock de ${client}.`,
     cancelShipment: 'Cancelar envío',
@@ -63,7 +63,7 @@ export const strings = translations({
     shippedAt: 'Saída',
     received: (count, of) => `${count} de ${of} recebidas`,
     noShipments: 'Não há envios com estes filtros.',
-    deliver: 'Entregue',
+    deliver: 'Marcar entregue',
     deliverConsequence: (units, client) => `O que está a caminho (${units}) entra no stock de ${client}.`,
     cancelShipment: 'Cancelar envio',
     cancelConsequence: (units) =>

@@ -1,17 +1,22 @@
-import { unshippedOrderStatuses } from '@iol/domain';
+import { openOrderStatuses, unshippedOrderStatuses, type OrderStatus } from '@iol/domain';
+import { sql } from 'kysely';
 import { anyOf } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { accept, refuse, type ClientScope } from '../../scope';
 
-/** Every order that a clinic cancels is cancelled here. Those that have shipped, even a moment ago, are left alone. */
+const onceCancelled = sql<OrderStatus>`case when status = any(${unshippedOrderStatuses}) then 'cancelled'
+  when (select bool_and(outcome <> 'in_transit') from shipment_line where order_id = lens_order.id) then 'delivered'
+  else status end`;
+
+/** Every order that a clinic cancels is cancelled here. What has shipped, even a moment ago, still comes. */
 export async function cancelOrders({ db, client }: ClientScope, orders: { id: string }[]): Promise<void> {
   if (orders.length === 0) return;
   await db
     .updateTable('lensOrder')
-    .set({ status: 'cancelled' })
+    .set({ status: onceCancelled, restCancelled: true })
     .where('clientId', '=', client.id)
     .where('id', '=', anyOf(orders.map(({ id }) => id)))
-    .where('status', '=', anyOf(unshippedOrderStatuses))
+    .where('status', '=', anyOf(openOrderStatuses))
     .execute();
 }
 

@@ -42,6 +42,15 @@ test('short, damaged and unexpected units are recorded and reach the supplier', 
   expect((await takeMail(server, clinic.specialistEmail, /diferencias/)).text).toContain(stranger.serial);
 });
 
+test('a lens implanted before it was received is neither missing nor back in stock', async () => {
+  const { id, lines } = await ship(supplier, clinic);
+  await server.db.updateTable('stockItem').set({ status: 'implanted' }).where('id', '=', lines[0].id).execute();
+  await clinic.nurse.call('receiveShipment', { id, rest: 'missing' });
+
+  expect(await clinic.statusOf(lines[0])).toBe('implanted');
+  expect((await supplier.call('listReceivingDifferences', { clientId: clinic.id })).items).toEqual([]);
+});
+
 test('a shipment that grew since it was read is not received unseen', async () => {
   const { id, document, inTransit } = await ship(supplier, clinic);
   await ship(supplier, clinic, [newBox(clinic)], { document });

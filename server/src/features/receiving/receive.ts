@@ -2,7 +2,7 @@ import { isOnShelf, matchReceipt } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { closeLines, lockLines, type LockedLine } from '../shipping';
+import { closeLines, isTravelling, lockLines, type LockedLine } from '../shipping';
 import { reportDifferences } from './report-differences';
 
 const onTheirWay = (lines: LockedLine[]): LockedLine[] => lines.filter(({ outcome }) => outcome === 'in_transit');
@@ -21,7 +21,7 @@ export async function receiveShipment(scope: ClientScope, input: Given<'receiveS
     damaged,
     missing,
   });
-  await reportDifferences(scope, lines[0], { missing, damaged, unexpected });
+  await reportDifferences(scope, lines[0], { missing: missing.filter(isTravelling), damaged, unexpected });
   return accept({});
 }
 

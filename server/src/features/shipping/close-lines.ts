@@ -49,6 +49,9 @@ export async function lockLines(scope: Scope, filter: LineFilter): Promise<Locke
   return (await lines.execute()).filter((line) => line.outcome !== 'in_transit' || locked.has(line.stockItemId));
 }
 
+/** A lens can be reported as implanted before anyone receives it. Then it did arrive, and stays as it is. */
+export const isTravelling = (line: LockedLine): boolean => line.unitStatus === 'in_transit';
+
 const moves = {
   received: { event: 'received', to: 'in_stock' },
   damaged: { event: 'received', to: 'damaged' },
@@ -61,8 +64,6 @@ type Ending = keyof typeof moves;
 export async function closeLines(scope: Scope, endings: Partial<Record<Ending, LockedLine[]>>): Promise<void> {
   for (const [outcome, lines] of Object.entries(endings) as [Ending, LockedLine[]][]) {
     if (lines.length === 0) continue;
-    // A lens can be reported as implanted before anyone receives it. Then it did arrive, and stays as it is.
-    const isTravelling = (line: LockedLine): boolean => line.unitStatus === 'in_transit';
     const units = lines.filter(isTravelling).map((line) => ({ id: line.stockItemId, status: 'in_transit' as const }));
     await moveUnits(scope, units, moves[outcome]);
     await sql`update shipment_line line set outcome = given.outcome

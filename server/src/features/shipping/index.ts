@@ -16,6 +16,6 @@ export const shippingHandlers = {
   listSupplierOrders,
   shipLabels,
 };
-export { closeLines, lockLines, type LockedLine } from './close-lines';
+export { closeLines, isTravelling, lockLines, type LockedLine } from './close-lines';
 export { enterStock } from './entry/enter-stock';
 export { getShipment, listShipments };

@@ -49,15 +49,13 @@ export async function lockOrdersToShip(
 export async function settleOrders(scope: Scope, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await lockOrders(scope, sql`id = any(${ids})`);
-  const isUnwanted = sql`exists (select from surgery
-    where surgery.id = lens_order.surgery_id and (surgery.status = 'cancelled' or lens_order.plan_line_id is null))`;
   await scope.db
     .updateTable('lensOrder')
     .set({
       status: sql`case
         when exists (select ${servingLines} and line.outcome = 'in_transit') then 'shipped'
-        when exists (select ${servingLines}) then case when ${owesUnits} and not ${isUnwanted} then 'shipped' else 'delivered' end
-        when rest_cancelled or ${isUnwanted} then 'cancelled'
+        when exists (select ${servingLines}) then case when ${owesUnits} then 'shipped' else 'delivered' end
+        when rest_cancelled then 'cancelled'
         else 'confirmed' end::order_status`,
     })
     .where('id', '=', anyOf(ids))

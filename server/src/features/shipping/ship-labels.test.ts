@@ -100,6 +100,15 @@ test('a cancelled shipment gives its unit back and its order waits again, unless
   expect(await orders()).toMatchObject([{ status: 'cancelled' }]);
 });
 
+test('cancelling a surgery cancels the unshipped rest of its order', async () => {
+  const { id } = await clinic.schedule();
+  const order = await orderLens(clinic, { surgeryId: id, qty: 2 });
+  await ship(supplier, clinic, [newBox(clinic)], { orderId: order.id });
+  await supplier.call('deliverOrder', order);
+  await clinic.surgeon.call('cancelSurgery', await clinic.surgeon.call('getSurgery', { id }));
+  expect(await orders()).toMatchObject([{ status: 'delivered', owed: 0 }]);
+});
+
 test('the specialist hears of a new order, and nothing of its patient', async () => {
   const { patientRef } = await clinic.schedule({ plan: clinic.lensProduct });
   const mail = await takeMail(server, clinic.specialistEmail, /pedido n.º/);
