@@ -5,6 +5,8 @@ export default defineConfig({
     ssr: true,
     target: 'node20',
     sourcemap: true,
+    // Shared chunks stay beside the entries, because they find the migrations by a relative path.
+    assetsDir: '',
     rolldownOptions: { input: { start: 'src/entry/start.ts', admin: 'src/entry/admin.ts' } },
   },
 });
