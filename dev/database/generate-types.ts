@@ -8,6 +8,7 @@ const columns = {
   'delivery_note.number': 'Generated<string>',
   'delivery_note.parties': 'NoteParties',
   'implant.overrides': 'OverridableReason[]',
+  'implant.report_reason': 'Reason | null',
   'lens_order.address': 'PostalAddress | null',
 };
 
@@ -16,6 +17,7 @@ const customImports = {
   NoteParties: '@iol/contract',
   OverridableReason: '@iol/domain',
   PostalAddress: '@iol/domain',
+  Reason: '@iol/domain',
 };
 
 await runProgram(async () => {

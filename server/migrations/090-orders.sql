@@ -8,6 +8,7 @@ create table lens_order (
   surgery_id uuid,
   plan_line_id uuid references plan_line on delete set null,
   implant_id uuid, -- The implant that a restock replaces.
+  waste_id uuid, -- Or the wasted unit.
   product_id uuid not null references product,
   injector_product_id uuid references product,
   qty integer not null check (qty > 0),
@@ -19,11 +20,13 @@ create table lens_order (
   created_at timestamptz not null,
   unique (client_id, id),
   foreign key (client_id, surgery_id) references surgery (client_id, id),
-  foreign key (client_id, implant_id) references implant (client_id, id)
+  foreign key (client_id, implant_id) references implant (client_id, id),
+  foreign key (client_id, waste_id) references waste (client_id, id)
 );
 create index on lens_order (client_id, delivery_date, number);
 create index open_orders on lens_order (delivery_date, number) where status in ('submitted', 'confirmed', 'shipped');
 create index on lens_order (surgery_id) where surgery_id is not null;
 create index on lens_order (plan_line_id) where plan_line_id is not null;
 create index on lens_order (implant_id) where implant_id is not null;
+create index on lens_order (waste_id) where waste_id is not null;
 call tenant_table('lens_order', 'select, insert, update', 'select, update');

@@ -24,7 +24,7 @@ export async function placeOrder(scope: ClientScope, order: NewOrder): Promise<{
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */
 export async function orderRestock(
   scope: ClientScope,
-  used: Pick<NewOrder, 'productId' | 'injectorProductId' | 'implantId'>,
+  used: Pick<NewOrder, 'productId' | 'injectorProductId' | 'implantId' | 'wasteId'>,
 ): Promise<{ id: string }> {
   // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
   await scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute();
