@@ -1,12 +1,17 @@
 export { ActionButton } from './action-button';
+export { Choice } from './choice';
 export { ClientSelect } from './client-select';
 export { DataTable } from './data-table';
+export { DialogButton } from './dialog-button';
+export { Facts } from './facts';
 export { FeaturesContext, type Feature, type Waiting } from './feature';
-export { formatMoment } from './format-moment';
 export { FormDialog } from './form-dialog';
+export { formatMoment } from './format-moment';
 export { LanguageSwitch } from './language-switch';
 export { FailureAlert, Loaded } from './loaded';
 export { Page } from './page';
 export { PeriodInputs } from './period-inputs';
+export { rowsAtHand } from './rows-at-hand';
 export { SearchInput } from './search-input';
+export { Section } from './section';
 export { useForm } from './use-form';

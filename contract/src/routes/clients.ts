@@ -1,7 +1,7 @@
 import { countries, hasValidPostalCode, modules, sectors } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { created, email, idOf, nothing, text } from '../fields';
+import { created, email, idOf, nothing, optionalText, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { addressFields, addressRoutes, wrongPostalCode } from './addresses';
 
@@ -55,7 +55,7 @@ export const clientRoutes = defineRoutes({
     path: '/admin/clients',
     summary: 'Every client, with its warehouses',
     access: 'supplier',
-    input: nothing,
+    input: z.object({ search: optionalText(100).optional().describe('Words of the name, the code or the tax id') }),
     output: z.object({ items: z.array(client) }),
   },
   getClient: {

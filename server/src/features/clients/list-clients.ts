@@ -2,6 +2,7 @@ import type { ClientDetails } from '@iol/contract';
 import type { Module } from '@iol/domain';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { hasWords } from '../../db/has-words';
 import type { Answer, Given } from '../../http/handler';
 import { accept, refuse, type Scope } from '../../scope';
 import { addressHandlers } from '../addresses';
@@ -18,14 +19,14 @@ export function findClient({ db }: Scope, key: { id: string } | { code: string }
     .executeTakeFirst();
 }
 
-export async function listClients({ db }: Scope): Answer<'listClients'> {
-  const items = await db
+export async function listClients({ db }: Scope, { search }: Given<'listClients'>): Answer<'listClients'> {
+  let query = db
     .selectFrom('client')
     .select(['id', 'code', 'name', 'taxId', 'country', 'modules', warehouses])
     .$narrowType<{ modules: Module[] }>()
-    .orderBy('name')
-    .execute();
-  return accept({ items });
+    .orderBy('name');
+  if (search) query = query.where(hasWords(sql`concat_ws(' ', name, code, tax_id)`, search));
+  return accept({ items: await query.execute() });
 }
 
 export async function getClient({ db }: Scope, { clientId }: Given<'getClient'>): Answer<'getClient'> {

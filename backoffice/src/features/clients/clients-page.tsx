@@ -1,0 +1,47 @@
+import { Anchor } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useRead } from '../../api';
+import { useStrings, useWords } from '../../i18n';
+import { DataTable, DialogButton, Page, SearchInput } from '../../ui';
+import { NewClientDialog } from './client-dialogs';
+import { ModuleList } from './module-list';
+import { strings } from './strings';
+
+export function ClientsPage(): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  const [search, setSearch] = useState<string>();
+  return (
+    <Page
+      title={t.title}
+      description={t.description}
+      actions={
+        <DialogButton main label={t.create}>
+          {(close) => <NewClientDialog onClose={close} />}
+        </DialogButton>
+      }
+      filters={<SearchInput label={t.search} onSearch={setSearch} />}
+    >
+      <DataTable
+        read={useRead('listClients', { search })}
+        empty={search ? t.noMatch : t.empty}
+        columns={[
+          {
+            title: t.name,
+            cell: ({ id, name }) => (
+              <Anchor component={Link} to={`/clients/${id}`} inherit fw={600}>
+                {name}
+              </Anchor>
+            ),
+          },
+          { title: t.code, cell: ({ code }) => code },
+          { title: t.taxId, cell: ({ taxId }) => taxId },
+          { title: t.country, cell: ({ country }) => words.country[country] },
+          { title: t.modules, cell: ({ modules }) => <ModuleList enabled={modules} /> },
+          { title: t.warehouses, numeric: true, cell: ({ warehouses }) => warehouses.length },
+        ]}
+      />
+    </Page>
+  );
+}

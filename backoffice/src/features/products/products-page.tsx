@@ -1,0 +1,108 @@
+import type { Input, ListedProduct } from '@iol/contract';
+import { describePower, describeProduct } from '@iol/domain';
+import { Badge, Group, Text } from '@mantine/core';
+import { useSetState } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+import { usePages, useRead } from '../../api';
+import { useCommonStrings, useStrings, useWords } from '../../i18n';
+import { ActionButton, Choice, DataTable, DialogButton, Loaded, Page, SearchInput } from '../../ui';
+import { ProductDialog } from './product-dialog';
+import { strings } from './strings';
+
+function ProductActions({ product, injectors }: { product: ListedProduct; injectors: ListedProduct[] }): ReactNode {
+  const t = useStrings(strings);
+  const common = useCommonStrings();
+  const input = { id: product.id };
+  if (product.status === 'retired') return <ActionButton label={t.restore} route="restoreProduct" input={input} />;
+  return (
+    <>
+      {product.kind === 'lens' && (
+        <DialogButton label={t.anotherPower}>
+          {(close) => <ProductDialog injectors={injectors} sibling={product} onClose={close} />}
+        </DialogButton>
+      )}
+      <DialogButton label={common.edit}>
+        {(close) => <ProductDialog injectors={injectors} product={product} onClose={close} />}
+      </DialogButton>
+      <ActionButton
+        danger
+        label={t.retire}
+        route="retireProduct"
+        input={input}
+        consequence={t.retireConsequence(describeProduct(product))}
+      />
+    </>
+  );
+}
+
+export function ProductsPage(): ReactNode {
+  const t = useStrings(strings);
+  const common = useCommonStrings();
+  const words = useWords();
+  const [filter, setFilter] = useSetState<Input<'listProducts'>>({});
+  const products = usePages('listProducts', filter);
+  const filters = (
+    <>
+      <SearchInput label={t.search} onSearch={(search) => setFilter({ search })} />
+      <Choice
+        filter
+        label={t.kind}
+        options={words.productKind}
+        value={filter.kind}
+        onChange={(kind) => setFilter({ kind })}
+      />
+      <Choice
+        filter
+        label={common.status}
+        options={t.statuses}
+        value={filter.status}
+        onChange={(status) => setFilter({ status })}
+      />
+    </>
+  );
+  return (
+    <Loaded read={useRead('listInjectors', {})}>
+      {({ items: injectors }) => (
+        <Page
+          title={t.title}
+          description={t.description}
+          filters={filters}
+          actions={
+            <DialogButton main label={t.create}>
+              {(close) => <ProductDialog injectors={injectors} onClose={close} />}
+            </DialogButton>
+          }
+        >
+          <DataTable
+            read={products}
+            empty={Object.values(filter).some(Boolean) ? t.noMatch : t.empty}
+            columns={[
+              {
+                title: t.model,
+                cell: ({ model, status }) => (
+                  <Group gap="xs">
+                    <Text inherit fw={600}>
+                      {model}
+                    </Text>
+                    {status === 'retired' && <Badge color="gray">{t.statuses.retired}</Badge>}
+                  </Group>
+                ),
+              },
+              { title: t.kind, cell: ({ kind }) => words.productKind[kind] },
+              { title: t.power, cell: (product) => describePower(product) },
+              { title: t.gtin, cell: ({ gtin }) => gtin },
+              {
+                title: t.injectors,
+                cell: ({ preloaded, injectorIds }) =>
+                  preloaded
+                    ? t.preloaded
+                    : injectors.flatMap(({ id, model }) => (injectorIds.includes(id) ? model : [])).join(', '),
+              },
+            ]}
+            actions={(product) => <ProductActions product={product} injectors={injectors} />}
+          />
+        </Page>
+      )}
+    </Loaded>
+  );
+}
