@@ -41,7 +41,8 @@ create index on_the_shelf on stock_item (client_id, product_id, warehouse_id, ex
   where status in ('in_stock', 'reserved', 'pending_return');
 create index missing_or_damaged on stock_item (client_id) where status in ('missing', 'damaged');
 -- For the supplier's lists and searches across clients.
-create index shelves_by_expiry on stock_item (expiry, coalesce(serial, lot)) where status in ('in_stock', 'reserved');
+create index shelves_by_expiry on stock_item (expiry, coalesce(serial, lot), status)
+  where status in ('in_stock', 'reserved');
 create index others_by_expiry on stock_item (status, expiry, coalesce(serial, lot)) where status <> 'in_stock';
 create index by_serial on stock_item (upper(serial));
 create index by_lot on stock_item (upper(lot));

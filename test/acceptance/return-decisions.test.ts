@@ -45,16 +45,23 @@ test('the supplier rejects one line and accepts the rest, and the clinic sees wh
 test('losses are billed, written off and collected, in Portuguese', async () => {
   const clinic = await buildClinic(server);
   const [missing, damaged] = [await lostUnit(clinic), await lostUnit(clinic, 'damaged')];
+  const foundMeanwhile = await lostUnit(clinic);
   const neverCame = await clinic.stock(undefined, { status: 'in_transit' });
   await moveInLedger(server, neverCame, 'received', 'missing');
 
   const page = await openBackOffice(await buildAdministrator(server), { locale: 'pt-PT' });
-  await page.getByRole('link', { name: '3 Perdas por resolver' }).click();
+  await page.getByRole('link', { name: '4 Perdas por resolver' }).click();
   await expect(rowOf(page, neverCame)).toShow('No transporte');
   await screenshot(page, 'admin-losses');
   await tap(rowOf(page, neverCame), 'Abater');
   await confirm(page, 'Abater');
   await expect(page).not.toShow(neverCame.serial);
+  await tap(rowOf(page, foundMeanwhile), 'Faturar');
+  await adjust(clinic, foundMeanwhile, 'found');
+  await tap(page.getByRole('dialog'), 'Faturar');
+  await expect(page).not.toShow(foundMeanwhile.serial);
+  await expect(page).toShow('a unidade apareceu');
+  await confirm(page, 'Voltar');
   await page.getByLabel('Escolher as visíveis').check();
   await tap(page, 'Faturar');
   await expect(page).toShow('São emitidos 2 registos de consumo');

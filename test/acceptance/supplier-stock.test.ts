@@ -29,7 +29,7 @@ test("the supplier sees what expires soon, finds a serial and corrects the unit'
   await tap(page, 'Corregir lote o caducidad');
   const [dialog, expiry] = [page.getByRole('dialog'), plusDays(unit.expiry, 31)];
   await dialog.getByLabel('Lote').fill('L2307');
-  await dialog.getByLabel('Caducidad').fill(expiry);
+  await dialog.getByLabel('Caducidad').fill(formatDay(expiry));
   await dialog.getByLabel('Motivo').fill('Foto de la caja');
   await screenshot(page, 'admin-unit-correct');
   await tap(page, 'Guardar');

@@ -1,12 +1,13 @@
 import type { Loss } from '@iol/contract';
-import { unitWords, type LossStatus } from '@iol/domain';
-import { Badge, Group, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { lossSettlements, unitWords, type LossStatus } from '@iol/domain';
+import { Badge, Button, Group, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, DataTable } from '../../ui';
+import { DataTable } from '../../ui';
 import { Signed, UnitLink } from '../stock';
 import { ChoosingTable } from './choosing-table';
+import { SettleDialog, type Settling } from './settle-dialog';
 import { strings } from './strings';
 
 function WhatHappened({ loss }: { loss: Loss }): ReactNode {
@@ -39,31 +40,10 @@ function Closing({ loss }: { loss: Loss }): ReactNode {
   );
 }
 
-function SettleButtons({ losses }: { losses: Loss[] }): ReactNode {
-  const t = useStrings(strings);
-  const lossIds = losses.map(({ id }) => id);
-  const inTransit = losses.filter((loss) => loss.inTransit).length;
-  return (
-    <>
-      <ActionButton
-        label={t.bill}
-        route="settleLosses"
-        input={{ lossIds, settlement: 'billed' }}
-        consequence={`${t.billConsequence(losses.length)} ${inTransit > 0 ? t.neverArrived(inTransit) : ''}`}
-      />
-      <ActionButton
-        danger
-        label={t.writeOff}
-        route="settleLosses"
-        input={{ lossIds, settlement: 'written_off' }}
-        consequence={t.writeOffConsequence(useStrings(unitWords).units(losses.length))}
-      />
-    </>
-  );
-}
-
 export function LossTable({ status, clientId }: { status: LossStatus; clientId?: string }): ReactNode {
   const t = useStrings(strings);
+  // Kept outside the rows, so that a refusal is still shown once the found unit's row has gone.
+  const [settling, setSettling] = useState<Settling>();
   const table = { read: usePages('listLosses', { status, clientId }), empty: t.empty[status] };
   const columns = [
     {
@@ -74,9 +54,28 @@ export function LossTable({ status, clientId }: { status: LossStatus; clientId?:
     { title: t.what, cell: (loss: Loss) => <WhatHappened loss={loss} /> },
     { title: t.recorded, cell: (loss: Loss) => <Signed at={loss.at} by={loss.actorName} /> },
   ];
-  return status === 'waiting' ? (
-    <ChoosingTable {...table} columns={columns} actions={(losses) => <SettleButtons losses={losses} />} />
-  ) : (
-    <DataTable {...table} columns={[...columns, { title: t.closed, cell: (loss) => <Closing loss={loss} /> }]} />
+  if (status !== 'waiting') {
+    return (
+      <DataTable {...table} columns={[...columns, { title: t.closed, cell: (loss) => <Closing loss={loss} /> }]} />
+    );
+  }
+
+  const buttonsFor = (losses: Loss[]): ReactNode =>
+    lossSettlements.map((settlement) => (
+      <Button
+        key={settlement}
+        size="compact-sm"
+        variant="light"
+        color={settlement === 'billed' ? undefined : 'red'}
+        onClick={() => setSettling({ losses, settlement })}
+      >
+        {t.settle[settlement]}
+      </Button>
+    ));
+  return (
+    <>
+      <ChoosingTable {...table} columns={columns} actions={buttonsFor} />
+      {settling && <SettleDialog {...settling} onClose={() => setSettling(undefined)} />}
+    </>
   );
 }

@@ -29,12 +29,11 @@ export const strings = translations({
     toCredit: (number: string) => `Falta abonarla en la factura ${number}`,
     choose: 'Elegir',
     chooseShown: 'Elegir las visibles',
-    bill: 'Facturar',
+    settle: { billed: 'Facturar', written_off: 'Dar de baja' },
     billConsequence: (count: number) =>
       `Se ${count === 1 ? 'emite un albarán de consumo' : `emiten ${count} albaranes de consumo`} y se avisa por correo a los gestores del cliente.`,
     neverArrived: (count: number) =>
       `Atención: ${counted(count, 'pérdida ocurrió', 'pérdidas ocurrieron')} en el transporte, antes de llegar al cliente.`,
-    writeOff: 'Dar de baja',
     writeOffConsequence: (units: string) => `Usted asume la pérdida de ${units}: ya no se podrá facturar al cliente.`,
     collect: 'Registrar recogida',
     collectConsequence: (units: string) => `Se registra la salida de ${units} del depósito, sin opción de reenvío.`,
@@ -67,12 +66,11 @@ export const strings = translations({
     toCredit: (number) => `Falta creditá-la na fatura ${number}`,
     choose: 'Escolher',
     chooseShown: 'Escolher as visíveis',
-    bill: 'Faturar',
+    settle: { billed: 'Faturar', written_off: 'Abater' },
     billConsequence: (count) =>
       `${count === 1 ? 'É emitido um registo' : `São emitidos ${count} registos`} de consumo e os gestores do cliente são avisados por e-mail.`,
     neverArrived: (count) =>
       `Atenção: ${counted(count, 'perda ocorreu', 'perdas ocorreram')} no transporte, antes de chegar ao cliente.`,
-    writeOff: 'Abater',
     writeOffConsequence: (units) => `Assume a perda de ${units}: já não poderá ser faturada ao cliente.`,
     collect: 'Registar levantamento',
     collectConsequence: (units) => `É registada a saída de ${units} da consignação, sem opção de reenvio.`,

@@ -1,8 +1,8 @@
 import { stockAlerts, stockRoutes } from '@iol/contract';
 import { formatDay, stockMarkWords, unitStatuses, unitWords } from '@iol/domain';
-import { Select, Text, type ComboboxData } from '@mantine/core';
+import { Group, Select, Text, type ComboboxData } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useSearchParams } from 'react-router';
+import { useLocation, useSearchParams } from 'react-router';
 import { usePages, useRead } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { ClientSelect, DataTable, Page, SearchInput } from '../../ui';
@@ -17,21 +17,22 @@ export function StockPage(): ReactNode {
 
   // The filters live in the address, so that they are still set on the way back from a unit.
   const [address, setAddress] = useSearchParams();
+  // A filter keeps the visit, and the menu starts a new one with an empty search box.
+  const location = useLocation();
+  const visit = (location.state as string | null) ?? location.key;
   const filter = stockRoutes.listStock.input.safeParse(Object.fromEntries(address)).data ?? {};
   const setter = (name: keyof typeof filter) => (value: string | null | undefined) => {
     const others = [...address].filter(([each]) => each !== name);
-    setAddress(value ? [...others, [name, value]] : others, { replace: true });
+    setAddress(value ? [...others, [name, value]] : others, { replace: true, state: visit });
   };
   const choice = (name: keyof typeof filter, title: string, data: ComboboxData | undefined): ReactNode => (
     <Select
-      flex="1 0 130px"
-      maw={240}
+      w={240}
       searchable
       clearable
       aria-label={title}
       placeholder={title}
       clearButtonProps={{ 'aria-label': common.clear }}
-      comboboxProps={{ width: 240, position: 'bottom-start' }}
       data={data}
       value={filter[name] ?? null}
       onChange={setter(name)}
@@ -48,11 +49,13 @@ export function StockPage(): ReactNode {
       description={t.description}
       filters={
         <>
-          <SearchInput label={t.search} initial={filter.search} onSearch={setter('search')} />
+          <SearchInput key={visit} label={t.search} initial={filter.search} onSearch={setter('search')} />
           <ClientSelect value={filter.clientId} onChange={setter('clientId')} />
-          {choice('model', t.model, models.data?.items)}
-          {choice('status', common.status, statuses)}
-          {choice('alert', t.alert, alerts)}
+          <Group gap="xs">
+            {choice('model', t.model, models.data?.items)}
+            {choice('status', common.status, statuses)}
+            {choice('alert', t.alert, alerts)}
+          </Group>
         </>
       }
     >

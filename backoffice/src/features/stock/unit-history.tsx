@@ -45,7 +45,14 @@ export function UnitHistory({ read, unit }: { read: Read<unknown>; unit: Output<
           { title: t.event, cell: ({ type }) => words.stockEvent[type] },
           { title: common.status, cell: ({ status }) => <StatusBadge status={status} /> },
           { title: common.client, cell: placeOf },
-          { title: t.detail, cell: ({ note }) => note },
+          {
+            title: t.detail,
+            cell: ({ note }) => (
+              <Text inherit maw={300}>
+                {note}
+              </Text>
+            ),
+          },
         ]}
       />
     </>

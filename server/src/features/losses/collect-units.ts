@@ -1,5 +1,5 @@
 import { collectableStatuses, isCollectable } from '@iol/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits } from '../../ledger';
@@ -10,14 +10,16 @@ export async function listUnitsToCollect(
   scope: Scope,
   { clientId, after }: Given<'listUnitsToCollect'>,
 ): Answer<'listUnitsToCollect'> {
-  let units = selectClientUnits(scope).where(hasStatus(collectableStatuses));
-  if (clientId) units = units.where('unit.clientId', '=', clientId);
-  if (after) {
-    units = units.where(
-      sql<boolean>`(unit.updated_at, unit.id) < (select updated_at, id from stock_item where id = ${after})`,
-    );
-  }
-  return accept(await readPage(units.orderBy('unit.updatedAt', 'desc').orderBy('unit.id', 'desc')));
+  const latestFirst = sql`unit.updated_at desc, unit.id desc`;
+  let ids = scope.db.selectFrom('stockItem as unit').select('id').where(hasStatus(collectableStatuses));
+  if (clientId) ids = ids.where('clientId', '=', clientId);
+  if (after)
+    ids = ids.where(sql<boolean>`(updated_at, id) < (select updated_at, id from stock_item where id = ${after})`);
+
+  // The limit goes inside, so that only one page of units is joined.
+  const firstOf = (rows: number): RawBuilder<string> => sql`any(array${ids.orderBy(latestFirst).limit(sql.lit(rows))})`;
+  const units = selectClientUnits(scope).orderBy(latestFirst);
+  return accept(await readPage({ limit: (rows) => units.where('unit.id', '=', firstOf(rows)) }));
 }
 
 export async function collectUnits(scope: Scope, { stockItemIds }: Given<'collectUnits'>): Answer<'collectUnits'> {
