@@ -14,4 +14,5 @@ export { PeriodInputs } from './period-inputs';
 export { rowsAtHand } from './rows-at-hand';
 export { SearchInput } from './search-input';
 export { Section } from './section';
+export { useFilters } from './use-filters';
 export { useForm } from './use-form';

@@ -23,7 +23,7 @@ const billingNote = z.object({
   purchaseOrder: z.string().nullable().describe("The client's own number"),
   state: z.enum(noteBillingStates).describe('`awaiting_credit` is void, but still on an invoice'),
   lines: z.array(deviceShape),
-  invoice: z.object({ id: z.guid(), number: z.string() }).nullable(),
+  invoice: invoiceHeadingShape.pick({ id: true, number: true, issuedAt: true }).nullable(),
 });
 export type BillingNote = z.infer<typeof billingNote>;
 

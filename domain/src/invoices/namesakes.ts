@@ -6,13 +6,17 @@ export interface Numbered extends Pick<IssuedInvoice, 'clientId' | 'number' | 'i
   issuerNumber: string;
 }
 
-const yearOf = ({ issuedAt }: Numbered): string => issuedAt.slice(0, 4);
+type Dated = Pick<Numbered, 'number' | 'issuedAt'>;
+
+const yearOf = ({ issuedAt }: Dated): string => issuedAt.slice(0, 4);
 const byDate = (one: Numbered, other: Numbered): number => one.issuedAt.localeCompare(other.issuedAt);
 const keyOf = ({ clientId }: Numbered, number: string | null): string => invoiceKey({ clientId, number: number ?? '' });
 
+export const numberWithYear = (invoice: Dated): string => `${invoice.number} (${yearOf(invoice)})`;
+
 /**
  * Some systems restart their numbers each year. Such a namesake is another invoice, known here as `17 (2027)`, and a
- * correction means the latest one issued by its own date.
+ * correction that gives no year means the latest one issued by its own date.
  */
 export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): (IssuedInvoice & Numbered)[] {
   const incoming = issued.map((invoice) => ({ ...invoice, issuerNumber: invoice.number }));
@@ -25,15 +29,17 @@ export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): (Is
     const same = known.find((each) => yearOf(each) === yearOf(invoice));
     // A correction older than this invoice tells of a namesake that was never published.
     const isTaken = known.length > 0 || corrections.get(key)?.some((each) => byDate(each, invoice) < 0);
-    invoice.number = same?.number ?? (isTaken ? `${invoice.number} (${yearOf(invoice)})` : invoice.number);
+    invoice.number = same?.number ?? (isTaken ? numberWithYear(invoice) : invoice.number);
     namesakes.set(key, [invoice, ...known.filter((each) => each !== same)]);
   }
 
+  const byYear = new Map(
+    [...stored, ...incoming].map((each) => [keyOf(each, numberWithYear({ ...each, number: each.issuerNumber })), each]),
+  );
   function cited(invoice: Numbered, number: string | null): string | null {
-    const earlier = namesakes
-      .get(keyOf(invoice, number))
-      ?.filter((each) => each !== invoice && byDate(each, invoice) <= 0);
-    return earlier?.sort(byDate).pop()?.number ?? number;
+    const key = keyOf(invoice, number);
+    const earlier = namesakes.get(key)?.filter((each) => each !== invoice && byDate(each, invoice) <= 0);
+    return (earlier?.sort(byDate).pop() ?? byYear.get(key))?.number ?? number;
   }
   return incoming.map((invoice) => ({
     ...invoice,

@@ -1,6 +1,7 @@
-import { importKinds, importKindWords, type ImportKind } from '@iol/domain';
+import { importKinds, importKindWords } from '@iol/domain';
 import { Stack, Tabs } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useSearchParams } from 'react-router';
 import { useStrings } from '../../i18n';
 import { Page } from '../../ui';
 import { ChooseFile } from './choose-file';
@@ -11,11 +12,12 @@ import { useImport } from './use-import';
 export function ImportsPage(): ReactNode {
   const t = useStrings(strings);
   const kindWords = useStrings(importKindWords);
-  const [kind, setKind] = useState<ImportKind>('clients');
+  const [params, setParams] = useSearchParams();
+  const kind = importKinds.find((each) => each === params.get('kind')) ?? 'clients';
   const flow = useImport(kind);
 
   function switchTo(other: string | null): void {
-    setKind(other as ImportKind);
+    setParams({ kind: other ?? '' }, { replace: true });
     flow.clear();
   }
 

@@ -3,10 +3,9 @@ import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { ActionButton, DataTable, formatMoment, Page } from '../../ui';
+import { ActionButton, DataTable, formatMoment, Page, useFilters } from '../../ui';
 import { Aside, OutcomeBadge, ShipmentLink } from './parts';
 import { strings } from './strings';
-import { useFilters } from './use-filters';
 
 export function DifferencesPage(): ReactNode {
   const t = useStrings(strings);

@@ -4,12 +4,11 @@ import { Badge, Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, DataTable, Page } from '../../ui';
+import { ActionButton, DataTable, Page, useFilters } from '../../ui';
 import { orderStrings } from './order-strings';
 import { Aside, DeliverButton } from './parts';
 import { ShipDialog } from './ship-dialog';
 import { strings } from './strings';
-import { useFilters } from './use-filters';
 
 const colours = { submitted: 'yellow', confirmed: 'brand', shipped: 'brand', delivered: 'green', cancelled: 'gray' };
 

@@ -4,11 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { DataTable, formatMoment, Page } from '../../ui';
+import { DataTable, formatMoment, Page, useFilters } from '../../ui';
 import { ShipmentActions, ShipmentLink, ShipmentStatus } from './parts';
 import { ShipDialog } from './ship-dialog';
 import { strings } from './strings';
-import { useFilters } from './use-filters';
 
 export function ShipmentsPage(): ReactNode {
   const t = { ...useCommonStrings(), ...useStrings(strings) };

@@ -37,7 +37,7 @@ export async function listBillingNotes(
         selectFrom('deliveryNoteLine as line')
           .innerJoin('billedUnit', 'billedUnit.noteLineId', 'line.id')
           .innerJoin('invoice', 'invoice.id', 'billedUnit.invoiceId')
-          .select(['invoice.id', 'invoice.number'])
+          .select(['invoice.id', 'issuerNumber as number', 'issuedAt'])
           .whereRef('deliveryNoteId', '=', 'note.id')
           .limit(1),
       ).as('invoice'),

@@ -47,7 +47,7 @@ export function deliveryNoteRows(scope: Scope, wanted: Wanted): Exported {
     .innerJoin('product', 'product.id', 'line.productId')
     .leftJoin('billedUnit', 'billedUnit.noteLineId', 'line.id')
     .leftJoin('invoice', 'invoice.id', 'billedUnit.invoiceId')
-    .select([...ofClient, ...ofProduct, ...ofLine, 'invoice.number as invoice'])
+    .select([...ofClient, ...ofProduct, ...ofLine, 'invoice.issuerNumber as invoice'])
     .select(['note.id', 'note.number', 'note.createdAt', 'note.voidedAt'])
     .select(sql<string>`case when note.implant_id is null then 'loss' else 'implant' end`.as('origin'))
     // An ERP that fetches each day's notes must also learn that an older one is now void.

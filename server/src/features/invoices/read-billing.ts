@@ -22,12 +22,13 @@ export async function lockInvoices(db: Db): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('iol.invoices'))`.execute(db);
 }
 
-/** The invoices of any year that have, or cite, a number that these have or cite. */
+/** The invoices of any year that have, or cite, a number that these have or cite, with or without its year. */
 export async function readNamesakes(db: Db, issued: IssuedInvoice[]): Promise<Numbered[]> {
   const { rows } = await sql<Numbered>`
     select distinct found.client_id, found.number, issuer_number, issued_at, replaces, corrects
     from ${keyRows(namedKeys(issued))}, lateral (
-      select * from invoice where client_id = given.client_id and issuer_number = given.number
+      select * from invoice where client_id = given.client_id
+        and issuer_number = any (array[given.number, regexp_replace(given.number, ' [(][0-9]{4}[)]$', '')])
       union all
       select * from invoice where client_id = given.client_id and replaces = given.number
       union all

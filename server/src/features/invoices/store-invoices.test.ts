@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { plusDays, plusMonths } from '@iol/domain';
+import { numberWithYear, plusDays, plusMonths } from '@iol/domain';
 import { buildClinic } from '../../../../test/support/clinic';
 import { implantedNote, invoiceOf, lineOf, publish, tryToPublish } from '../../../../test/support/invoices';
 import { serverForFile } from '../../../../test/support/server';
@@ -105,6 +105,8 @@ test('a number used again in a new year is another invoice, and a credit takes t
     related: [{ number: 'R0' }],
   });
   expect(await liveInvoices()).toEqual(['17']);
+  await publish(server, [invoiceOf(clinic, { type: 'credit', corrects: numberWithYear(old) })]);
+  expect(await liveInvoices()).toEqual([]);
 });
 
 test('a credit of an invoice never published does not cancel a later one with that number', async () => {

@@ -1,8 +1,9 @@
 import { Select } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
-import { useCommonStrings } from '../../i18n';
-import { ClientSelect, SearchInput } from '../../ui';
+import { useCommonStrings } from '../i18n';
+import { ClientSelect } from './client-select';
+import { SearchInput } from './search-input';
 
 interface Filters<View> {
   input: { view: View | undefined; clientId?: string; search?: string };

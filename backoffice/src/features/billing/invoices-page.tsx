@@ -1,0 +1,90 @@
+import { formatDay, formatMoney, invoiceTypes, invoiceWords, type InvoiceType } from '@iol/domain';
+import { Button, Select, Text } from '@mantine/core';
+import { useSetState } from '@mantine/hooks';
+import { Plus, Upload } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { usePages } from '../../api';
+import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
+import { DataTable, Page, PeriodInputs, useFilters } from '../../ui';
+import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-marks';
+import { PublishDialog } from './publish-dialog';
+import { strings } from './strings';
+
+export function InvoicesPage(): ReactNode {
+  const [t, words, common, language] = [
+    useStrings(strings),
+    useStrings(invoiceWords),
+    useCommonStrings(),
+    useLanguage(),
+  ];
+  const {
+    input: { view, clientId, search },
+    controls,
+  } = useFilters({ all: t.all, ...words.status }, t.number);
+  const [filter, setFilter] = useSetState<{ type?: InvoiceType; from?: string; to?: string }>({});
+  const read = usePages('listIssuedInvoices', {
+    ...filter,
+    clientId,
+    number: search,
+    status: view === 'all' ? undefined : view,
+  });
+  const [isPublishing, setPublishing] = useState(false);
+
+  const filters = (
+    <>
+      {controls}
+      <Select<InvoiceType>
+        clearable
+        aria-label={t.type}
+        placeholder={t.allTypes}
+        clearButtonProps={{ 'aria-label': common.clear }}
+        data={invoiceTypes.map((value) => ({ value, label: words.type[value] }))}
+        onChange={(type) => setFilter({ type: type ?? undefined })}
+      />
+      <PeriodInputs value={filter} onChange={setFilter} />
+    </>
+  );
+  const actions = (
+    <>
+      <Button component={Link} to="/imports?kind=invoices" variant="light" leftSection={<Upload size={18} />}>
+        {t.importFile}
+      </Button>
+      <Button leftSection={<Plus size={18} />} onClick={() => setPublishing(true)}>
+        {t.publish}
+      </Button>
+    </>
+  );
+
+  return (
+    <Page title={t.title} description={t.description} filters={filters} actions={actions}>
+      <DataTable
+        read={read}
+        empty={t.empty}
+        columns={[
+          {
+            title: t.number,
+            cell: (invoice) => (
+              <>
+                <InvoiceLink {...invoice} />
+                {invoice.type === 'credit' && (
+                  <Text size="xs" c="dimmed">
+                    {words.type.credit}
+                  </Text>
+                )}
+              </>
+            ),
+          },
+          { title: common.client, cell: ({ clientName }) => clientName },
+          { title: words.issuedAt, cell: ({ issuedAt }) => formatDay(issuedAt) },
+          { title: words.dueAt, cell: ({ dueAt }) => (dueAt ? formatDay(dueAt) : '—') },
+          { title: words.total, numeric: true, cell: ({ total, currency }) => formatMoney(total, currency, language) },
+          { title: common.status, cell: (invoice) => <InvoiceBadge {...invoice} /> },
+          { title: t.pdf, cell: ({ hasOriginalPdf }) => (hasOriginalPdf ? t.original : '—') },
+        ]}
+        actions={(invoice) => invoice.status !== 'paid' && <PaymentButton {...invoice} />}
+      />
+      {isPublishing && <PublishDialog notes={[]} onClose={() => setPublishing(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { billingRoutes, type Output } from '@iol/contract';
+import { describeProduct } from '@iol/domain';
+import { Checkbox, ScrollArea, Stack, Text } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+import { usePages, useWrite } from '../../api';
+import { useStrings } from '../../i18n';
+import { DataTable, formatMoment, FormDialog, SearchInput, useForm } from '../../ui';
+import { noteStrings } from './notes/strings';
+import { strings } from './strings';
+
+interface Props {
+  invoice: Output<'getIssuedInvoice'>;
+  line: number;
+  onClose(): void;
+}
+
+export function LinkNotesDialog({ invoice: { id, clientId, type, lines }, line, onClose }: Props): ReactNode {
+  const t = { ...useStrings(noteStrings), ...useStrings(strings) };
+  const [search, setSearch] = useState<string>();
+  // A credit may undo any note, whether void or not.
+  const notes = usePages('listBillingNotes', { clientId, search, state: type === 'credit' ? undefined : 'uninvoiced' });
+  const form = useForm(billingRoutes.linkNotes.input, { id, line, deliveryNotes: [] });
+  const link = useWrite('linkNotes');
+  return (
+    <FormDialog
+      wide
+      title={t.link}
+      attempt={link}
+      onSubmit={form.onSubmit((input) => link.run(input, onClose))}
+      onClose={onClose}
+    >
+      <Text>{lines[line]?.description}</Text>
+      <SearchInput label={t.search} onSearch={setSearch} />
+      <Checkbox.Group aria-label={t.notes} {...form.getInputProps('deliveryNotes')}>
+        <ScrollArea.Autosize mah="50vh">
+          <Stack>
+            <DataTable
+              read={notes}
+              empty={t.nothingToLink}
+              columns={[
+                {
+                  title: t.number,
+                  cell: ({ number, createdAt }) => (
+                    <Checkbox value={number} label={number} description={formatMoment(createdAt)} />
+                  ),
+                },
+                {
+                  title: t.units,
+                  cell: (note) => note.lines.map(({ product }) => describeProduct(product)).join(' · '),
+                },
+                { title: t.purchaseOrder, cell: ({ purchaseOrder }) => purchaseOrder ?? '—' },
+              ]}
+            />
+          </Stack>
+        </ScrollArea.Autosize>
+      </Checkbox.Group>
+    </FormDialog>
+  );
+}

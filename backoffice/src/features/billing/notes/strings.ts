@@ -1,0 +1,48 @@
+import { translations } from '@iol/domain';
+
+export const noteStrings = translations({
+  es: {
+    title: 'Albaranes',
+    description: 'El consumo de cada cliente. Marque los de un cliente para publicar su factura o su abono.',
+    toInvoice: 'Albaranes sin facturar',
+    toCredit: 'Albaranes anulados por abonar',
+    views: {
+      uninvoiced: 'Sin facturar',
+      invoiced: 'Facturado',
+      awaiting_credit: 'Anulado, falta abono',
+      void: 'Anulado',
+      all: 'Todos',
+    },
+    search: 'Número o pedido de compra',
+    empty: 'No hay albaranes con estos filtros. Cada implante crea uno.',
+    units: 'Unidades',
+    lot: (lot: string) => `Lote ${lot}`,
+    purchaseOrder: 'Pedido de compra',
+    invoice: 'Publicar su factura',
+    credit: 'Publicar su abono',
+    clearChoice: 'Desmarcar todos',
+    chooseAll: 'Marcar los de este cliente',
+  },
+  pt: {
+    title: 'Registos de consumo',
+    description: 'O consumo de cada cliente. Marque os de um cliente para publicar a fatura ou a nota de crédito.',
+    toInvoice: 'Registos de consumo por faturar',
+    toCredit: 'Registos anulados por creditar',
+    views: {
+      uninvoiced: 'Por faturar',
+      invoiced: 'Faturado',
+      awaiting_credit: 'Anulado, por creditar',
+      void: 'Anulado',
+      all: 'Todos',
+    },
+    search: 'Número ou nota de encomenda',
+    empty: 'Não há registos de consumo com estes filtros. Cada implante cria um.',
+    units: 'Unidades',
+    lot: (lot) => `Lote ${lot}`,
+    purchaseOrder: 'Nota de encomenda',
+    invoice: 'Publicar a fatura',
+    credit: 'Publicar a nota de crédito',
+    clearChoice: 'Desmarcar todos',
+    chooseAll: 'Marcar os deste cliente',
+  },
+});
