@@ -38,7 +38,7 @@ export const productRow = z.object({
 });
 export type ProductRow = z.infer<typeof productRow>;
 
-export const productStatuses = ['active', 'retired'] as const;
+const productStatuses = ['active', 'retired'] as const;
 
 const listedProduct = productShape.extend({ status: z.enum(productStatuses) });
 export type ListedProduct = z.infer<typeof listedProduct>;

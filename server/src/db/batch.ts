@@ -15,7 +15,7 @@ export interface RowFault {
 export type Stored = { ok: true; changes: Change[] } | { ok: false; faults: RowFault[] };
 
 /** What a batch says of one record, and the first row that names it. */
-export interface Merged<Row> {
+interface Merged<Row> {
   index: number;
   row: Row;
 }

@@ -1,6 +1,6 @@
 import type { Input, ListedProduct } from '@iol/contract';
 import { describePower, describeProduct } from '@iol/domain';
-import { Badge, Group, Text } from '@mantine/core';
+import { Badge } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { usePages, useRead } from '../../api';
@@ -13,7 +13,14 @@ function ProductActions({ product, injectors }: { product: ListedProduct; inject
   const t = useStrings(strings);
   const common = useCommonStrings();
   const input = { id: product.id };
-  if (product.status === 'retired') return <ActionButton label={t.restore} route="restoreProduct" input={input} />;
+  if (product.status === 'retired') {
+    return (
+      <>
+        <Badge color="gray">{t.statuses.retired}</Badge>
+        <ActionButton label={t.restore} route="restoreProduct" input={input} />
+      </>
+    );
+  }
   return (
     <>
       {product.kind === 'lens' && (
@@ -77,17 +84,7 @@ export function ProductsPage(): ReactNode {
             read={products}
             empty={Object.values(filter).some(Boolean) ? t.noMatch : t.empty}
             columns={[
-              {
-                title: t.model,
-                cell: ({ model, status }) => (
-                  <Group gap="xs">
-                    <Text inherit fw={600}>
-                      {model}
-                    </Text>
-                    {status === 'retired' && <Badge color="gray">{t.statuses.retired}</Badge>}
-                  </Group>
-                ),
-              },
+              { title: t.model, cell: ({ model }) => <b>{model}</b> },
               { title: t.kind, cell: ({ kind }) => words.productKind[kind] },
               { title: t.power, cell: (product) => describePower(product) },
               { title: t.gtin, cell: ({ gtin }) => gtin },
