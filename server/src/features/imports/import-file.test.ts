@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { importKinds, languages } from '@iol/domain';
-import { sql } from 'kysely';
 import { exampleGtin } from '../../../../dev/seed/records';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
 import { eventually } from '../../../../test/support/eventually';
+import { facturae, facturaeInvoice } from '../../../../test/support/invoice-files';
 import { serverForFile } from '../../../../test/support/server';
 
 const server = serverForFile();
@@ -170,6 +170,25 @@ test("an invoice's fault is placed on its line", async () => {
   ]);
 });
 
+test('a fault in the last of many invoices undoes them all', async () => {
+  const clinic = await buildClinic(server);
+  const lines = Array.from({ length: 501 }, (_, index) => `F${index};invoice;15/01/2026;EUR;open;110;Lente;1;100;10;`);
+  lines[500] += 'X9';
+
+  expect((await upload('invoices', invoiceFile(clinic, ...lines))).errors).toMatchObject([{ row: 502 }]);
+  expect(await rowsOf('invoice', 'clientId', clinic.id)).toEqual([]);
+});
+
+test('an XML invoice goes to the client named', async () => {
+  const { id, code, taxId } = await buildClinic(server);
+  const lines = [facturae(taxId, facturaeInvoice('Ñ-1'))];
+
+  expect(await upload('invoices', lines, { client: code, dryRun: true })).toEqual(counts(1, 0, 0));
+  expect(await upload('invoices', lines, { client: code })).toEqual(counts(1, 0, 0));
+  expect(await rowsOf('invoice', 'clientId', id)).toMatchObject([{ number: expect.stringContaining('Ñ-1') }]);
+  expect(await upload('invoices', ['<Invoice>'], { client: code })).toMatchObject({ status: 422 });
+});
+
 test.each(importKinds)('every template of %s is accepted as it comes', async (kind) => {
   for (const [language, format] of languages.flatMap((each) => [
     [each, 'xlsx'],
@@ -186,7 +205,7 @@ test('progress shows while an import runs, and is gone when it ends', async () =
   let answer;
 
   await server.runtime.database.transact(async (db) => {
-    await sql`lock table stock_item`.execute(db);
+    await db.selectFrom('client').select('id').where('id', '=', clinic.id).forUpdate().execute();
     answer = upload('stock', stockFile(clinic, 'A1;;31/05/2099'), { run });
     await eventually(async () => (await progress())?.stage === 'storing');
   });

@@ -15,7 +15,7 @@ export function tidyCell(cell: Cell): Cell {
   if (typeof cell !== 'string' || /^[!-~]*$/.test(cell)) return cell;
   return cell
     .normalize()
-    .replace(/\p{Cf}|\cZ/gu, '')
+    .replace(/(?!\u200D\p{So})\p{Cf}|\cZ|\0/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,6 +1,7 @@
 import { invoiceRow, type InvoiceRow } from '@iol/contract';
-import { invoiceKey, type IssuedInvoice } from '@iol/domain';
-import { refuseRows, type RowFault, type Stored } from '../../../db/batch';
+import type { IssuedInvoice, Language } from '@iol/domain';
+import { refuseRows, type Change, type RowFault, type Stored } from '../../../db/batch';
+import { inBatches } from '../../../db/in-batches';
 import type { Scope } from '../../../scope';
 import { storeInvoices } from '../../invoices';
 import { choiceOf } from '../cells/choices';
@@ -30,33 +31,63 @@ const readers = {
 const repeatedOnEachLine = ['type', 'issuedAt', 'dueAt', 'currency', 'status', 'total'] as const;
 const notInTables = { netTotal: null, taxes: [], payable: null, replaces: null, corrects: null };
 
-async function storeLines(scope: Scope, rows: InvoiceRow[], clientIdOf: (code: string) => string): Promise<Stored> {
-  const byKey = new Map<string, IssuedInvoice & { indexes: number[] }>();
+const INVOICES_AT_ONCE = 500;
+
+interface Group {
+  head: InvoiceRow;
+  lines: { index: number; row: InvoiceRow }[];
+}
+
+async function groupLines(rows: InvoiceRow[], language: Language): Promise<{ groups: Group[]; faults: RowFault[] }> {
+  const byKey = new Map<string, Group>();
   const faults: RowFault[] = [];
-  rows.forEach(({ client, description, qty, unitPrice, taxRate, deliveryNote, ...head }, index) => {
-    const clientId = clientIdOf(client);
-    const key = invoiceKey({ clientId, number: head.number });
-    const invoice = byKey.get(key) ?? { clientId, lines: [], indexes: [], ...head, ...notInTables };
-    byKey.set(key, invoice);
-    invoice.lines.push({ description, qty, unitPrice, taxRate, amount: null, deliveryNotes: deliveryNote });
-    invoice.indexes.push(index);
-    for (const field of repeatedOnEachLine) {
-      if (head[field] !== invoice[field])
-        faults.push({ index, field, message: fileFaults.otherInvoiceValue[scope.language] });
+  for await (const batch of inBatches(rows.entries())) {
+    for (const [index, row] of batch) {
+      const key = `${row.client}\0${row.number}`;
+      const group = byKey.get(key) ?? { head: row, lines: [] };
+      byKey.set(key, group);
+      group.lines.push({ index, row });
+      const field = repeatedOnEachLine.find((each) => row[each] !== group.head[each]);
+      if (field) faults.push({ index, field, message: fileFaults.otherInvoiceValue[language] });
     }
-  });
+  }
+  return { groups: [...byKey.values()], faults };
+}
+
+function toInvoice({ head, lines }: Group, clientId: string): IssuedInvoice {
+  const issuedLines = lines.map(({ row }) => ({ ...row, amount: null, deliveryNotes: row.deliveryNote }));
+  return { ...head, ...notInTables, clientId, lines: issuedLines };
+}
+
+/** In batches, to keep memory low. A refusal rolls the earlier ones back. */
+async function storeLines(
+  scope: Scope,
+  rows: InvoiceRow[],
+  clientIdOf: (code: string) => string,
+  onProgress: (fraction: number) => Promise<void>,
+): Promise<Stored> {
+  const { groups, faults } = await groupLines(rows, scope.language);
   if (faults.length > 0) return refuseRows(faults);
 
-  const invoices = [...byKey.values()];
-  const stored = await storeInvoices(scope, invoices);
-  if (stored.ok) return { ok: true, changes: stored.invoices.map(({ change }) => change) };
-  return refuseRows(
-    stored.refusals.map(({ index, line, message }) => ({
-      index: invoices[index]?.indexes[line ?? 0] ?? 0,
-      field: line === undefined ? 'number' : 'deliveryNote',
-      message,
-    })),
-  );
+  // Oldest first, so that a credit note frees a delivery note before a later batch bills it again.
+  groups.sort((one, other) => one.head.issuedAt.localeCompare(other.head.issuedAt));
+  const changes: Change[] = [];
+  for await (const batch of inBatches(groups, INVOICES_AT_ONCE)) {
+    const invoices = batch.map((group) => toInvoice(group, clientIdOf(group.head.client)));
+    const stored = await storeInvoices(scope, invoices);
+    if (!stored.ok) {
+      return refuseRows(
+        stored.refusals.map(({ index, line, message }) => ({
+          index: batch[index]?.lines[line ?? 0]?.index ?? 0,
+          field: line === undefined ? 'number' : 'deliveryNote',
+          message,
+        })),
+      );
+    }
+    changes.push(...stored.invoices.map(({ change }) => change));
+    await onProgress(changes.length / groups.length);
+  }
+  return { ok: true, changes };
 }
 
 export async function invoiceImporter(scope: Scope): Promise<Importer<InvoiceRow>> {
@@ -65,6 +96,6 @@ export async function invoiceImporter(scope: Scope): Promise<Importer<InvoiceRow
     kind: 'invoices',
     readers: { ...readers, client: readKnown },
     shape: invoiceRow,
-    store: (rows) => storeLines(scope, rows, idOf),
+    store: (rows, onProgress) => storeLines(scope, rows, idOf, onProgress),
   };
 }

@@ -3,7 +3,7 @@ import type { ImportColumn, ImportKind } from '@iol/domain';
 import type * as z from 'zod';
 import type { CellReader } from '../cells/text';
 import { fileFaults, Unreadable } from '../faults';
-import type { TableRow } from '../table/table';
+import type { Cell, TableRow } from '../table/table';
 import type { Findings, Place } from './findings';
 import type { Heading } from './headings';
 
@@ -18,6 +18,17 @@ export interface RowFormat<Row> {
 
 // What people and databases put in a cell that has no value.
 const NO_VALUE = /^(|[-–—]|n\/[ad]|null)$/i;
+const UNIT = /^[([]?(D|€|EUR|%|uds?\.?|un\.?|dd\/mm\/aaaa)[)\]]?$/i;
+const TOTAL = /^((sub)?tota(l|les|is)( general| geral)?|suma|soma):?$/i;
+const FIGURE = /^-?[\d., €]*$/;
+
+/** A row that is empty, gives the columns' units or sums them. */
+export function holdsNoRecord(cells: Cell[]): boolean {
+  const [first, ...rest] = cells.filter(
+    (cell) => typeof cell !== 'string' || !(NO_VALUE.test(cell) || UNIT.test(cell)),
+  );
+  return first === undefined || (TOTAL.test(String(first)) && rest.every((cell) => FIGURE.test(String(cell))));
+}
 
 export function readRow<Row>(
   { readers, blanks, shape }: RowFormat<Row>,
@@ -47,7 +58,9 @@ export function readRow<Row>(
     }
   });
 
-  const { data, error } = shape.safeParse(values, { error: fieldErrorsIn(findings.language) });
+  // Giving zod the messages slows it down, so only a wrong row gets them.
+  const { data } = shape.safeParse(values);
+  const { error } = data ? {} : shape.safeParse(values, { error: fieldErrorsIn(findings.language) });
   for (const {
     path: [field],
     message,

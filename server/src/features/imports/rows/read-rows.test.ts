@@ -184,6 +184,11 @@ describe('text files', () => {
     expect((await valuesIn(file)).at(-1)).toBe('Quirófano');
   });
 
+  test("a report's units, repeated headings, totals and padding are passed over", async () => {
+    const report = 'gtin;kind;model\n-;;(D)\na;b;c\ngtin;kind;model\nTotal;Visión;d\nTotal;;1.200,50\n\x1a';
+    expect(await valuesIn(report)).toEqual(['c', 'd']);
+  });
+
   test('rows are numbered as Excel shows them', async () => {
     const { numbers } = await read('sep=;\r\nTítulo\r\n GTIN ;TIPO;módelo *\r\na;b;"dos\nlíneas"\r\n\r\n;;\na;b;c');
     expect(numbers).toEqual([3, 6]);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { qtyOfLine, type StockLine } from '@iol/domain';
 import { sql } from 'kysely';
+import { inBatches } from '../../../db/in-batches';
 import type { Scope } from '../../../scope';
-import { inBatches, keyOf } from './batches';
+import { keyOf } from './key-of';
 
 /** A client's warehouse by its name, or shipment by its document. */
 export interface Named {

@@ -9,9 +9,10 @@ import {
   type StockLine,
   type StockLineVerdict,
 } from '@iol/domain';
+import { inBatches } from '../../../db/in-batches';
 import type { Scope } from '../../../scope';
 import { lockOrdersToShip } from '../order-progress';
-import { inBatches, keyOf } from './batches';
+import { keyOf } from './key-of';
 import { readFacts } from './read-facts';
 
 export interface JudgedLine {

@@ -1,10 +1,10 @@
 import { qtyOfLine, type StockEntryKind } from '@iol/domain';
 import { sql } from 'kysely';
+import { inBatches } from '../../../db/in-batches';
 import { createUnits, reshipUnits, type NewUnit } from '../../../ledger';
 import type { Scope } from '../../../scope';
 import { mailShipments } from '../mail-shipments';
 import { settleOrders } from '../order-progress';
-import { inBatches } from './batches';
 import { findOrCreate } from './find-or-create';
 import type { JudgedLine } from './judge-lines';
 
