@@ -26,6 +26,7 @@ export const permissions = {
   returns: { roles, modules: ['returns'] },
   scanning: { roles, modules: ['implants', 'inventory', 'returns'] },
   invoices: { roles: decisionMakers, modules: ['invoices'] },
+  purchaseOrders: { roles: decisionMakers, modules: ['implants'] },
   profile: { roles, modules: ['profile'] },
   readAddresses: { roles, modules: ['profile', 'surgeries'] },
   editAddresses: { roles: decisionMakers, modules: ['profile'] },

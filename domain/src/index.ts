@@ -32,3 +32,5 @@ export * from './mishaps';
 export * from './recalls';
 export * from './counts';
 export * from './targets';
+export * from './delivery-notes';
+export * from './register';

@@ -1,4 +1,5 @@
 import type { Day } from './dates';
+import { translations } from './language';
 import { isExpired, type Unit } from './stock/unit';
 import { primaryOf, type PlanRole } from './surgery';
 
@@ -21,3 +22,20 @@ export function readinessOf(plan: PlanSupply[], surgeryDay: Day): Readiness {
   const primary = primaryOf(plan);
   return primary ? readinessOfLine(primary, surgeryDay) : 'no_lens';
 }
+
+export const planWords = translations({
+  es: {
+    readiness: { ready: 'Lista', on_its_way: 'En camino', no_lens: 'Sin lente' },
+    planRole: { primary: 'Lente prevista', backup: 'Lente de reserva' },
+    noPlan: 'Sin lente prevista',
+    unconfirmed: 'Por confirmar',
+    pickList: 'Lista de preparación',
+  },
+  pt: {
+    readiness: { ready: 'Pronta', on_its_way: 'A caminho', no_lens: 'Sem lente' },
+    planRole: { primary: 'Lente prevista', backup: 'Lente de reserva' },
+    noPlan: 'Sem lente prevista',
+    unconfirmed: 'Por confirmar',
+    pickList: 'Lista de preparação',
+  },
+});

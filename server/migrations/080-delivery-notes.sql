@@ -26,7 +26,11 @@ create index on delivery_note (client_id, created_at);
 create index on delivery_note (year, sequence);
 create index uninvoiced_notes on delivery_note (year, sequence) where not is_billed and voided_at is null;
 create index void_notes on delivery_note (is_billed, year, sequence) where voided_at is not null;
-call tenant_table('delivery_note', 'select, insert, update (voided_at)', 'select, insert, update (voided_at, is_billed)');
+call tenant_table(
+  'delivery_note',
+  'select, insert, update (voided_at, purchase_order)',
+  'select, insert, update (voided_at, is_billed)'
+);
 
 create table delivery_note_line (
   id uuid primary key default gen_random_uuid(),

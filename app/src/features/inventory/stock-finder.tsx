@@ -6,9 +6,18 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAttempt, useCall, usePages } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { CandidateList, EmptyState, FailureNotice, IconButton, Notice, Scanner, space, type Scan } from '../../ui';
+import {
+  CandidateList,
+  EmptyState,
+  FailureNotice,
+  IconButton,
+  Notice,
+  Scanner,
+  SearchBox,
+  space,
+  type Scan,
+} from '../../ui';
 import { EntryList } from './entry-list';
-import { SearchBox } from './search-box';
 import { strings } from './strings';
 
 const TYPING_PAUSE_MS = 200;
@@ -75,6 +84,7 @@ export function StockFinder({ onOpen, children }: Props): ReactNode {
   return (
     <>
       <SearchBox
+        label={t.search}
         value={text}
         onChange={startOver}
         onSubmit={() => sought && lookUp({ code: sought }, true)}

@@ -1,4 +1,4 @@
-import { counted, translations } from '@iol/domain';
+import { counted, planWords, translations } from '@iol/domain';
 
 export const strings = translations({
   es: {
@@ -12,9 +12,7 @@ export const strings = translations({
     surgery: 'Cirugía',
     today: (count: number) => (count ? `${count} hoy` : 'Ninguna hoy'),
     withoutLens: (count: number) => `${count} sin lente`,
-    readiness: { ready: 'Lista', on_its_way: 'En camino', no_lens: 'Sin lente' },
-    planRole: { primary: 'Lente prevista', backup: 'Lente de reserva' },
-    noPlan: 'Sin lente prevista',
+    ...planWords.es,
     noPlanHint: 'Sin ella, la potencia no se comprueba al escanear.',
     date: 'Fecha',
     time: 'Hora',
@@ -29,7 +27,6 @@ export const strings = translations({
     saved: (patientRef: string) => `Cirugía de ${patientRef} guardada`,
     saveForLater: 'Guardar y enviar al conectar',
     editSurgery: 'Editar cirugía',
-    unconfirmed: 'Por confirmar',
     noImplant: 'Sin implante',
     order: (number: number, status: string, day: string) => `Pedido ${number} · ${status}\nEntrega el ${day}`,
     requestLens: 'Solicitar lente',
@@ -46,9 +43,7 @@ export const strings = translations({
     surgery: 'Cirurgia',
     today: (count) => (count ? `${count} hoje` : 'Nenhuma hoje'),
     withoutLens: (count) => `${count} sem lente`,
-    readiness: { ready: 'Pronta', on_its_way: 'A caminho', no_lens: 'Sem lente' },
-    planRole: { primary: 'Lente prevista', backup: 'Lente de reserva' },
-    noPlan: 'Sem lente prevista',
+    ...planWords.pt,
     noPlanHint: 'Sem ela, a potência não é verificada ao ler o código.',
     date: 'Data',
     time: 'Hora',
@@ -63,7 +58,6 @@ export const strings = translations({
     saved: (patientRef) => `Cirurgia de ${patientRef} guardada`,
     saveForLater: 'Guardar e enviar com ligação',
     editSurgery: 'Editar cirurgia',
-    unconfirmed: 'Por confirmar',
     noImplant: 'Sem implante',
     order: (number, status, day) => `Encomenda ${number} · ${status}\nEntrega a ${day}`,
     requestLens: 'Pedir lente',

@@ -16,4 +16,5 @@ export const surgeryHandlers = {
 };
 export { changeSurgery, heldUnitIds, lockOpenSurgery, lockSurgery } from './change-surgery';
 export { findSurgery, findSurgeryToCheck } from './read-surgeries';
+export { listSurgeons, listSurgeries };
 export { giveUpLenses, releaseUnits } from './give-up-lenses';

@@ -2,22 +2,20 @@ import { MAX_CODE_LENGTH } from '@iol/domain';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { useStrings } from '../../i18n';
-import { radius, space, TARGET, themed, typography, useColours, type Binding } from '../../ui';
-import { strings } from './strings';
+import { radius, space, TARGET, themed, typography, useColours } from '../theme';
+import type { Binding } from './field';
 
-type Props = Binding<string> & { onSubmit(): void; action: ReactNode };
+type Props = Binding<string> & { label: string; onSubmit(): void; action: ReactNode };
 
-export function SearchBox({ value, onChange, onSubmit, action }: Props): ReactNode {
-  const t = useStrings(strings);
+export function SearchBox({ label, value, onChange, onSubmit, action }: Props): ReactNode {
   const styles = useStyles();
   const { muted } = useColours();
   return (
     <View style={styles.box}>
       <Search size={20} color={muted} />
       <TextInput
-        aria-label={t.search}
-        placeholder={t.search}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={muted}
         autoCapitalize="characters"
         autoComplete="off"
