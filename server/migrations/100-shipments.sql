@@ -42,7 +42,7 @@ create table shipment_line (
 );
 create index on shipment_line (order_id) where order_id is not null;
 create index on_its_way on shipment_line (client_id, shipment_id) where outcome = 'in_transit';
-call tenant_table('shipment_line', 'select, update (outcome)', 'select, insert, update (outcome)');
+call tenant_table('shipment_line', 'select, update (outcome)', 'select, insert, update (outcome, lot, expiry)');
 
 -- An unexpected box may be no unit of ours, so only what its label says is kept, and never the raw scan.
 create table receiving_difference (

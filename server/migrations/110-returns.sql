@@ -37,7 +37,7 @@ create unique index one_open_return_a_unit on return_line (stock_item_id) where 
 call tenant_table(
   'return_line',
   'select, insert, update (outcome, decided_at)',
-  'select, update (outcome, decided_at, supplier_comment)'
+  'select, update (outcome, decided_at, supplier_comment, lot, expiry)'
 );
 
 -- A unit that is reported as implanted is no longer there to be returned.

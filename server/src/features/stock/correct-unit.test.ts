@@ -2,6 +2,8 @@ import { formatDay, plusDays, writeElementString } from '@iol/domain';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
 import { serverForFile } from '../../../../test/support/server';
 import { stockMany } from '../../../../test/support/shelf';
+import { asSupplier } from '../../jobs/as-supplier';
+import { enterStock } from '../shipping';
 
 const server = serverForFile();
 const reason = 'Leído en la caja';
@@ -49,4 +51,19 @@ test('units with no serial are corrected one at a time or as a lot, and never lo
   await admin.call('correctUnit', { id: another, lot: 'L3', reason, wholeLot: true });
 
   expect((await listed()).map(({ lot, qty }) => `${qty} ${lot}`)).toEqual(['1 L2', '3 L3']);
+});
+
+test('a shipment on its way and a pending return follow the correction', async () => {
+  const line = { clientId: clinic.id, warehouse: clinic.warehouses[0], productId: clinic.injectorProduct.id };
+  const box = { ...line, lot: 'L1', expiry: plusDays(clinic.today(), 400), document: 'ALB-1' };
+  await asSupplier(server.runtime, (scope) => enterStock(scope, 'shipments', [box]));
+  const [[shipped], returned] = [await listed({ status: 'in_transit' }), await clinic.stock()];
+  const request = await clinic.nurse.call('requestReturn', {
+    lines: [{ stockItemId: returned.id, reason: 'expired' }],
+  });
+
+  for (const { id } of [shipped, returned]) await admin.call('correctUnit', { id, lot: 'L2', reason });
+
+  expect(await server.db.selectFrom('shipmentLine').select('lot').execute()).toEqual([{ lot: 'L2' }]);
+  expect((await admin.call('getClientReturn', request)).lines).toMatchObject([{ lot: 'L2' }]);
 });
