@@ -3,7 +3,7 @@ import type { VerdictColour } from './implants/verdict';
 import type { Translations } from './language';
 import { isExpired, isOnShelf, type Unit } from './stock/unit';
 
-export const returnReasons = ['not_needed', 'wrong_power', 'damaged_pack', 'expired', 'other'] as const;
+export const returnReasons = ['not_needed', 'wrong_power', 'damaged_pack', 'expired', 'recalled', 'other'] as const;
 export type ReturnReason = (typeof returnReasons)[number];
 
 export const returnOutcomes = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
@@ -41,8 +41,13 @@ export const countUnits = (lines: { qty: number }[]): number => lines.reduce((su
 
 export const needsReasonText = (reason: ReturnReason | undefined): boolean => reason === 'other';
 
-export const suggestReturnReason = (unit: Pick<Unit, 'expiry'>, today: Day): ReturnReason | undefined =>
-  isExpired(unit, today) ? 'expired' : undefined;
+export const returnReasonsFor = (unit: Pick<Unit, 'recalled'>): ReturnReason[] =>
+  returnReasons.filter((reason) => reason !== 'recalled' || unit.recalled);
+
+export function suggestReturnReason(unit: Pick<Unit, 'expiry' | 'recalled'>, today: Day): ReturnReason | undefined {
+  if (unit.recalled) return 'recalled';
+  return isExpired(unit, today) ? 'expired' : undefined;
+}
 
 interface ReturnWords {
   numbered(number: number): string;
@@ -62,6 +67,7 @@ export const returnWords: Translations<ReturnWords> = {
       wrong_power: 'Potencia incorrecta',
       damaged_pack: 'Envase dañado',
       expired: 'Caducada',
+      recalled: 'Retirada del mercado',
       other: 'Otro motivo',
     },
     status: {
@@ -81,6 +87,7 @@ export const returnWords: Translations<ReturnWords> = {
       wrong_power: 'Potência errada',
       damaged_pack: 'Embalagem danificada',
       expired: 'Fora de validade',
+      recalled: 'Produto em recolha',
       other: 'Outro motivo',
     },
     status: {

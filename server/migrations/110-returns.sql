@@ -1,4 +1,4 @@
-create type return_reason as enum ('not_needed', 'wrong_power', 'damaged_pack', 'expired', 'other');
+create type return_reason as enum ('not_needed', 'wrong_power', 'damaged_pack', 'expired', 'recalled', 'other');
 create type return_outcome as enum ('pending', 'accepted', 'rejected', 'withdrawn');
 
 -- A return's status follows from its lines' outcomes, so it is not stored.

@@ -5,7 +5,7 @@ import { serverForFile } from '../support/server';
 const server = serverForFile();
 
 // What every client shares, and so has no row security.
-const sharedTables = ['delivery_note_counter', 'product', 'recall'];
+const sharedTables = ['delivery_note_counter', 'product', 'recall', 'recall_term'];
 
 function rowsSeenBy(role, user, table) {
   return server.runtime.database.transact(async (db) => {

@@ -24,6 +24,7 @@ import { expiry } from '../features/expiry';
 export const features: Feature[] = [
   // Tiles and cards appear on the home screen in this order.
   home,
+  recallNotices,
   surgeries,
   orders,
   implants,
@@ -39,7 +40,6 @@ export const features: Feature[] = [
   passkeys,
   mishaps,
   reports,
-  recallNotices,
   register,
   counts,
   targets,

@@ -11,8 +11,8 @@ export const productOf = (idColumn: string): RawBuilder<Product> =>
 /** Whether a live recall covers a row that has `product_id`, `lot`, `serial` and `expiry`. */
 export function isRecalled(alias: string): RawBuilder<boolean> {
   const row = sql.table(alias);
-  return sql<boolean>`exists (select from recall r
-    where r.lifted_at is null and recall_covers(r, ${row}.product_id, ${row}.lot, ${row}.serial, ${row}.expiry))`;
+  return sql<boolean>`exists (
+    select from recalls_covering(${row}.product_id, ${row}.lot, ${row}.serial, ${row}.expiry) where is_open)`;
 }
 
 /** The copy of an `address` row that orders and notes keep. */

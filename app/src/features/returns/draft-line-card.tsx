@@ -1,5 +1,5 @@
 import { MAX_RETURN_QTY } from '@iol/contract';
-import { describeProduct, needsReasonText, returnReasons, returnWords } from '@iol/domain';
+import { describeProduct, needsReasonText, returnReasonsFor, returnWords } from '@iol/domain';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
@@ -60,7 +60,7 @@ export function DraftLineCard({ line, collector }: Props): ReactNode {
       {unit.serial === null && <LotQuantity line={line} collector={collector} />}
       <SelectField
         label={t.reason}
-        options={returnReasons.map((value) => ({ value, label: reasons[value] }))}
+        options={returnReasonsFor(unit).map((value) => ({ value, label: reasons[value] }))}
         {...line.reason}
       />
       {needsReasonText(line.reason.value) && (

@@ -17,8 +17,8 @@ const alertsOn = (today: Day): Record<StockAlert, Condition> => ({
   expiring: sql`expiry between ${today} and ${expiringUntil(today)}`,
   expired: sql`expiry < ${today}`,
   recalled: isRecalled('unit'),
-  lot_unknown: sql`lot is null and exists (select from recall r
-    where r.lifted_at is null and r.lots is not null and recall_covers(r, product_id, lot, serial, expiry))`,
+  lot_unknown: sql`lot is null and exists (
+    select from recalls_covering(product_id, lot, serial, expiry) where is_open and is_by_lot)`,
 });
 
 const FEW_UNITS = 2000;

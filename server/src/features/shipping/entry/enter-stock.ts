@@ -5,7 +5,7 @@ import {
   type StockLineColumn,
   type StockLineFault,
 } from '@iol/domain';
-import { sql } from 'kysely';
+import { lockStockEntry } from '../../../ledger';
 import type { Scope } from '../../../scope';
 import { judgeLines, toCreate } from './judge-lines';
 import { writeLines, type OnProgress } from './write-lines';
@@ -33,8 +33,7 @@ export async function enterStock(
   lines: StockLine[],
   onProgress?: OnProgress,
 ): Promise<StockEntryResult> {
-  // Units that do not exist yet have no row to lock.
-  await sql`select pg_advisory_xact_lock(hashtext('iol.stock-entry'))`.execute(scope.db);
+  await lockStockEntry(scope);
 
   const judged = await judgeLines(scope, kind, lines);
   const refusals = judged.flatMap(({ verdict: reason }, index) => {
