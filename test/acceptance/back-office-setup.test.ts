@@ -1,3 +1,4 @@
+import { choose, dialogOf, fill, follow, submit } from '../support/back-office';
 import { browserForFile, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { takeMail } from '../support/mail';
@@ -5,24 +6,7 @@ import { injectorRowOf, lensRowOf } from '../support/set-up';
 
 const { server, open, openBackOffice } = browserForFile();
 
-const dialogOf = (page) => page.getByRole('dialog');
 const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
-const follow = (page, name) => page.getByRole('link', { name, exact: true }).click();
-
-async function fill(page, fields) {
-  for (const [label, text] of Object.entries(fields))
-    await dialogOf(page).getByLabel(label, { exact: true }).fill(text);
-}
-
-async function choose(page, label, name) {
-  await dialogOf(page).getByLabel(label, { exact: true }).click();
-  await page.getByRole('option', { name }).click();
-}
-
-async function submit(page, label = 'Guardar') {
-  await tap(dialogOf(page), label);
-  await dialogOf(page).waitFor({ state: 'detached' });
-}
 
 test('the only administrator stays until there is another', async () => {
   await server.db.updateTable('appUser').set({ isAdministrator: false }).execute();

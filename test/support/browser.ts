@@ -16,7 +16,7 @@ export async function signIn(page, server, { email }) {
 }
 
 /** The production build in Chromium, with a real server behind it and a camera that the test aims. */
-export function browserForFile({ settings } = {}) {
+export function browserForFile({ settings, server } = {}) {
   let browser;
   const product = { camera: fileCamera(), errors: [] };
   beforeAll(async () => (browser = await launchChromium(product.camera.flags)));
@@ -24,10 +24,12 @@ export function browserForFile({ settings } = {}) {
     await browser.close();
     product.camera.remove();
   });
-  product.server = serverForFile({
-    settings,
-    beforeListening: (http) => serveWeb(http, { '/': resolve('app/dist/web'), '/admin': resolve('backoffice/dist') }),
-  });
+  product.server =
+    server ??
+    serverForFile({
+      settings,
+      beforeListening: (http) => serveWeb(http, { '/': resolve('app/dist/web'), '/admin': resolve('backoffice/dist') }),
+    });
 
   afterEach(async () => {
     product.camera.showNothing();

@@ -20,31 +20,41 @@ export function freePort() {
   });
 }
 
-/** A real server for this test file, with a database, a mail server and a files folder of its own. */
-export function serverForFile({ settings = {}, beforeListening } = {}) {
+/** Gives the server an address, a database, a mail server and a files folder. The function it returns removes them. */
+export async function surround(server, template) {
   const databaseName = `${process.env.TEST_TEMPLATE}_${randomUUID().slice(0, 8)}`;
+  server.url = `http://localhost:${await freePort()}`;
+  server.inbox = await startMailCatcher();
+  server.environment = {
+    DATABASE_URL: await createDatabase(databaseName, template),
+    PUBLIC_URL: server.url,
+    TOKEN_SECRET: randomUUID(),
+    SMTP_URL: server.inbox.url,
+    MAIL_FROM: 'lentes@proveedor.example',
+    FILES_DIR: await mkdtemp(join(tmpdir(), 'iol-files-')),
+    SUPPLIER_NAME: 'Lentes de Prueba S.L.',
+  };
+  return async () => {
+    await server.inbox.close();
+    await dropDatabase(databaseName);
+    await rm(server.environment.FILES_DIR, { recursive: true });
+  };
+}
+
+/** A real server for this test file, in the test's own process. */
+export function serverForFile({ settings = {}, beforeListening } = {}) {
   const server = { clock: movableClock(), logs: [] };
+  let clearUp;
 
   beforeAll(async () => {
-    const port = await freePort();
-    server.url = `http://localhost:${port}`;
-    server.inbox = await startMailCatcher();
-    server.environment = {
-      DATABASE_URL: await createDatabase(databaseName, process.env.TEST_TEMPLATE),
-      PUBLIC_URL: server.url,
-      TOKEN_SECRET: randomUUID(),
-      SMTP_URL: server.inbox.url,
-      MAIL_FROM: 'lentes@proveedor.example',
-      FILES_DIR: await mkdtemp(join(tmpdir(), 'iol-files-')),
-      SUPPLIER_NAME: 'Lentes de Prueba S.L.',
-      ...settings,
-    };
+    clearUp = await surround(server, process.env.TEST_TEMPLATE);
+    Object.assign(server.environment, settings);
     const validSettings = readSettings(server.environment);
     const log = jsonLog('info', { write: (line) => server.logs.push(JSON.parse(line)) });
     Object.assign(server, createServer({ ...realPorts(validSettings), clock: server.clock, log }, validSettings));
     server.db = server.runtime.database.db;
     beforeListening?.(server.http);
-    await server.http.listen({ host: '127.0.0.1', port });
+    await server.http.listen({ host: '127.0.0.1', port: Number(new URL(server.url).port) });
   });
 
   afterEach(() => server.clock.reset());
@@ -52,9 +62,7 @@ export function serverForFile({ settings = {}, beforeListening } = {}) {
   afterAll(async () => {
     server.http.server.closeAllConnections();
     await server.http.close();
-    await server.inbox.close();
-    await dropDatabase(databaseName);
-    await rm(server.environment.FILES_DIR, { recursive: true });
+    await clearUp();
   });
 
   return server;

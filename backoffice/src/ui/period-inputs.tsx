@@ -22,6 +22,7 @@ export function PeriodInputs({ value, onChange }: { value: Period; onChange(chan
       {...limits[end]}
       w={140}
       clearable
+      weekendDays={[]}
       aria-label={t[end]}
       placeholder={t[end]}
       previousLabel={t.previous}

@@ -1,9 +1,20 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { Zip, ZipPassThrough } from 'fflate';
 import type { Table } from './table';
 import { SHEET_END, sheetStart, workbookParts } from './xlsx-parts';
 import { headingRow, rowWriter } from './xlsx-rows';
 
 const EXCEL_MAX_ROWS = 1_048_576;
+
+/** Node's zlib is several times faster than fflate's own. Flushed pieces join into one deflate stream. */
+class DeflatedFile extends ZipPassThrough {
+  override compression = 8;
+
+  protected override process(chunk: Uint8Array, isLast: boolean): void {
+    const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    this.ondata(null, deflateRawSync(chunk, { level: 1, finishFlush }), isLast);
+  }
+}
 
 /**
  * A workbook for people, in their language. Rows that overflow a sheet go on in the next.
@@ -16,8 +27,8 @@ export async function* writeXlsx(table: Table, rowsInSheet = EXCEL_MAX_ROWS): As
     if (error) throw error;
     zipped.push(chunk);
   });
-  function addFile(path: string): ZipDeflate {
-    const file = new ZipDeflate(path, { level: 1 });
+  function addFile(path: string): DeflatedFile {
+    const file = new DeflatedFile(path);
     zip.add(file);
     return file;
   }

@@ -54,17 +54,18 @@ export function Act({ action, subjects }: LoggedChange): ReactNode {
 export function Details({ details }: LoggedChange): ReactNode {
   const language = useLanguage();
   return (
-    <Group gap="0 1em" maw={520} fz="xs">
+    <Group gap="0 1em" maw={380} fz="xs">
       {details.map(({ field, before, value }) => {
         const now = describeValue(field, value, language);
-        const text = before === undefined ? now : `${describeValue(field, before, language) || '—'} → ${now || '—'}`;
+        const was = before !== undefined && (describeValue(field, before, language) || '—');
         return (
-          text && (
+          (now || was) && (
             <span key={field}>
               <Text span inherit c="dimmed">
-                {fieldLabels[field][language]}:
-              </Text>{' '}
-              {text}
+                {fieldLabels[field][language]}: {was && <del>{was}</del>}
+                {was && ' → '}
+              </Text>
+              {now || '—'}
             </span>
           )
         );

@@ -23,6 +23,7 @@ const columns = {
   injectorGtin: { es: 'GTIN del inyector', pt: 'GTIN do injetor' },
   deliveryDate: { es: 'Fecha de entrega', pt: 'Data de entrega', type: 'day' },
   invoice: { es: 'Factura', pt: 'Fatura' },
+  purchaseOrder: { es: 'Pedido de compra', pt: 'Nota de encomenda' },
   reason: { es: 'Motivo', pt: 'Motivo' },
   type: { es: 'Movimiento', pt: 'Movimento' },
   fromStatus: { es: 'Estado anterior', pt: 'Estado anterior' },
@@ -65,7 +66,7 @@ export interface Exported {
 export function exported<Row extends Record<string, Value>>(
   { db, language }: Scope,
   query: Compilable<Row> & OperationNodeSource,
-  names: (keyof NoInfer<Row> & keyof typeof columns)[],
+  names: readonly (keyof NoInfer<Row> & keyof typeof columns)[],
   wordsOf: Partial<Record<keyof typeof columns, Record<string, string>>>,
 ): Exported {
   const allWords = { kind: words[language].productKind, ...wordsOf };

@@ -48,21 +48,16 @@ export function deliveryNoteRows(scope: Scope, wanted: Wanted): Exported {
     .leftJoin('billedUnit', 'billedUnit.noteLineId', 'line.id')
     .leftJoin('invoice', 'invoice.id', 'billedUnit.invoiceId')
     .select([...ofClient, ...ofProduct, ...ofLine, 'invoice.issuerNumber as invoice'])
-    .select(['note.id', 'note.number', 'note.createdAt', 'note.voidedAt'])
+    .select(['note.id', 'note.number', 'note.createdAt', 'note.voidedAt', 'note.purchaseOrder'])
     .select(sql<string>`case when note.implant_id is null then 'loss' else 'implant' end`.as('origin'))
     // An ERP that fetches each day's notes must also learn that an older one is now void.
     .where(wanted('note.createdAt', 'note.voidedAt'))
     .orderBy('note.year')
     .orderBy('note.sequence')
     .orderBy('product.kind');
-  return exported(
-    scope,
-    lines,
-    [...headColumns, 'origin', ...labelColumns, 'voidedAt', 'invoice', 'id', 'stockItemId'],
-    {
-      origin: origins[scope.language],
-    },
-  );
+  const billing = ['voidedAt', 'invoice', 'purchaseOrder'] as const;
+  const names = [...headColumns, 'origin', ...labelColumns, ...billing, 'id', 'stockItemId'] as const;
+  return exported(scope, lines, names, { origin: origins[scope.language] });
 }
 
 export function returnRows(scope: Scope, wanted: Wanted): Exported {
@@ -77,5 +72,5 @@ export function returnRows(scope: Scope, wanted: Wanted): Exported {
     .orderBy('request.number');
   const { reason, status } = returnWords[scope.language];
   const names = [...headColumns, ...labelColumns, 'reason', 'status', 'decidedAt', 'id', 'stockItemId'] as const;
-  return exported(scope, lines, [...names], { reason, status });
+  return exported(scope, lines, names, { reason, status });
 }

@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { scripts } from '../../package.json';
+import { eventually } from './eventually';
+import { surround } from './server';
+
+/** Runs what `npm run <script>` runs, with no npm in between, which could not pass SIGKILL on. */
+export function launch(script, words = [], { environment, cwd } = {}) {
+  const nodeArguments = scripts[script].replace(/^(exec )?node /, '').split(' ');
+  const child = spawn(process.execPath, [...nodeArguments, ...words], { cwd, env: { ...process.env, ...environment } });
+  const program = { output: '', errors: '' };
+  child.stdout.on('data', (chunk) => (program.output += chunk));
+  child.stderr.on('data', (chunk) => (program.errors += chunk));
+  program.ended = once(child, 'close').then(([code]) => Object.assign(program, { code }));
+  program.stop = (signal = 'SIGTERM') => {
+    child.kill(signal);
+    return program.ended;
+  };
+  return program;
+}
+
+/**
+ * The production build as real processes, on a database that is empty and unmigrated until one of them runs.
+ * It needs the build, which only the tests in test/acceptance are sure to have.
+ */
+export function builtServerForFile() {
+  const server = {};
+  const started = [];
+  let clearUp;
+  beforeAll(async () => (clearUp = await surround(server, 'template0')));
+  afterAll(async () => {
+    await Promise.all(started.map((program) => program.stop('SIGKILL')));
+    await clearUp();
+  });
+
+  server.admin = (...words) => launch('admin', words, server).ended;
+
+  /** Gives the process once it listens, or has ended. With another `PORT`, several can serve the one database. */
+  server.start = async (settings) => {
+    const environment = { ...server.environment, PORT: new URL(server.url).port, LOG_LEVEL: 'info', ...settings };
+    const program = launch('start', [], { environment });
+    started.push(program);
+    await eventually(() => program.output.includes('Server listening') || 'code' in program);
+    return program;
+  };
+  return server;
+}
