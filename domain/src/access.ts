@@ -20,6 +20,7 @@ export const permissions = {
   implants: { roles: clinicStaff, modules: ['implants'] },
   // A client without the Surgeries module picks or creates the surgery inside the scan flow.
   theatre: { roles: clinicStaff, modules: ['surgeries', 'implants'] },
+  recalledSurgeries: { roles: clinicStaff },
   inventory: { roles, modules: ['inventory'] },
   // A lens still in transit may turn up in theatre.
   receiveUnit: { roles, modules: ['inventory', 'implants'] },

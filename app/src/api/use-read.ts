@@ -16,6 +16,7 @@ export interface Read<Data> {
 }
 
 export interface PagedRead<Data> extends Read<Data> {
+  hasMore: boolean;
   loadMore(): void;
 }
 
@@ -74,7 +75,7 @@ export function usePages<Name extends ReadName>(name: Name, input: Input<Name> |
     return answers && ({ ...answers[0], items: answers.flatMap(({ items }) => items) } as Output<Name>);
   }, [pages]);
   const loadMore = (): void => void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
-  return { ...useFresh(query), data, updatedAt: pages?.[0]?.at, loadMore };
+  return { ...useFresh(query), data, updatedAt: pages?.[0]?.at, hasMore: query.hasNextPage, loadMore };
 }
 
 type Call = <Name extends RouteName>(name: Name, input: Input<Name>, options?: CallOptions) => Promise<Output<Name>>;

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { chooseClient, useAppDispatch, useClient, useFreshProfile, useMe } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { LanguageSwitch, ListCard, ListRow, Screen, Text, useAppNavigation } from '../../ui';
+import { RecallsLink } from '../recall-notices';
 import { AutoRestock } from './auto-restock';
 import { SignOutButton } from './sign-out-button';
 import { strings } from './strings';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
         {clientName}
       </Text>
       <AutoRestock />
+      <RecallsLink />
       {memberships.length > 1 && (
         <ListCard>
           <ListRow

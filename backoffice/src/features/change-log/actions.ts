@@ -53,5 +53,9 @@ export const actions: Record<SupplierWrite, Translations<string>> & Record<strin
   linkNotes: { es: 'Vinculó albaranes a una factura', pt: 'Associou registos de consumo a uma fatura' },
   unlinkNote: { es: 'Desvinculó un albarán de una factura', pt: 'Desassociou um registo de consumo de uma fatura' },
 
+  openRecall: { es: 'Abrió una retirada del mercado', pt: 'Abriu uma recolha' },
+  amendRecall: { es: 'Modificó una retirada del mercado', pt: 'Alterou uma recolha' },
+  liftRecall: { es: 'Levantó una retirada del mercado', pt: 'Levantou uma recolha' },
+
   importFile: { es: 'Importó un archivo', pt: 'Importou um ficheiro' },
 };

@@ -1,0 +1,36 @@
+import { translations } from '@iol/domain';
+
+export const strings = translations({
+  es: {
+    linkHint: 'Las que afectan a este centro',
+    none: 'Ninguna retirada afecta a este centro',
+    noneHint: 'Si hay alguna, recibirá un correo y la verá en el inicio.',
+    doNotUse: 'No use estas unidades: apártelas y devuélvalas.',
+    lifted: (when: string) => `Levantada el ${when}. Ya no bloquea ninguna unidad.`,
+    show: 'Mostrar',
+    more: 'Mostrar más',
+    noUnits: 'No afecta a ninguna unidad de este centro',
+    noSurgeries: 'No se ha usado ninguna en cirugía',
+    returnThese: (units: string) => `Devolver ${units}`,
+    consequence: 'Se pedirá al proveedor que las recoja. Apártelas del resto del stock.',
+    heldConsequence: 'Las cirugías que tenían una asignada necesitan otra lente.',
+    confirm: 'Solicitar devolución',
+    requested: 'Devolución solicitada. Mantenga las unidades apartadas hasta que se recojan.',
+  },
+  pt: {
+    linkHint: 'As que afetam este centro',
+    none: 'Nenhuma recolha afeta este centro',
+    noneHint: 'Se houver alguma, recebe um e-mail e vê-a no início.',
+    doNotUse: 'Não use estas unidades: separe-as e devolva-as.',
+    lifted: (when) => `Levantada em ${when}. Já não bloqueia nenhuma unidade.`,
+    show: 'Mostrar',
+    more: 'Mostrar mais',
+    noUnits: 'Não afeta nenhuma unidade deste centro',
+    noSurgeries: 'Nenhuma foi usada em cirurgia',
+    returnThese: (units) => `Devolver ${units}`,
+    consequence: 'Será pedido ao fornecedor que as recolha. Separe-as do resto do stock.',
+    heldConsequence: 'As cirurgias que tinham uma atribuída precisam de outra lente.',
+    confirm: 'Pedir devolução',
+    requested: 'Devolução pedida. Mantenha as unidades separadas até serem recolhidas.',
+  },
+});

@@ -1,0 +1,54 @@
+import type { Recall } from '@iol/contract';
+import { shelfStatuses } from '@iol/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { isRecalled } from '../../db/fragments';
+import { readPage } from '../../db/paging';
+import type { DB } from '../../db/schema.generated';
+import type { Answer, Given } from '../../http/handler';
+import { accept, found, type Scope } from '../../scope';
+import { hasStatus } from '../stock';
+import { readReachedClients } from './reach';
+
+const itsProducts = sql`product where product.id in (select unnest(product_ids))`;
+
+export const selectRecalls = ({ db }: Scope): SelectQueryBuilder<DB, 'recall', Recall> =>
+  db
+    .selectFrom('recall')
+    .select(['id', 'reference', 'instruction', 'expiryFrom', 'expiryTo', 'openedAt', 'liftedAt'])
+    .select([
+      sql<string>`coalesce(amended_at, opened_at)`.as('changedAt'),
+      sql<string[]>`array(select distinct model from ${itsProducts} order by model)`.as('models'),
+      sql<string[]>`coalesce(lots, '{}')`.as('lots'),
+      sql<number>`coalesce(cardinality(serials), 0)`.as('serialCount'),
+    ]);
+
+export async function listRecalls(scope: Scope, { after }: Given<'listRecalls'>): Answer<'listRecalls'> {
+  const order = sql`lifted_at is null, opened_at, id`;
+  let query = selectRecalls(scope).orderBy(sql`(${order})`, 'desc');
+  if (after) query = query.where(sql<boolean>`(${order}) < (select ${order} from recall where id = ${after})`);
+  return accept(await readPage(query));
+}
+
+export async function getRecall(scope: Scope, { id }: Given<'getRecall'>): Answer<'getRecall'> {
+  const recall = await selectRecalls(scope)
+    .select(sql<string[]>`array(select gtin from ${itsProducts} order by model, dioptre, cylinder)`.as('gtins'))
+    .select(sql<string[]>`coalesce(serials, '{}')`.as('serials'))
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return found(recall && { ...recall, clients: await readReachedClients(scope, id) });
+}
+
+export async function countRecalledStock({ db }: Scope): Answer<'countRecalledStock'> {
+  const counted = db
+    .selectFrom('stockItem as unit')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .where(sql<boolean>`product_id = any(array(select unnest(product_ids) from recall where lifted_at is null))`)
+    .where(hasStatus([...shelfStatuses, 'in_transit']))
+    .where(isRecalled('unit'));
+  return accept(await counted.executeTakeFirstOrThrow());
+}
+
+export async function listRecallableProducts({ db }: Scope): Answer<'listRecallableProducts'> {
+  const products = db.selectFrom('product').select(['gtin', 'model', 'dioptre', 'cylinder']);
+  return accept({ items: await products.orderBy(sql`model, dioptre, cylinder nulls first`).execute() });
+}

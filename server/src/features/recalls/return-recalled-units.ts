@@ -1,0 +1,28 @@
+import { isOnShelf, shelfStatuses } from '@iol/domain';
+import { sql } from 'kysely';
+import type { Answer, Given } from '../../http/handler';
+import { lockUnits } from '../../ledger';
+import { refuse, type ClientScope } from '../../scope';
+import { returnHandlers } from '../returns';
+import { hasStatus } from '../stock';
+import { reachOf } from './reach';
+
+export async function returnRecalledUnits(
+  scope: ClientScope,
+  { id }: Given<'returnRecalledUnits'>,
+): Answer<'returnRecalledUnits'> {
+  const recall = await scope.db.selectFrom('recall').select('liftedAt').where('id', '=', id).executeTakeFirst();
+  if (!recall) return refuse('not_found');
+  if (recall.liftedAt) return refuse('recall_lifted');
+
+  const { rows } = await sql<{ id: string }>`
+    select id from ${reachOf(id, scope.client.id)} unit where ${hasStatus(shelfStatuses)}
+  `.execute(scope.db);
+  const ids = rows.map((unit) => unit.id);
+  const units = (await lockUnits(scope, ids)).filter(isOnShelf);
+  if (units.length === 0) return refuse('no_recalled_units');
+
+  return returnHandlers.requestReturn(scope, {
+    lines: units.map((unit) => ({ stockItemId: unit.id, reason: 'recalled', qty: 1 })),
+  });
+}
