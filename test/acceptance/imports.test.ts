@@ -39,4 +39,7 @@ test('a stock file is refused, corrected, previewed and imported', async () => {
 
   await choose(page, 'existencias.csv', corrected);
   await expect(page).toShow('Este archivo no cambia nada');
+  await page.getByText('PT', { exact: true }).click();
+  await expect(page).toShow('Este ficheiro não altera nada');
+  await screenshot(page, 'admin-import-unchanged-pt');
 });
