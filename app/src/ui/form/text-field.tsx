@@ -8,6 +8,7 @@ const kinds = {
   paragraph: { multiline: true, textAlignVertical: 'top' },
   reference: { autoCapitalize: 'characters', autoCorrect: false },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  quantity: { inputMode: 'numeric' },
   postalCode: { inputMode: 'numeric' },
   oneTimeCode: { inputMode: 'numeric', autoComplete: 'one-time-code' },
 } satisfies Record<string, TextInputProps>;

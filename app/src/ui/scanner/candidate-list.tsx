@@ -1,4 +1,4 @@
-import { describeProduct, type Unit } from '@iol/domain';
+import { describeProduct, type Optics, type Unit } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { ListCard, ListRow } from '../list';
@@ -6,8 +6,15 @@ import { Notice } from '../notice';
 import { useLabelText } from '../use-label-text';
 import { strings } from './strings';
 
+type Box = Pick<Unit, 'id' | 'serial' | 'lot' | 'expiry'> & { product: Optics };
+
+interface Props<Item> {
+  candidates: Item[];
+  onPick(unit: NoInfer<Item>): unknown;
+}
+
 /** For a code that fits several boxes: the user says which one is in their hand. */
-export function CandidateList({ candidates, onPick }: { candidates: Unit[]; onPick(unit: Unit): unknown }): ReactNode {
+export function CandidateList<Item extends Box>({ candidates, onPick }: Props<Item>): ReactNode {
   const labelText = useLabelText();
   return (
     <>

@@ -24,3 +24,9 @@ test('a label that was in view when the camera paused is not read when it resume
   resume(60_000);
   expect(see([lens], 60_100)).toEqual([]);
 });
+
+test('when several labels are wanted, each one in a frame is read once', () => {
+  const { see } = createFrameFilter({ several: true });
+  const frame = ['A', 'B'].map((text) => ({ text, isMatrix: true }));
+  expect([see(frame, 0), see(frame, 100)]).toEqual([['A', 'B'], []]);
+});

@@ -4,13 +4,13 @@ import type { SeenCode } from '../../ports';
 const FORGET_AFTER_MS = 1500;
 
 export interface FrameFilter {
-  /** The codes of a frame that were not in view before. More than one is a crowd, and none of them is spent. */
+  /** The codes of a frame that were not in view before. Of more than one, none is spent unless `several` is set. */
   see(codes: SeenCode[], now: number): string[];
   /** The camera is back: what it saw last may never have left. */
   resume(now: number): void;
 }
 
-export function createFrameFilter(): FrameFilter {
+export function createFrameFilter({ several = false } = {}): FrameFilter {
   const lastSeen = new Map<string, number>();
   return {
     see(codes, now) {
@@ -19,7 +19,7 @@ export function createFrameFilter(): FrameFilter {
       // A box's DataMatrix says more than the barcodes beside it.
       const best = codes.some((code) => code.isMatrix) ? codes.filter((code) => code.isMatrix) : codes;
       const fresh = [...new Set(best.map(({ text }) => text))].filter((text) => !lastSeen.has(text));
-      for (const { text } of codes) if (fresh.length <= 1 || lastSeen.has(text)) lastSeen.set(text, now);
+      for (const { text } of codes) if (several || fresh.length <= 1 || lastSeen.has(text)) lastSeen.set(text, now);
       return fresh;
     },
     resume(now) {

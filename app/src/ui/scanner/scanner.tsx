@@ -17,14 +17,16 @@ interface Props {
   onScan(scan: Scan): unknown;
   /** Puts the camera away. A keyboard scanner is still heard. */
   hidden?: boolean;
+  /** Takes every label in a frame, where it would otherwise ask for one at a time. */
+  several?: boolean;
 }
 
 /** The one way a code enters the app: by camera, keyboard scanner or typing. */
-export function Scanner({ prompt, onScan, hidden }: Props): ReactNode {
+export function Scanner({ prompt, onScan, hidden, several }: Props): ReactNode {
   const t = useStrings(strings);
   const { scanner } = usePorts();
   const isFocused = useIsFocused();
-  const [frames] = useState(createFrameFilter);
+  const [frames] = useState(() => createFrameFilter({ several }));
   const [isCrowded, setCrowded] = useState(false);
   const [isTyping, setTyping] = useState(false);
 
@@ -33,9 +35,10 @@ export function Scanner({ prompt, onScan, hidden }: Props): ReactNode {
 
   function onCodes(codes: SeenCode[]): void {
     if (isTyping) return;
-    const [code, ...others] = frames.see(codes, Date.now());
-    setCrowded(others.length > 0);
-    if (code && others.length === 0) onScan({ code, typed: false });
+    const fresh = frames.see(codes, Date.now());
+    const isCrowd = fresh.length > 1 && !several;
+    setCrowded(isCrowd);
+    if (!isCrowd) for (const code of fresh) onScan({ code, typed: false });
   }
 
   if (hidden) return null;
