@@ -17,6 +17,7 @@ import { receivingRoutes } from './routes/receiving';
 import { mishapRoutes } from './routes/mishaps';
 import { reportRoutes } from './routes/reports';
 import { recallNoticeRoutes } from './routes/recall-notices';
+import { pickListRoutes } from './routes/pick-list';
 import { registerRoutes } from './routes/register';
 import { countRoutes } from './routes/counts';
 import { targetRoutes } from './routes/targets';
@@ -44,6 +45,7 @@ export const appRoutes = {
   ...reportRoutes,
   ...recallNoticeRoutes,
   ...registerRoutes,
+  ...pickListRoutes,
   ...countRoutes,
   ...targetRoutes,
   ...expiryRoutes,

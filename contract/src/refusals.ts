@@ -23,7 +23,7 @@ import { reportRefusals } from './routes/reports';
 import { reportSettlementRefusals } from './routes/report-settlement';
 import { recallRefusals } from './routes/recalls';
 import { recallNoticeRefusals } from './routes/recall-notices';
-import { registerRefusals } from './routes/register';
+import { deliveryNoteRefusals } from './routes/delivery-notes';
 import { countRefusals } from './routes/counts';
 import { targetRefusals } from './routes/targets';
 import { expiryRefusals } from './routes/expiry';
@@ -84,7 +84,7 @@ export const refusals = {
   ...reportSettlementRefusals,
   ...recallRefusals,
   ...recallNoticeRefusals,
-  ...registerRefusals,
+  ...deliveryNoteRefusals,
   ...countRefusals,
   ...targetRefusals,
   ...expiryRefusals,

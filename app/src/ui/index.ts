@@ -36,4 +36,5 @@ export { Text } from './text';
 export { radius, space, TARGET, themed, typography, useColours, type Icon, type Tone } from './theme';
 export { Touchable } from './touchable';
 export { useLabelText } from './use-label-text';
+export { useSettled } from './use-settled';
 export { VerdictCard, VerdictPart } from './verdict-card';

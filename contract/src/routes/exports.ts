@@ -15,13 +15,15 @@ const reversed = {
   pt: 'A data final não pode ser anterior à inicial',
 };
 
-export const periodFilter = z
+export const periodShape = z
   .object({
-    from: day.optional().describe("The first day, in the supplier's time zone"),
+    from: day.optional().describe("The first day, in the supplier's time zone, or for a member in the client's"),
     to: day.optional().describe('The last day, included'),
-    clientId: idOf('client').optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, saying(reversed, 'to'));
+export type Period = z.infer<typeof periodShape>;
+
+export const periodFilter = periodShape.safeExtend({ clientId: idOf('client').optional() });
 export type PeriodFilter = z.infer<typeof periodFilter>;
 
 const anExport = {

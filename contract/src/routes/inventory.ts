@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { after, decimal, idOf, instant, nothing, pageOf, text } from '../fields';
 import { defineRoutes } from '../route';
 import { unitShape } from '../shapes';
+import { spreadsheetTypes } from './exports';
 
 // Marks that are zero are left out, which halves the tree.
 const counts = z.object({
@@ -73,6 +74,15 @@ export const inventoryRoutes = defineRoutes({
     readOnly: true,
     input: z.object({ text: text(MAX_CODE_LENGTH), after }),
     output: pageOf(stockEntry),
+  },
+  exportInventory: {
+    method: 'GET',
+    path: '/inventory/export.xlsx',
+    summary: "The units in the client's warehouses, for Excel, in the caller's language",
+    access: permissions.inventory,
+    longRead: true,
+    input: nothing,
+    output: { mediaType: spreadsheetTypes.xlsx },
   },
   getUnit: {
     method: 'GET',

@@ -32,6 +32,7 @@ import { changeLogHandlers } from '../features/change-log';
 import { mishapHandlers } from '../features/mishaps';
 import { reportHandlers } from '../features/reports';
 import { recallHandlers } from '../features/recalls';
+import { pickListHandlers } from '../features/pick-list';
 import { registerHandlers } from '../features/register';
 import { countHandlers } from '../features/counts';
 import { targetHandlers } from '../features/targets';
@@ -71,6 +72,7 @@ export const handlers: Handlers = {
   ...reportHandlers,
   ...recallHandlers,
   ...registerHandlers,
+  ...pickListHandlers,
   ...countHandlers,
   ...targetHandlers,
   ...expiryHandlers,

@@ -7,7 +7,7 @@ export interface Fact {
   value: string | null | undefined;
 }
 
-export interface Column<Item> extends Pick<Cell, 'width' | 'align'> {
+export interface Column<Item> extends Pick<Cell, 'width' | 'align' | 'style'> {
   heading: string;
   text(item: Item): string;
 }
@@ -22,6 +22,7 @@ export function drawHeading(pdf: Pdf, text: string): void {
   pdf.y += PADDING;
   makeRoom(pdf, row.height + ROOM_UNDER_HEADING);
   row.draw();
+  pdf.y += PADDING;
 }
 
 export function drawFacts(pdf: Pdf, facts: Fact[]): void {

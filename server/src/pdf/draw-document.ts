@@ -4,6 +4,7 @@ import { localeOf, type Language, type TotalRow } from '@iol/domain';
 import PDFDocument from 'pdfkit';
 import { drawFacts, drawHeading, drawTable, drawTotals, GAP, type Column, type Fact } from './blocks';
 import { drawRule, layOutRow, type Pdf } from './cells';
+import { drawDataMatrix } from './data-matrix';
 
 export interface Cover {
   language: Language;
@@ -13,6 +14,7 @@ export interface Cover {
   stamp?: string;
   /** A line or two at the foot of every page. */
   footer?: string;
+  layout?: 'portrait' | 'landscape';
 }
 
 /** Each call draws below the one before, and turns the page when it must. */
@@ -21,6 +23,7 @@ export interface Page {
   facts(facts: Fact[]): void;
   table<Item>(columns: Column<Item>[], items: Item[]): void;
   totals(totals: TotalRow[]): void;
+  dataMatrix(elementString: string, caption: string): void;
 }
 
 // The fonts built into PDF stop at Windows-1252, which lacks even the minus sign of a negative power.
@@ -55,6 +58,7 @@ function drawFooters(pdf: Pdf, { title, footer = '' }: Cover): void {
 export function drawDocument(cover: Cover, fill: (page: Page) => void): Promise<Uint8Array> {
   const pdf = new PDFDocument({
     size: 'A4',
+    layout: cover.layout,
     margins: { top: 48, left: 48, right: 48, bottom: 68 },
     font: fonts.regular,
     bufferPages: true,
@@ -70,6 +74,7 @@ export function drawDocument(cover: Cover, fill: (page: Page) => void): Promise<
     facts: (facts) => drawFacts(pdf, facts),
     table: (columns, items) => drawTable(pdf, columns, items),
     totals: (totals) => drawTotals(pdf, totals),
+    dataMatrix: (elementString, caption) => drawDataMatrix(pdf, elementString, caption),
   });
   drawFooters(pdf, cover);
   pdf.end();

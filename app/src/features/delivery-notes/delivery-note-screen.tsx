@@ -1,5 +1,6 @@
 import type { DeliveryNote } from '@iol/contract';
 import { describeAddress, describeProduct, formatDay, formatInstant } from '@iol/domain';
+import FileText from 'lucide-react-native/icons/file-text';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useClient, useRead } from '../../api';
@@ -9,56 +10,89 @@ import {
   Button,
   Card,
   Detail,
+  DocumentButton,
+  Fill,
   ListCard,
   ListRow,
   Loaded,
   Notice,
+  Row,
   Screen,
-  SurgeryHeadingText,
   Text,
   useAppNavigation,
   useLabelText,
   type ScreenProps,
 } from '../../ui';
+import { RecordPdfButton, SurgeryCard } from '../register';
+import { NoteBilling } from './note-billing';
+import { NoteBadge } from './note-row';
 import { strings } from './strings';
+
+function NoteLines({ note: { lines, restock } }: { note: DeliveryNote }): ReactNode {
+  const t = useStrings(strings);
+  const words = useWords();
+  const labelText = useLabelText();
+  return (
+    <ListCard>
+      {lines.map((line) => (
+        <ListRow key={line.stockItemId} title={describeProduct(line.product)} subtitle={labelText(line)} />
+      ))}
+      {restock && (
+        <ListRow
+          icon={Truck}
+          title={t.restock}
+          subtitle={
+            restock.status === 'cancelled'
+              ? undefined
+              : restock.address
+                ? t.dueOn(formatDay(restock.deliveryDate))
+                : t.waitsForAddress
+          }
+          trailing={<Badge tone="brand" label={words.orderStatus[restock.status]} />}
+        />
+      )}
+    </ListCard>
+  );
+}
 
 function NoteDetails({ note }: { note: DeliveryNote }): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const labelText = useLabelText();
-  const { parties, restock } = note;
+  const { timeZone } = useClient();
+  const { id, parties, surgery, implantId, voidedAt } = note;
   return (
     <>
-      <Card gap="none">
-        <Text variant="caption">{formatInstant(note.createdAt, useClient().timeZone)}</Text>
-        <Text variant="title" selectable>
-          {note.number}
-        </Text>
+      {voidedAt && <Notice tone="red" message={t.voidedOn(formatInstant(voidedAt, timeZone))} />}
+      <Card>
+        <Row wrap gap="s">
+          <Fill minWidth={200} gap="none">
+            <Text variant="caption">{formatInstant(note.createdAt, timeZone)}</Text>
+            <Text variant="title" selectable>
+              {note.number}
+            </Text>
+          </Fill>
+          <NoteBadge note={note} />
+        </Row>
       </Card>
-      <ListCard>
-        {note.lines.map((line) => (
-          <ListRow key={line.stockItemId} title={describeProduct(line.product)} subtitle={labelText(line)} />
-        ))}
-        {restock && (
-          <ListRow
-            icon={Truck}
-            title={t.restock}
-            subtitle={restock.address ? t.dueOn(formatDay(restock.deliveryDate)) : t.waitsForAddress}
-            trailing={<Badge tone="brand" label={words.orderStatus[restock.status]} />}
-          />
-        )}
-      </ListCard>
-      {note.surgery && (
-        <Card>
-          <SurgeryHeadingText surgery={note.surgery} />
-          <Detail label={words.role.surgeon} value={note.surgeonName} />
-          <Detail label={t.scannedBy} value={note.scannedByName} />
+      {!implantId && <Notice tone="neutral" message={t.loss} />}
+      <NoteLines note={note} />
+      {surgery && (
+        <SurgeryCard {...note} surgery={surgery}>
           {note.overrides.map((reason) => (
             <Notice key={reason} tone="amber" message={words.reason[reason]} />
           ))}
           <Detail label={t.overrideReason} value={note.overrideReason} />
-        </Card>
+        </SurgeryCard>
       )}
+      <NoteBilling note={note} />
+      <DocumentButton
+        name="getDeliveryNotePdf"
+        input={{ id }}
+        look="secondary"
+        icon={FileText}
+        label={`${t.title} (PDF)`}
+      />
+      {implantId && <RecordPdfButton id={implantId} look="secondary" />}
       <Card>
         <Detail label={t.supplier} value={parties.supplierName} />
         <Detail label={t.client} value={`${parties.clientName} · ${parties.clientTaxId}`} />
@@ -82,7 +116,7 @@ export function DeliveryNoteScreen({ id, after }: ScreenProps<'DeliveryNote'>): 
       read={read}
       footer={after && <Button label={common.done} onPress={() => navigation.popTo('Home')} />}
     >
-      {after && <Notice tone="green" message={t.recorded} />}
+      {after && !read.data?.voidedAt && <Notice tone="green" message={t.recorded} />}
       <Loaded read={read}>{(note) => <NoteDetails note={note} />}</Loaded>
     </Screen>
   );

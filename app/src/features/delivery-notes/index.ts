@@ -3,12 +3,18 @@ import type { Feature } from '../../ui';
 
 declare module '../../ui/navigation' {
   interface Screens {
+    DeliveryNotes: undefined;
     DeliveryNote: { id: string; after?: 'confirming' };
   }
 }
 
 export const deliveryNotes: Feature = {
   screens: {
+    DeliveryNotes: {
+      path: 'delivery-notes',
+      permission: permissions.implants,
+      load: async () => (await import('./delivery-notes-screen')).DeliveryNotesScreen,
+    },
     DeliveryNote: {
       path: 'delivery-notes/:id',
       permission: permissions.implants,
@@ -16,3 +22,5 @@ export const deliveryNotes: Feature = {
     },
   },
 };
+
+export { DeliveryNotesButton } from './delivery-notes-button';

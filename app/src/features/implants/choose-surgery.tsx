@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '../../api';
 import { useStrings } from '../../i18n';
 import { Button, DayField, EmptyState, Loaded, Screen, Text, useAppNavigation } from '../../ui';
+import { RegisterButton } from '../register';
 import { SurgeryRow, useSurgeriesOn } from '../surgeries';
 import { strings } from './strings';
 
@@ -33,7 +34,12 @@ export function ChooseSurgery({
     <Screen
       title={t.title}
       read={surgeries}
-      footer={<Button look="secondary" icon={Plus} label={t.newSurgery} onPress={create} />}
+      footer={
+        <>
+          <RegisterButton />
+          <Button look="secondary" icon={Plus} label={t.newSurgery} onPress={create} />
+        </>
+      }
     >
       <Text variant="strong">{t.chooseSurgery}</Text>
       <DayField label={t.day} value={day} onChange={setDay} />

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useCommonStrings, useStrings } from '../../i18n';
 import { Button, Card, Fill, Loaded, Row, Scanner, Screen, SurgeryHeadingText, Text } from '../../ui';
+import { RegisterButton } from '../register';
 import { useSurgery } from '../surgeries';
 import { RecordedFooter } from './already-recorded';
 import { ConfirmFooter } from './confirm-footer';
@@ -68,7 +69,12 @@ export function ScanSteps({ surgeryId, scanId, onChangeSurgery }: Props): ReactN
   return (
     <Screen
       title={t.title}
-      actions={<Text variant="caption">{t.step(lens ? steps : 1, steps)}</Text>}
+      actions={
+        <>
+          <Text variant="caption">{t.step(lens ? steps : 1, steps)}</Text>
+          {step === 'lens' && <RegisterButton iconOnly />}
+        </>
+      }
       pinned={heading}
       footer={footer()}
     >

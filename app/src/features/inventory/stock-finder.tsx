@@ -2,7 +2,7 @@ import type { Output } from '@iol/contract';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAttempt, useCall, usePages } from '../../api';
 import { useStrings, useWords } from '../../i18n';
@@ -15,12 +15,11 @@ import {
   Scanner,
   SearchBox,
   space,
+  useSettled,
   type Scan,
 } from '../../ui';
 import { EntryList } from './entry-list';
 import { strings } from './strings';
-
-const TYPING_PAUSE_MS = 200;
 
 interface Props {
   onOpen(unitId: string): void;
@@ -30,12 +29,7 @@ interface Props {
 
 function Matches({ text, onOpen }: { text: string } & Pick<Props, 'onOpen'>): ReactNode {
   const t = useStrings(strings);
-  const [settled, setSettled] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
+  const settled = useSettled(text);
   const matches = usePages('searchInventory', settled ? { text: settled } : null);
   const noMatch = <EmptyState icon={SearchX} title={t.noMatch} hint={t.noMatchHint} />;
   return <EntryList key={settled} read={matches} whenEmpty={noMatch} onOpen={onOpen} />;

@@ -2,6 +2,7 @@ import { counted, translations } from '@iol/domain';
 
 export const strings = translations({
   es: {
+    download: 'Descargar el inventario en Excel',
     search: 'Buscar por serie o lote',
     clearSearch: 'Borrar la búsqueda',
     scan: 'Escanear un código',
@@ -29,6 +30,7 @@ export const strings = translations({
     toOtherClient: 'A otro centro',
   },
   pt: {
+    download: 'Descarregar o inventário em Excel',
     search: 'Procurar por série ou lote',
     clearSearch: 'Limpar a pesquisa',
     scan: 'Ler um código',

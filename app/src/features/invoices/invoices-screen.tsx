@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { usePages, useToday } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
 import { Button, Card, EmptyState, Loaded, LongList, Screen, Text } from '../../ui';
+import { DeliveryNotesButton } from '../delivery-notes';
 import { FilterBar } from './filter-bar';
 import { FigureRow, InvoiceRow } from './invoice-row';
 import { strings } from './strings';
@@ -40,6 +41,7 @@ export function InvoicesScreen(): ReactNode {
   return (
     <Screen
       title={useWords().module.invoices}
+      actions={<DeliveryNotesButton />}
       read={read}
       fixed={read.data?.count !== 0}
       pinned={<FilterBar filter={filter} onChange={setFilter} />}

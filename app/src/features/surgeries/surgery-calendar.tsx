@@ -1,10 +1,11 @@
 import type { Surgery } from '@iol/contract';
 import type { Day } from '@iol/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import type { Read } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { EmptyState, Loaded, MonthGrid, SelectField, useAppNavigation, type Binding } from '../../ui';
+import { DocumentButton, EmptyState, Loaded, MonthGrid, SelectField, useAppNavigation, type Binding } from '../../ui';
 import { strings } from './strings';
 import { surgeonOptions } from './surgery-fields';
 import { SurgeryRow } from './surgery-row';
@@ -39,6 +40,15 @@ export function SurgeryCalendar({ day, onDayChange, surgeon, surgeries }: Props)
         <SelectField label={words.role.surgeon} options={surgeonOptions(surgeons, t.allSurgeons)} {...surgeon} />
       )}
       <MonthGrid month={day} onMonthChange={onDayChange} selected={day} onSelect={onDayChange} markOf={markOf} />
+      {list.some(({ status }) => status === 'scheduled') && (
+        <DocumentButton
+          name="getPickListPdf"
+          input={{ day, surgeonId: surgeon.value || undefined }}
+          look="plain"
+          icon={Printer}
+          label={`${t.pickList} (PDF)`}
+        />
+      )}
       <Loaded read={surgeries}>
         {() =>
           list.length === 0 ? (

@@ -1,25 +1,25 @@
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { productOf } from '../../db/fragments';
+import type { InvoiceHeading } from '@iol/contract';
+import { checkAccess, permissions } from '@iol/domain';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Answer, Given } from '../../http/handler';
 import { found, type ClientScope } from '../../scope';
+import { selectInvoices } from '../invoices';
+import { selectNotes } from './select-notes';
 
-export async function getDeliveryNote(
-  { db, client }: ClientScope,
-  { id }: Given<'getDeliveryNote'>,
-): Answer<'getDeliveryNote'> {
-  const note = await db
-    .selectFrom('deliveryNote as note')
+async function readInvoicesOf(scope: ClientScope, noteId: string): Promise<InvoiceHeading[]> {
+  if (checkAccess(permissions.invoices, { role: scope.role, modules: scope.client.modules })) return [];
+  return selectInvoices(scope)
+    .where('id', 'in', scope.db.selectFrom('invoiceLineNote').select('invoiceId').where('deliveryNoteId', '=', noteId))
+    .orderBy('issuedAt', 'desc')
+    .orderBy('arrival', 'desc')
+    .execute();
+}
+
+export async function getDeliveryNote(scope: ClientScope, { id }: Given<'getDeliveryNote'>): Answer<'getDeliveryNote'> {
+  const inFull = selectNotes(scope)
     .leftJoin('implant', 'implant.id', 'note.implantId')
-    .select(['note.id', 'note.number', 'note.createdAt', 'note.parties'])
-    .select(['implant.surgeonName', 'implant.scannedByName', 'implant.overrides'])
+    .select(['note.parties', 'implant.surgeonName', 'implant.scannedByName', 'implant.overrides'])
     .select(({ selectFrom }) => [
-      jsonArrayFrom(
-        selectFrom('deliveryNoteLine as line')
-          .innerJoin('product', 'product.id', 'line.productId')
-          .select(['stockItemId', 'serial', 'lot', 'expiry', productOf('line.productId').as('product')])
-          .whereRef('line.deliveryNoteId', '=', 'note.id')
-          .orderBy('product.kind'),
-      ).as('lines'),
       jsonObjectFrom(
         selectFrom('surgery')
           .innerJoin('surgeryPatient', 'surgeryPatient.surgeryId', 'surgery.id')
@@ -40,8 +40,7 @@ export async function getDeliveryNote(
           .limit(1),
       ).as('restock'),
     ])
-    .where('note.id', '=', id)
-    .where('note.clientId', '=', client.id)
-    .executeTakeFirst();
-  return found(note && { ...note, overrides: note.overrides ?? [] });
+    .where('note.id', '=', id);
+  const [note, invoices] = await Promise.all([inFull.executeTakeFirst(), readInvoicesOf(scope, id)]);
+  return found(note && { ...note, overrides: note.overrides ?? [], invoices });
 }

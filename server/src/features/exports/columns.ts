@@ -24,6 +24,7 @@ const columns = {
   deliveryDate: { es: 'Fecha de entrega', pt: 'Data de entrega', type: 'day' },
   invoice: { es: 'Factura', pt: 'Fatura' },
   purchaseOrder: { es: 'Pedido de compra', pt: 'Nota de encomenda' },
+  warning: { es: 'Aviso', pt: 'Aviso' },
   reason: { es: 'Motivo', pt: 'Motivo' },
   type: { es: 'Movimiento', pt: 'Movimento' },
   fromStatus: { es: 'Estado anterior', pt: 'Estado anterior' },

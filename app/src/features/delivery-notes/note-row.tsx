@@ -1,0 +1,45 @@
+import type { NoteHeading } from '@iol/contract';
+import { dayIn, describeProduct, formatDay } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { useClient } from '../../api';
+import { useStrings } from '../../i18n';
+import { Badge, Card, Checkbox, Fill, Row, Text, useAppNavigation, type Binding } from '../../ui';
+import { strings } from './strings';
+
+interface Props {
+  note: NoteHeading;
+}
+
+export function NoteBadge({ note: { voidedAt, isInvoiced } }: Props): ReactNode {
+  const t = useStrings(strings);
+  if (voidedAt) return <Badge tone="red" label={isInvoiced ? t.awaitsCredit : t.void} />;
+  return isInvoiced ? <Badge tone="green" label={t.invoiced} /> : <Badge label={t.states.uninvoiced} />;
+}
+
+function useSummary({ lines: [first], implantId, createdAt, purchaseOrder }: NoteHeading): string {
+  const t = useStrings(strings);
+  const day = formatDay(dayIn(createdAt, useClient().timeZone));
+  const order = purchaseOrder ? `${t.purchaseOrder} ${purchaseOrder}` : t.noOrder;
+  return [first ? `${day} · ${describeProduct(first.product)}` : day, !implantId && t.loss, order]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function NoteRow({ note }: Props): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Card gap="hair" onPress={() => navigation.navigate('DeliveryNote', { id: note.id })}>
+      <Row wrap gap="s">
+        <Fill minWidth={130}>
+          <Text variant="strong">{note.number}</Text>
+        </Fill>
+        <NoteBadge note={note} />
+      </Row>
+      <Text variant="caption">{useSummary(note)}</Text>
+    </Card>
+  );
+}
+
+export function NoteCheckbox({ note, ...binding }: Props & Binding<boolean>): ReactNode {
+  return <Checkbox label={note.number} hint={useSummary(note)} {...binding} />;
+}

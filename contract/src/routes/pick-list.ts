@@ -1,0 +1,15 @@
+import { permissions } from '@iol/domain';
+import * as z from 'zod';
+import { day, idOf } from '../fields';
+import { defineRoutes } from '../route';
+
+export const pickListRoutes = defineRoutes({
+  getPickListPdf: {
+    method: 'GET',
+    path: '/pick-lists/:day/pdf',
+    summary: "The lenses and injectors to fetch for a day's open surgeries",
+    access: permissions.surgeries,
+    input: z.object({ day, surgeonId: idOf('surgeon').optional() }),
+    output: { mediaType: 'application/pdf' },
+  },
+});

@@ -1,0 +1,3 @@
+import { getPickListPdf } from './get-pick-list-pdf';
+
+export const pickListHandlers = { getPickListPdf };

@@ -1,0 +1,36 @@
+import { planWords, translations } from '@iol/domain';
+
+export const strings = translations({
+  es: {
+    ...planWords.es,
+    surgeries: 'Cirugías programadas',
+    use: 'Uso e inyector',
+    when: 'Hora y quirófano',
+    patient: 'Paciente y ojo',
+    unit: 'Unidad y almacén',
+    state: 'Estado',
+    expiresBefore: 'Caduca antes de la cirugía',
+    preloaded: 'Precargada',
+    injectors: 'Inyectores',
+    surgeriesNeeding: 'Cirugías',
+    available: 'En stock',
+    noneAvailable: 'Sin stock',
+    footer: (when: string) => `Datos del ${when}. Contiene datos de salud. Escanee cada lente antes de abrirla.`,
+  },
+  pt: {
+    ...planWords.pt,
+    surgeries: 'Cirurgias agendadas',
+    use: 'Uso e injetor',
+    when: 'Hora e sala',
+    patient: 'Doente e olho',
+    unit: 'Unidade e armazém',
+    state: 'Estado',
+    expiresBefore: 'A validade termina antes da cirurgia',
+    preloaded: 'Pré-carregada',
+    injectors: 'Injetores',
+    surgeriesNeeding: 'Cirurgias',
+    available: 'Em stock',
+    noneAvailable: 'Sem stock',
+    footer: (when) => `Dados de ${when}. Contém dados de saúde. Leia o código de cada lente antes de a abrir.`,
+  },
+});

@@ -1,0 +1,60 @@
+import type { RegisteredDevice, RegisterEntry, RegisterFilter, SurgeryHeading } from '@iol/contract';
+import type { Reason, RegisterState } from '@iol/domain';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { productOf } from '../../db/fragments';
+import { inPeriod } from '../../db/period';
+import type { DB } from '../../db/schema.generated';
+import type { ClientScope } from '../../scope';
+
+const state = sql<RegisterState>`case
+  when implant.status <> 'live' then implant.status::text
+  when implant.report_reason is null then 'implanted' else 'reported' end`;
+
+const surgery = sql<SurgeryHeading>`(
+  select json_build_object('id', s.id, 'startsAt', starts_at, 'room', room, 'patientRef', patient_ref, 'eye', eye)
+  from surgery s join surgery_patient patient on patient.surgery_id = s.id where s.id = implant.surgery_id)`;
+
+const lens = sql<RegisteredDevice>`json_build_object(
+  'product', ${productOf('implant.productId')}, 'gtin', gtin, 'serial', serial, 'lot', lot, 'expiry', expiry)`;
+
+// Only a void entry's injector, which was never opened, can since have gone to another client.
+const injector = sql<RegisteredDevice | null>`(
+  select json_build_object(
+    'product', product_json(product), 'gtin', product.gtin, 'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry)
+  from stock_item unit join product on product.id = unit.product_id
+  where unit.id = implant.injector_item_id and unit.client_id = implant.client_id)`;
+
+const deliveryNote = sql<RegisterEntry['deliveryNote']>`(
+  select json_build_object('id', note.id, 'number', number) from delivery_note note where implant_id = implant.id)`;
+
+/** A GS1 separator has no glyph, so it reads as a space. */
+const reported = (code: 'lensCode' | 'injectorCode'): RawBuilder<string | null> =>
+  sql`(select translate(${sql.ref(code)}, chr(29), ' ') from reported_scan where implant_id = implant.id)`;
+
+function isMatch(clientId: string, text: string): RawBuilder<boolean> {
+  const typed = sql`upper(${text}::text collate "C")`;
+  const hasLabel = sql`(upper(serial collate "C") ^@ ${typed} or upper(lot collate "C") ^@ ${typed})`;
+  // A box that was never identified has its serial and lot only somewhere inside its raw code.
+  return sql`(${hasLabel}
+    or surgery_id in (
+      select surgery_id from surgery_patient where client_id = ${clientId} and upper(patient_ref) ^@ upper(${text}))
+    or injector_item_id in (select id from stock_item where client_id = ${clientId} and ${hasLabel})
+    or id in (
+      select implant_id from reported_scan
+      where client_id = ${clientId} and strpos(upper(concat(lens_code, ' ', injector_code)), upper(${text})) > 0))`;
+}
+
+export function selectEntries(
+  { db, client }: ClientScope,
+  { text, ...period }: RegisterFilter = {},
+): SelectQueryBuilder<DB, 'implant', RegisterEntry> {
+  const entries = db
+    .selectFrom('implant')
+    .select(['id', 'implantedAt', 'surgeonName', 'scannedByName', 'endedAt', 'endedByName', state.as('state')])
+    .select([surgery.as('surgery'), lens.as('lens'), injector.as('injector'), deliveryNote.as('deliveryNote')])
+    .select(sql<Reason | null>`report_reason`.as('reportReason'))
+    .select([reported('lensCode').as('lensCode'), reported('injectorCode').as('injectorCode')])
+    .where('clientId', '=', client.id)
+    .where(inPeriod('implantedAt', period, client.timeZone));
+  return text ? entries.where(isMatch(client.id, text)) : entries;
+}
