@@ -25,7 +25,7 @@ create table surgery_patient (
   notes text not null,
   foreign key (client_id, surgery_id) references surgery (client_id, id)
 );
-create index on surgery_patient (client_id) include (patient_ref, surgery_id);
+create index on surgery_patient (client_id, patient_ref) include (surgery_id);
 call patient_table('surgery_patient', 'select, insert, update');
 
 create table plan_line (

@@ -60,6 +60,20 @@ end $$;
 create trigger follow_corrected_label after update of lot, expiry on stock_item for each row
   when ((old.lot, old.expiry) is distinct from (new.lot, new.expiry)) execute function follow_corrected_label();
 
+-- Each time that an implant was moved off a surgery that it had been booked on by mistake.
+create table implant_move (
+  id bigint generated always as identity primary key,
+  client_id uuid not null,
+  implant_id uuid not null,
+  from_surgery_id uuid not null,
+  moved_at timestamptz not null,
+  moved_by_name text not null,
+  foreign key (client_id, implant_id) references implant (client_id, id),
+  foreign key (client_id, from_surgery_id) references surgery (client_id, id)
+);
+create index on implant_move (implant_id);
+call tenant_table('implant_move', 'select, insert', 'select');
+
 create table reported_scan (
   implant_id uuid primary key,
   client_id uuid not null,
@@ -69,7 +83,9 @@ create table reported_scan (
 );
 call patient_table('reported_scan', 'select, insert');
 
-create type waste_reason as enum ('dropped', 'defective', 'damaged_in_loading', 'opened_by_mistake', 'plan_changed', 'other');
+create type waste_reason as enum (
+  'dropped', 'defective', 'damaged_in_loading', 'opened_by_mistake', 'plan_changed', 'other', 'implant_voided'
+);
 
 -- A lens or injector that was opened for a surgery and not implanted.
 create table waste (

@@ -87,6 +87,7 @@ export const verdict = (item, fields = {}) => ({
   candidates: [],
   surgery,
   planned: lensProduct,
+  plannedForOtherEye: null,
   plannedUnit: null,
   heldFor: null,
   recorded: null,

@@ -14,7 +14,6 @@ import { profile } from '../features/profile';
 import { repStock } from '../features/rep-stock';
 import { settings } from '../features/settings';
 import { mishaps } from '../features/mishaps';
-import { reports } from '../features/reports';
 import { recallNotices } from '../features/recall-notices';
 import { register } from '../features/register';
 import { counts } from '../features/counts';
@@ -39,7 +38,6 @@ export const features: Feature[] = [
   settings,
   passkeys,
   mishaps,
-  reports,
   register,
   counts,
   targets,

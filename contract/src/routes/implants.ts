@@ -19,6 +19,9 @@ const scanCheck = identifiedShape.extend({
   planned: productShape.nullable().describe('Its primary lens'),
   plannedUnit: unitShape.nullable().describe('After a refusal, where the primary lens is on the shelf'),
   heldFor: surgeryHeadingShape.nullable().describe('The other surgery that the unit is reserved for'),
+  plannedForOtherEye: surgeryHeadingShape
+    .nullable()
+    .describe("The surgery on this patient's other eye, when the lens fits its plan and not this one's"),
   recorded: z
     .object({ deliveryNoteId: z.guid().nullable(), scannedByName: z.string(), implantedAt: instant })
     .nullable()
@@ -26,6 +29,19 @@ const scanCheck = identifiedShape.extend({
   checkedAt: instant,
 });
 export type ScanCheck = z.infer<typeof scanCheck>;
+
+const anotherLens = z.boolean().optional().describe('Allows one more lens on a surgery that is done');
+
+/** What confirming and reporting an implant have in common. */
+export const implantFields = z.object({
+  surgeryId: idOf('surgery'),
+  scannedAt: instant.optional().describe('The time for the register. By default now, and never later'),
+  restock: z.boolean().optional().describe("By default the client's auto-restock setting"),
+  overrideReason: optionalText(MAX_TYPED_REASON_LENGTH).nullish(),
+  overrides: z.array(z.enum(reasons)).max(reasons.length).default([]).describe("The check's `overridable` list"),
+  anotherLens,
+  replacesImplantId: idOf('implant').optional().describe('A lens in the same eye, which is recorded as explanted'),
+});
 
 export const implantRoutes = defineRoutes({
   checkScan: {
@@ -40,6 +56,7 @@ export const implantRoutes = defineRoutes({
       lensItemId: idOf('unit').nullish().describe("Checks the code as this lens's injector"),
       pickedItemId: z.guid().optional().describe('The candidate that the user chose'),
       typed: z.boolean().optional().describe('The user typed the code, so it is never green'),
+      anotherLens,
     }),
     output: scanCheck,
   },
@@ -48,18 +65,13 @@ export const implantRoutes = defineRoutes({
     path: '/implants/confirm',
     summary: 'Check again, then book the implant, its delivery note and its restock',
     access: permissions.implants,
-    input: z
-      .object({
-        surgeryId: idOf('surgery'),
+    input: implantFields
+      .extend({
         surgeryVersion: z.int32().optional(),
-        scannedAt: instant.optional().describe('The time for the register. By default now, and never later'),
         lensSerial: optionalText(48).nullish(),
         lensItemId: idOf('unit').nullish(),
         injectorSerial: optionalText(48).nullish(),
         injectorItemId: idOf('injector_unit').nullish(),
-        restock: z.boolean().optional().describe("By default the client's auto-restock setting"),
-        overrideReason: optionalText(MAX_TYPED_REASON_LENGTH).nullish(),
-        overrides: z.array(z.enum(reasons)).max(reasons.length).default([]).describe("The check's `overridable` list"),
       })
       .refine(
         (input) => input.lensSerial || input.lensItemId,

@@ -15,7 +15,10 @@ const isSameBox = (check: ScanCheck, lens: Unit): boolean =>
   isLens(check) && check.reason !== 'label_mismatch' && unitsOf(check).every(({ id }) => id === lens.id);
 
 async function asLens(ask: CheckScan, scan: Scan): Promise<Checked> {
-  return { scan, check: await ask({ ...scan.input, surgeryId: scan.surgery.id }) };
+  return {
+    scan,
+    check: await ask({ ...scan.input, surgeryId: scan.surgery.id, anotherLens: scan.addition?.anotherLens }),
+  };
 }
 
 /** The verdict on a scan just made. `isKnownLens` says that the catalogue lists its GTIN as a lens. */

@@ -6,6 +6,7 @@ import { useStrings } from '../../i18n';
 import { Button, DayField, EmptyState, Loaded, Screen, Text, useAppNavigation } from '../../ui';
 import { RegisterButton } from '../register';
 import { SurgeryRow, useSurgeriesOn } from '../surgeries';
+import { mishapStrings } from './mishap-strings';
 import { strings } from './strings';
 
 export function ChooseSurgery({
@@ -16,12 +17,14 @@ export function ChooseSurgery({
   onChoose(id: string): void;
 }): ReactNode {
   const t = useStrings(strings);
+  const says = useStrings(mishapStrings);
   const navigation = useAppNavigation();
   const today = useToday();
   const [pickedDay, setDay] = useState<string>();
   const day = pickedDay ?? today;
   const surgeries = useSurgeriesOn(day);
   const open = surgeries.data?.filter(({ status }) => status === 'scheduled') ?? [];
+  const done = surgeries.data?.filter(({ status }) => status === 'done') ?? [];
 
   // Only when exactly one is open today, by a list read just now. Never by the clock, and never from the lens.
   const [cachedAt] = useState(surgeries.updatedAt);
@@ -54,6 +57,14 @@ export function ChooseSurgery({
           )
         }
       </Loaded>
+      {done.length > 0 && <Text variant="strong">{says.doneSurgeries}</Text>}
+      {done.map((surgery) => (
+        <SurgeryRow
+          key={surgery.id}
+          surgery={surgery}
+          onPress={() => navigation.navigate('Surgery', { id: surgery.id })}
+        />
+      ))}
     </Screen>
   );
 }

@@ -6,7 +6,8 @@ import { useImplantSummary } from './open-surgeries-card';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    ScanImplant: { surgeryId?: string; scanId?: string } | undefined;
+    ScanImplant: { surgeryId?: string; scanId?: string; lens?: 'another'; replaces?: string } | undefined;
+    MoveImplant: { surgeryId: string; id: string };
   }
 }
 
@@ -16,6 +17,11 @@ export const implants: Feature = {
       path: 'implants',
       permission: permissions.implants,
       load: async () => (await import('./scan-implant-screen')).ScanImplantScreen,
+    },
+    MoveImplant: {
+      path: 'surgeries/:surgeryId/implants/:id/move',
+      permission: permissions.implants,
+      load: async () => (await import('./move-implant-screen')).MoveImplantScreen,
     },
   },
   tile: {

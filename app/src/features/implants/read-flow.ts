@@ -1,5 +1,6 @@
 import type { Input } from '@iol/contract';
-import { acceptedLens, type KeptScan, type ScanFlow } from './scan-flow';
+import { isOnShelf, type Unit } from '@iol/domain';
+import { acceptedLens, type KeptScan, type ScanFlow, type Slot } from './scan-flow';
 
 export type Step = 'lens' | 'refused' | 'injector' | 'confirm' | 'queued' | 'inDoubt' | 'recorded';
 
@@ -20,6 +21,7 @@ export function confirmationOf(flow: ScanFlow): Input<'confirmImplant'> | null {
   const { scan, check } = flow.lens ?? {};
   if (!check?.surgery || flow.isChecking || stepOf(flow) !== 'confirm') return null;
   return {
+    ...scan?.addition,
     surgeryId: check.surgery.id,
     surgeryVersion: check.surgery.version,
     scannedAt: scan?.at,
@@ -30,9 +32,28 @@ export function confirmationOf(flow: ScanFlow): Input<'confirmImplant'> | null {
   };
 }
 
+/** The scans as they were made, for an implant that cannot be confirmed. */
+export function reportOf(
+  { injector, overrideReason }: ScanFlow,
+  { scan, check }: Slot,
+): Omit<Input<'reportImplant'>, 'reason'> {
+  return {
+    ...scan.addition,
+    surgeryId: scan.surgery.id,
+    scannedAt: scan.at,
+    lens: scan.input,
+    injector: injector?.scan.input,
+    overrideReason,
+    overrides: check?.overridable,
+  };
+}
+
+export const wastableUnits = ({ lens, injector }: ScanFlow): Unit[] =>
+  [lens, injector].flatMap((slot) => slot?.check?.item ?? []).filter(isOnShelf);
+
 /** Any lens that may have gone into the eye. Only one that was refused on the spot is not kept. */
 export function keptOf(flow: ScanFlow): KeptScan | null {
   const { lens, injector, sent } = flow;
-  if (!lens || !(flow.hasWaited || acceptedLens(flow))) return null;
+  if (!lens || !(flow.hasWaited || flow.isInTheEye || acceptedLens(flow))) return null;
   return { id: lens.scan.id, lens: lens.scan, injector: injector?.scan, sent };
 }

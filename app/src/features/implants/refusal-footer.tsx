@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '../../i18n';
 import { Button, Sheet, TextField, useForm } from '../../ui';
+import { mishapStrings } from './mishap-strings';
 import { refusalsOf } from './scan-flow';
 import { strings } from './strings';
 import type { ScanFlowControls } from './use-scan-flow';
@@ -24,14 +25,21 @@ function OverrideSheet({ onOverride, onClose }: { onOverride(reason: string): vo
   );
 }
 
-export function RefusalFooter({ flow: { lens, isChecking }, send, restart }: ScanFlowControls): ReactNode {
+export function RefusalFooter({
+  flow: { lens, isChecking },
+  send,
+  restart,
+  onReport,
+}: ScanFlowControls & { onReport(): void }): ReactNode {
   const t = useStrings(strings);
+  const says = useStrings(mishapStrings);
   // Tied to one verdict, so that a scan behind the open sheet cannot inherit the reason.
   const [overriding, setOverriding] = useState<string>();
   const mayOverride = !isChecking && Boolean(lens?.check?.overridable.length);
   return (
     <>
       {mayOverride && <Button look="plain" label={t.override} onPress={() => setOverriding(refusalsOf(lens))} />}
+      <Button look="plain" label={says.report} disabled={isChecking} onPress={onReport} />
       <Button icon={ScanLine} label={t.scanAnother} onPress={restart} />
       {overriding === refusalsOf(lens) && (
         <OverrideSheet

@@ -3,12 +3,16 @@ import type { ProductKind, Reason, Unit } from '@iol/domain';
 
 export type ScanInput = Pick<Input<'checkScan'>, 'code' | 'typed' | 'pickedItemId'>;
 
+/** Asked for before scanning a second lens. */
+export type Addition = Pick<Input<'confirmImplant'>, 'anotherLens' | 'replacesImplantId'>;
+
 export interface Scan {
   id: string;
   at: string;
   /** As the screen showed it then. */
   surgery: SurgeryHeading;
   input: ScanInput;
+  addition?: Addition;
 }
 
 /** A scan, with its verdict once the server has given one. */
@@ -41,6 +45,8 @@ export interface ScanFlow {
   failure?: Failure;
   /** The lens waited for its verdict, so it may be in the eye whatever that says. */
   hasWaited?: boolean;
+  /** The user began to report it. */
+  isInTheEye?: boolean;
   /** A confirmation with no answer yet. It may have been booked, so only the very same request may follow it. */
   sent?: Confirmation;
   isInDoubt?: boolean;
@@ -48,7 +54,7 @@ export interface ScanFlow {
 }
 
 export type FlowEvent =
-  | { type: 'checking' | 'sameLensSeen' | 'restarted' | 'unanswered' }
+  | { type: 'checking' | 'sameLensSeen' | 'restarted' | 'unanswered' | 'saidImplanted' | 'injectorWasted' }
   | { type: 'lensChecked' | 'injectorChecked'; checked: Checked }
   | { type: 'rechecked'; checked: Checked; injector?: Slot }
   | { type: 'queued'; scan: Scan; place: ProductKind | 'repeat'; failure: Failure }
@@ -115,6 +121,10 @@ export function advance(flow: ScanFlow, event: FlowEvent): ScanFlow {
       return { ...flow, isInDoubt: true };
     case 'notConfirmed':
       return { ...flow, sent: undefined, isInDoubt: false, notConfirmed: event.why, hasWaited: true, isChecking: true };
+    case 'saidImplanted':
+      return { ...flow, isInTheEye: true };
+    case 'injectorWasted':
+      return { ...flow, injector: undefined };
     case 'restarted':
       return {};
   }

@@ -14,6 +14,7 @@ export function ScanImplantScreen(params: ScreenProps<'ScanImplant'>): ReactNode
       key={chosen.surgeryId}
       surgeryId={chosen.surgeryId}
       scanId={chosen.scanId}
+      addition={chosen.lens && { anotherLens: true, replacesImplantId: chosen.replaces }}
       onChangeSurgery={() => setChosen(null)}
     />
   ) : (

@@ -1,35 +1,44 @@
 import { useState, type ReactNode } from 'react';
-import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, Card, Fill, Loaded, Row, Scanner, Screen, SurgeryHeadingText, Text } from '../../ui';
+import { useStrings, useWords } from '../../i18n';
+import { Button, Loaded, Scanner, Screen, Text, useAppNavigation } from '../../ui';
 import { RegisterButton } from '../register';
 import { useSurgery } from '../surgeries';
+import { AdditionNotice } from './addition-notice';
 import { RecordedFooter } from './already-recorded';
+import { ChosenSurgery } from './chosen-surgery';
 import { ConfirmFooter } from './confirm-footer';
 import { DiscardScan } from './discard-scan';
 import { FlowNotices } from './flow-notices';
 import { KeptScanList } from './kept-scan-list';
+import { mishapStrings } from './mishap-strings';
 import { QueuedFooter } from './queued-scan';
 import { stepOf } from './read-flow';
 import { RefusalFooter } from './refusal-footer';
-import { acceptedLens } from './scan-flow';
+import { acceptedLens, type Addition } from './scan-flow';
 import { ScanResults } from './scan-results';
 import { strings } from './strings';
 import { useKeptScans } from './use-kept-flow';
+import { useMishaps } from './use-mishaps';
 import { useScanFlow } from './use-scan-flow';
 
 interface Props {
   surgeryId: string;
   /** A kept scan to take up again. */
   scanId?: string;
+  addition?: Addition;
   onChangeSurgery(): void;
 }
 
-export function ScanSteps({ surgeryId, scanId, onChangeSurgery }: Props): ReactNode {
+export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery }: Props): ReactNode {
   const t = useStrings(strings);
-  const common = useCommonStrings();
+  const says = useStrings(mishapStrings);
+  const words = useWords();
+  const navigation = useAppNavigation();
   const surgery = useSurgery(surgeryId);
   const controls = useScanFlow(surgery.data, scanId);
   const { flow } = controls;
+  const mishaps = useMishaps(surgeryId, controls);
+  const addition = flow.lens ? flow.lens.scan.addition : asked;
   const step = stepOf(flow);
   const currentId = flow.lens?.scan.id;
   const kept = useKeptScans().all.filter(({ lens }) => lens.surgery.id === surgeryId);
@@ -44,9 +53,9 @@ export function ScanSteps({ surgeryId, scanId, onChangeSurgery }: Props): ReactN
   const queuesInjector = step === 'queued' && lens && steps === 2 && (!queued.injector || queued.injector.reason);
 
   function footer(): ReactNode {
-    if (step === 'refused') return <RefusalFooter {...controls} />;
+    if (step === 'refused') return <RefusalFooter {...controls} onReport={mishaps.report} />;
     if (step === 'recorded') return <RecordedFooter {...controls} />;
-    if (step !== 'queued') return <ConfirmFooter {...controls} />;
+    if (step !== 'queued') return <ConfirmFooter {...controls} onReport={mishaps.report} />;
     return <QueuedFooter {...controls} onGoOn={isStopped ? () => setGoneOnWith(currentId) : undefined} />;
   }
 
@@ -54,16 +63,7 @@ export function ScanSteps({ surgeryId, scanId, onChangeSurgery }: Props): ReactN
   const scannedFor = flow.lens?.check?.surgery ?? flow.lens?.scan.surgery;
   const heading = (
     <Loaded read={scannedFor ? { ...surgery, data: scannedFor, failure: undefined } : surgery}>
-      {(shown) => (
-        <Card>
-          <Row gap="s">
-            <Fill>
-              <SurgeryHeadingText surgery={shown} />
-            </Fill>
-            <Button look="plain" label={common.change} onPress={onChangeSurgery} />
-          </Row>
-        </Card>
-      )}
+      {(shown) => <ChosenSurgery surgery={shown} onChange={onChangeSurgery} />}
     </Loaded>
   );
   return (
@@ -78,19 +78,27 @@ export function ScanSteps({ surgeryId, scanId, onChangeSurgery }: Props): ReactN
       pinned={heading}
       footer={footer()}
     >
+      {addition && step !== 'recorded' && <AdditionNotice surgeryId={surgeryId} addition={addition} />}
       <FlowNotices {...controls} />
       <ScanResults {...controls} />
       {surgery.data && !flow.sent && (
         <Scanner
           prompt={lens ? t.promptInjector : t.promptLens}
           hidden={step !== 'lens' && step !== 'injector' && !queuesInjector}
-          onScan={controls.check}
+          onScan={(scan) => controls.check(scan, addition)}
         />
+      )}
+      {!flow.sent && step !== 'queued' && step !== 'recorded' && (
+        <Button look="plain" label={words.unitStatus.wasted} disabled={flow.isChecking} onPress={mishaps.waste} />
+      )}
+      {(!flow.lens || flow.lens.check?.reason === 'surgery_closed') && (
+        <Button look="plain" label={says.seeSurgery} onPress={() => navigation.popTo('Surgery', { id: surgeryId })} />
       )}
       {currentId && kept.some(({ id }) => id === currentId) && step !== 'recorded' && !isSending && (
         <DiscardScan key={currentId} onDiscard={() => controls.discard(currentId)} />
       )}
       {!isSending && <KeptScanList scans={kept.filter(({ id }) => id !== currentId)} onOpen={controls.resume} />}
+      {mishaps.sheet}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { newId, useCall, useIsOnline, useSession } from '../../api';
 import { usePorts, type ScanOutcome } from '../../ports';
 import { verdictOn, verdictsAgain, type CheckScan } from './ask-verdict';
 import { keptOf, stepOf } from './read-flow';
-import type { Checked, FlowEvent, KeptScan, Scan, ScanInput } from './scan-flow';
+import type { Addition, Checked, FlowEvent, KeptScan, Scan, ScanInput } from './scan-flow';
 import { useKeptFlow, useKeptScans, type KeptFlow } from './use-kept-flow';
 import { useOfflineCheck, type OfflineCheck } from './use-offline-check';
 import { useTurns } from './use-turns';
@@ -13,13 +13,14 @@ import { useTurns } from './use-turns';
 export interface ScanFlowControls extends Pick<KeptFlow, 'flow' | 'isUnsaved' | 'send' | 'latest'> {
   offline: OfflineCheck;
   isOnScreen(): boolean;
-  check(input: ScanInput): void;
+  check(input: ScanInput, addition?: Addition): void;
   pick(place: ProductKind, itemId: string): void;
   recheck(): void;
   resume(kept: KeptScan): void;
   /** Clears the screen for another lens. A kept scan stays kept. */
   restart(): void;
   discard(id: string): void;
+  dropInjector(): void;
 }
 
 const OFFLINE: Failure = { code: 'offline' };
@@ -105,7 +106,7 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
     latest,
     send,
     isOnScreen,
-    check(input) {
+    check(input, addition) {
       // Too long to be a label, so it is unreadable.
       const code = input.code.length > MAX_CODE_LENGTH ? '' : input.code;
       const scan = {
@@ -113,6 +114,7 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
         at: new Date().toISOString(),
         surgery: surgeryHeadingShape.parse(surgery),
         input: { ...input, code },
+        addition,
       };
       inTurn(() => check(scan));
     },
@@ -120,6 +122,7 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
     recheck: () => inTurn(() => recheck()),
     resume: (kept) => inTurn(() => recheck({ type: 'resumed', kept })),
     restart: () => inTurn(() => send({ type: 'restarted' })),
+    dropInjector: () => inTurn(() => send({ type: 'injectorWasted' })),
     discard: (id) =>
       inTurn(() => Promise.all([latest().lens?.scan.id === id && send({ type: 'restarted' }), drop([id])])),
   };

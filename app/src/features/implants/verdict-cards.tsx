@@ -1,8 +1,18 @@
 import type { ScanCheck } from '@iol/contract';
-import { colourOf, formatCylinder, formatPower, opticalDifferences, type Optics, type Unit } from '@iol/domain';
+import {
+  colourOf,
+  formatCylinder,
+  formatPower,
+  isOtherEye,
+  opticalDifferences,
+  type Optics,
+  type Unit,
+  type Verdict,
+} from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
 import { SurgeryHeadingText, Text, useLabelText, VerdictCard, VerdictPart } from '../../ui';
+import { mishapStrings } from './mishap-strings';
 import { strings } from './strings';
 
 export function OpticsText({ optics, wrong = [] }: { optics: Optics; wrong?: (keyof Optics)[] }): ReactNode {
@@ -48,20 +58,34 @@ function UnitText({ unit, check, wrong }: { unit: Unit; check: ScanCheck; wrong?
   );
 }
 
-function useHeadlines(check: ScanCheck, whenGreen: string): string[] {
+export function useHeadlines(check: Verdict, whenGreen: string): string[] {
   const t = useStrings(strings);
   const words = useWords();
   if (check.reason) return [...new Set([check.reason, ...check.overridable])].map((reason) => words.reason[reason]);
   return check.warnings.length > 0 ? check.warnings.map((warning) => t.warning[warning]) : [whenGreen];
 }
 
+const isHeldForOtherEye = ({ heldFor, surgery }: ScanCheck): boolean =>
+  Boolean(heldFor && surgery && isOtherEye(heldFor, surgery));
+
+/** Swapping the lenses of one patient's two eyes is the likeliest mistake, so it is named first. */
+function useLensHeadlines(check: ScanCheck): string[] {
+  const says = useStrings(mishapStrings);
+  const { reason } = useWords();
+  const usual = useHeadlines(check, useStrings(strings).rightLens);
+  if (isHeldForOtherEye(check) && check.overridable.includes('reserved_elsewhere'))
+    return [says.heldForOtherEye, ...usual.filter((headline) => headline !== reason.reserved_elsewhere)];
+  return check.plannedForOtherEye ? [says.plannedForOtherEye, ...usual] : usual;
+}
+
 export function LensVerdict({ check, overrideReason }: { check: ScanCheck; overrideReason?: string }): ReactNode {
   const t = useStrings(strings);
+  const says = useStrings(mishapStrings);
   const { item, planned, heldFor } = check;
   const differences =
     item && planned && check.overridable.includes('lens_differs') ? opticalDifferences(item.product, planned) : [];
   return (
-    <VerdictCard colour={colourOf(check)} headlines={useHeadlines(check, t.rightLens)}>
+    <VerdictCard colour={colourOf(check)} headlines={useLensHeadlines(check)}>
       {item && (
         <VerdictPart>
           {differences.length > 0 && (
@@ -74,7 +98,7 @@ export function LensVerdict({ check, overrideReason }: { check: ScanCheck; overr
       {planned && differences.length > 0 && !overrideReason && <PlannedPart planned={planned} />}
       {heldFor && (
         <VerdictPart>
-          <Text variant="label">{t.heldFor}</Text>
+          <Text variant="label">{check.ok && isHeldForOtherEye(check) ? says.heldForOtherEye : t.heldFor}</Text>
           <SurgeryHeadingText surgery={heldFor} />
         </VerdictPart>
       )}

@@ -1,7 +1,9 @@
 import type { Surgery } from '@iol/contract';
+import { permissions } from '@iol/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useIsAllowed } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import {
   Badge,
@@ -16,6 +18,7 @@ import {
   useGoBack,
   type ScreenProps,
 } from '../../ui';
+import { SurgeryUsages } from '../mishaps';
 import { DraftCard, ordersFor, useOutbox, type Draft } from '../outbox';
 import { EndSurgery } from './end-surgery';
 import { PlannedLensCard } from './planned-lens-card';
@@ -52,6 +55,7 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
   const draft = unsent.find((each) => each.id === id);
   const draftOrders = ordersFor(id, unsent);
   const isOpen = read.data?.status === 'scheduled';
+  const usages = useIsAllowed(permissions.implants) && read.data && !draft && <SurgeryUsages surgery={read.data} />;
 
   const actions = read.data && !draft && (
     <>
@@ -67,6 +71,7 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
         {(surgery) => (
           <>
             <SurgeryCard surgery={surgery} draft={draft} />
+            {!isOpen && usages}
             {surgery.plan.map((line) => (
               <PlannedLensCard key={line.id} surgery={surgery} line={line} />
             ))}
@@ -76,6 +81,7 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
             {isOpen && surgery.plan.length + draftOrders.length === 0 && (
               <EmptyState icon={Eye} title={t.noPlan} hint={t.noPlanHint} />
             )}
+            {isOpen && usages}
             {isOpen && !draft && <EndSurgery surgery={surgery} />}
           </>
         )}

@@ -41,6 +41,7 @@ export const actions: Record<SupplierWrite, Translations<string>> & Record<strin
   reviewReceivingDifference: { es: 'Revisó una diferencia de recepción', pt: 'Reviu uma diferença de receção' },
 
   decideReturn: { es: 'Resolvió una devolución', pt: 'Decidiu uma devolução' },
+  settleReport: { es: 'Resolvió un implante notificado', pt: 'Resolveu um implante comunicado' },
   settleLosses: { es: 'Resolvió pérdidas', pt: 'Resolveu perdas' },
   collectUnits: { es: 'Recogió unidades', pt: 'Levantou unidades' },
   correctUnit: { es: 'Corrigió una unidad', pt: 'Corrigiu uma unidade' },

@@ -6,6 +6,7 @@ import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { identify } from '../scans';
 import { findSurgeryToCheck } from '../surgeries';
+import { findOtherEyeWith } from './find-other-eye';
 import { findRecorded } from './find-recorded';
 
 const headingOf = ({ id, startsAt, room, patientRef, eye }: SurgeryHeading): SurgeryHeading => ({
@@ -16,7 +17,11 @@ const headingOf = ({ id, startsAt, room, patientRef, eye }: SurgeryHeading): Sur
   eye,
 });
 
-function asTheUserGaveIt(found: Identification, { pickedItemId, typed }: Given<'checkScan'>): Identification {
+export async function identifyAsGiven(
+  scope: ClientScope,
+  { code, pickedItemId, typed }: Pick<Given<'checkScan'>, 'code' | 'pickedItemId' | 'typed'>,
+): Promise<Identification> {
+  const found = await identify(scope, code);
   const picked = found.candidates.find((candidate) => candidate.id === pickedItemId);
   if (picked) return { reason: null, item: picked, candidates: [], exact: false };
   return typed ? { ...found, exact: false } : found;
@@ -35,21 +40,24 @@ function findOnShelf(scope: ClientScope, product: Product, surgeryId: string): P
 }
 
 export async function checkScan(scope: ClientScope, input: Given<'checkScan'>): Answer<'checkScan'> {
-  const [identified, surgery, lens] = await Promise.all([
-    identify(scope, input.code),
+  const [scanned, surgery, lens] = await Promise.all([
+    identifyAsGiven(scope, input),
     input.surgeryId ? findSurgeryToCheck(scope, input.surgeryId) : null,
     input.lensItemId ? selectUnits(scope).where('unit.id', '=', input.lensItemId).executeTakeFirst() : null,
   ]);
   if (surgery === undefined || lens === undefined) return refuse('not_found');
 
-  const scanned = asTheUserGaveIt(identified, input);
   const { today } = scope;
-  const verdict = lens ? checkInjector(scanned, lens.product, today) : checkLens(scanned, { today, surgery });
+  const verdict = lens
+    ? checkInjector(scanned, lens.product, today)
+    : checkLens(scanned, { today, surgery, anotherLens: input.anotherLens });
 
   const { item, candidates } = scanned;
   const planned = (surgery && primaryOf(surgery.plan)?.product) ?? null;
-  const [holder, plannedUnit, recorded] = await Promise.all([
+  const isUnplanned = verdict.overridable.includes('lens_differs') || verdict.warnings.includes('no_plan');
+  const [holder, otherEye, plannedUnit, recorded] = await Promise.all([
     item?.heldFor && item.heldFor !== surgery?.id ? findSurgeryToCheck(scope, item.heldFor) : null,
+    surgery && item && isUnplanned ? findOtherEyeWith(scope, item.product, surgery) : null,
     surgery && planned && !lens && !verdict.ok ? findOnShelf(scope, planned, surgery.id) : null,
     surgery && item && verdict.reason === 'already_used' ? findRecorded(scope, item.id, surgery.id) : null,
   ]);
@@ -62,6 +70,7 @@ export async function checkScan(scope: ClientScope, input: Given<'checkScan'>): 
     planned,
     plannedUnit: plannedUnit ?? null,
     heldFor: holder ? headingOf(holder) : null,
+    plannedForOtherEye: otherEye ? headingOf(otherEye) : null,
     recorded,
     checkedAt: scope.now,
   });

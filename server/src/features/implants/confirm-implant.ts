@@ -5,23 +5,29 @@ import { accept, refuse, type ClientScope } from '../../scope';
 import { raiseDeliveryNote } from '../delivery-notes';
 import { orderRestock } from '../orders';
 import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
-import { recordImplant } from './record-implant';
+import { lockToExplant } from './explant';
+import { copyOfLens, recordImplant } from './record-implant';
 import { amongLocked, resolveUnit } from './resolve-unit';
 
 export async function confirmImplant(scope: ClientScope, input: Given<'confirmImplant'>): Answer<'confirmImplant'> {
-  const surgery = await lockSurgery(scope, input.surgeryId);
+  const { surgeryId, replacesImplantId, anotherLens } = input;
+  const replaced = replacesImplantId ? await lockToExplant(scope, replacesImplantId, surgeryId) : undefined;
+  if (replaced && !replaced.ok) return replaced;
+  const surgery = await lockSurgery(scope, surgeryId);
   const lensRef = await resolveUnit(scope, 'lens', { id: input.lensItemId, serial: input.lensSerial });
   const injectorRef = await resolveUnit(scope, 'injector', { id: input.injectorItemId, serial: input.injectorSerial });
   if (!surgery || !lensRef) return refuse('not_found');
 
-  const ids = [lensRef.id, injectorRef?.id, ...heldUnitIds(surgery.plan)].filter((id) => id !== undefined);
+  const ids = [lensRef.id, injectorRef?.id, replaced?.value.lensItemId, ...heldUnitIds(surgery.plan)].flatMap(
+    (id) => id ?? [],
+  );
   const locked = await lockUnitsOrTwins(scope, ids);
   const lens = amongLocked(lensRef, locked);
   const injector = injectorRef && amongLocked(injectorRef, locked);
   if (lens === undefined || injector === undefined) return refuse('not_found');
 
   const overrides = input.overrideReason ? input.overrides : [];
-  const verdict = checkImplant({ lens, injector, overrides }, { today: scope.today, surgery });
+  const verdict = checkImplant({ lens, injector, overrides }, { today: scope.today, surgery, anotherLens });
   if (!verdict.ok || !lens.item) return accept({ ok: false, reason: verdict.reason, deliveryNoteId: null });
   if ((input.surgeryVersion ?? surgery.version) !== surgery.version) return refuse('surgery_changed');
 
@@ -34,10 +40,11 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
   const override = { refusals: verdict.overridable, reason: input.overrideReason };
   const implantId = await recordImplant(scope, {
     surgery,
-    lens: lens.item,
+    lens: copyOfLens(lens.item),
     injector: injector?.item,
     scannedAt: input.scannedAt,
     override,
+    replaced: replaced?.value,
   });
   if (input.restock ?? scope.client.autoRestock) {
     await orderRestock(scope, {

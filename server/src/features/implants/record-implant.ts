@@ -1,33 +1,58 @@
 import type { Surgery } from '@iol/contract';
 import type { OverridableReason, Unit } from '@iol/domain';
 import { min } from 'date-fns/min';
+import type { Insertable } from 'kysely';
+import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
+import { recordExplant } from './explant';
+import type { LockedImplant } from './lock-implant';
+
+export type LensCopy = Pick<LockedImplant, 'lensItemId' | 'productId' | 'gtin' | 'serial' | 'lot' | 'expiry'>;
+
+export const copyOfLens = ({ id, product, gtin, serial, lot, expiry }: Unit): LensCopy => ({
+  lensItemId: id,
+  productId: product.id,
+  gtin,
+  serial,
+  lot,
+  expiry,
+});
+
+export async function keepTypedReason(
+  { db, client }: ClientScope,
+  reason: Omit<Insertable<DB['typedReason']>, 'clientId'>,
+): Promise<void> {
+  await db
+    .insertInto('typedReason')
+    .values({ ...reason, clientId: client.id })
+    .execute();
+}
 
 interface NewImplant {
   surgery: Surgery;
-  lens: Unit;
+  lens: LensCopy;
   injector?: Unit | null;
   scannedAt?: string;
   override: { refusals: OverridableReason[]; reason?: string | null };
+  /** It is explanted, so its lens must be locked. */
+  replaced?: LockedImplant;
+  report?: Pick<LockedImplant, 'reportReason' | 'reportAbout' | 'reportStatus'>;
 }
 
 export async function recordImplant(
   scope: ClientScope,
-  { surgery, lens, injector, scannedAt = scope.now, override }: NewImplant,
+  { surgery, lens, injector, scannedAt = scope.now, override, replaced, report }: NewImplant,
 ): Promise<string> {
-  const clientId = scope.client.id;
+  if (replaced) await recordExplant(scope, replaced, surgery.id);
   const { id } = await scope.db
     .insertInto('implant')
     .values({
-      clientId,
+      ...lens,
+      ...report,
+      clientId: scope.client.id,
       surgeryId: surgery.id,
-      lensItemId: lens.id,
-      productId: lens.product.id,
-      gtin: lens.gtin,
-      serial: lens.serial,
-      lot: lens.lot,
-      expiry: lens.expiry,
       injectorItemId: injector?.id ?? null,
+      replacesId: replaced?.id ?? null,
       overrides: override.refusals,
       surgeonName: surgery.surgeonName,
       scannedBy: scope.actor.id,
@@ -38,11 +63,7 @@ export async function recordImplant(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  if (override.refusals.length > 0 && override.reason) {
-    await scope.db
-      .insertInto('typedReason')
-      .values({ clientId, implantId: id, kind: 'override', text: override.reason })
-      .execute();
-  }
+  if (override.refusals.length > 0 && override.reason)
+    await keepTypedReason(scope, { implantId: id, kind: 'override', text: override.reason });
   return id;
 }

@@ -1,0 +1,42 @@
+import { mishapRoutes, type ImplantUsage } from '@iol/contract';
+import { packStates, productKinds } from '@iol/domain';
+import type { ReactNode } from 'react';
+import { useWrite } from '../../api';
+import { useStrings } from '../../i18n';
+import { Field, Segmented, TextField, useForm } from '../../ui';
+import { strings } from './strings';
+import { useLensText } from './usage-card';
+import { WriteSheet } from './write-sheet';
+
+const shape = mishapRoutes.voidImplant.input.required();
+
+export function VoidSheet({ implant, onClose }: { implant: ImplantUsage; onClose(): void }): ReactNode {
+  const t = useStrings(strings);
+  const write = useWrite('voidImplant');
+  const { id, surgeryId, injector } = implant;
+  // No box is presumed sealed: an opened one must never go back on the shelf.
+  const form = useForm(shape, { id, surgeryId, reason: '', injector: injector ? undefined : 'opened' });
+  return (
+    <WriteSheet
+      title={t.void}
+      subject={useLensText()(implant)}
+      result={t.voidResult}
+      attempt={write}
+      onSubmit={form.submit(async (input) => (await write.run(input)).ok && onClose())}
+      onClose={onClose}
+    >
+      {productKinds
+        .filter((kind) => implant[kind])
+        .map((kind) => (
+          <Field key={kind} label={t.packOf[kind]} error={form.field(kind).error}>
+            <Segmented
+              label={t.packOf[kind]}
+              options={packStates.map((value) => ({ value, label: t.pack[kind][value] }))}
+              {...form.field(kind)}
+            />
+          </Field>
+        ))}
+      <TextField label={t.reason} hint={t.privateHint} kind="paragraph" {...form.field('reason')} />
+    </WriteSheet>
+  );
+}

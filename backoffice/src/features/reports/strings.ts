@@ -1,0 +1,63 @@
+import { translations } from '@iol/domain';
+
+export const strings = translations({
+  es: {
+    title: 'Implantes notificados',
+    card: 'Implantes notificados por resolver',
+    description:
+      'Lentes que ya están en el ojo, pero no superaron las comprobaciones. No tienen albarán hasta que se resuelven.',
+    tab: { waiting: 'Por resolver', settled: 'Resueltos', withdrawn: 'Anulados por el centro' },
+    empty: {
+      waiting: 'No hay nada por resolver. Cuando un centro notifique un implante, aparecerá aquí.',
+      settled: 'Todavía no se ha resuelto ninguno.',
+      withdrawn: 'Ningún centro ha anulado una notificación.',
+    },
+    failed: 'Comprobación no superada',
+    implanted: 'Implante',
+    outcome: 'Resolución',
+    noUnit: 'Sin unidad asignada',
+    void: 'Anulado por el centro',
+    settle: 'Resolver',
+    settleTitle: 'Resolver el implante notificado',
+    unitOf: { lens: 'Lente implantada', injector: 'Inyector usado' },
+    search: 'Busque por serie o lote',
+    searchHint: 'Si no aparece, impórtela antes en el stock del cliente. Si consta en otro cliente, se traspasa.',
+    noMatch: 'Ninguna unidad sin implantar coincide',
+    withNote: 'Con albarán de consumo',
+    withNoteHint: 'Se emite ahora y queda pendiente de facturar.',
+    needsUnit: 'Indique antes qué lente se implantó.',
+    withoutNote: 'Sin albarán',
+    withoutNoteHint: 'No se facturará. El implante sigue en el registro del centro.',
+    final: 'La resolución no se puede deshacer.',
+  },
+  pt: {
+    title: 'Implantes comunicados',
+    card: 'Implantes comunicados por resolver',
+    description:
+      'Lentes que já estão no olho, mas não passaram nas verificações. Não têm registo de consumo até serem resolvidas.',
+    tab: { waiting: 'Por resolver', settled: 'Resolvidos', withdrawn: 'Anulados pela instituição' },
+    empty: {
+      waiting: 'Não há nada por resolver. Quando uma instituição comunicar um implante, aparece aqui.',
+      settled: 'Ainda não foi resolvido nenhum.',
+      withdrawn: 'Nenhuma instituição anulou uma comunicação.',
+    },
+    failed: 'Verificação falhada',
+    implanted: 'Implante',
+    outcome: 'Resolução',
+    noUnit: 'Sem unidade atribuída',
+    void: 'Anulado pela instituição',
+    settle: 'Resolver',
+    settleTitle: 'Resolver o implante comunicado',
+    unitOf: { lens: 'Lente implantada', injector: 'Injetor usado' },
+    search: 'Procure por série ou lote',
+    searchHint:
+      'Se não aparecer, importe-a primeiro para o stock do cliente. Se constar noutro cliente, é transferida.',
+    noMatch: 'Nenhuma unidade por implantar corresponde',
+    withNote: 'Com registo de consumo',
+    withNoteHint: 'É emitido agora e fica por faturar.',
+    needsUnit: 'Indique primeiro que lente foi implantada.',
+    withoutNote: 'Sem registo de consumo',
+    withoutNoteHint: 'Não será faturado. O implante mantém-se no registo da instituição.',
+    final: 'Não é possível desfazer a resolução.',
+  },
+});

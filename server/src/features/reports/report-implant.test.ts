@@ -1,0 +1,124 @@
+import { plusDays, writeElementString } from '@iol/domain';
+import { exampleGtin } from '../../../../dev/seed/records';
+import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
+import { confirmedImplant, reportedImplant, usagesOf } from '../../../../test/support/implants';
+import { takeMail } from '../../../../test/support/mail';
+import { serverForFile } from '../../../../test/support/server';
+
+const server = serverForFile();
+let clinic, supplier;
+beforeEach(async () => ([clinic, supplier] = [await buildClinic(server), await buildAdministrator(server)]));
+
+const waiting = async () => (await supplier.call('listReports', { clientId: clinic.id })).items;
+const expiredLens = () => clinic.stock(clinic.lensProduct, { expiry: plusDays(clinic.today(), -1) });
+
+test('an expired lens is implanted with no note, once, and the supplier learns nothing of the patient', async () => {
+  const lens = await expiredLens();
+
+  const { surgery, report } = await reportedImplant(clinic, writeElementString(lens));
+
+  expect(await clinic.statusOf(lens)).toBe('implanted');
+  expect((await usagesOf(clinic, surgery)).implants).toMatchObject([
+    { note: null, reportText: report.reason, report: { status: 'waiting', reason: 'expired', about: 'lens' } },
+  ]);
+  expect(await clinic.surgeon.refusal('reportImplant', { ...report, lens: { code: lens.serial } })).toBe(
+    'already_on_surgery',
+  );
+  const told = JSON.stringify([
+    await waiting(),
+    await takeMail(server, clinic.specialistEmail, new RegExp(lens.serial)),
+  ]);
+  for (const secret of [surgery.patientRef, report.reason]) expect(told).not.toContain(secret);
+});
+
+test('an unknown product keeps its label, while free text and unreadable codes stay in the clinic', async () => {
+  const label = { gtin: exampleGtin(7), serial: 'X91', lot: 'L4', expiry: plusDays(clinic.today(), 90) };
+  for (const code of [writeElementString(label), 'ANARUIZ', '\0\u0001']) await reportedImplant(clinic, code);
+
+  const reports = await waiting();
+  expect(reports).toMatchObject([
+    { report: { reason: 'unreadable' } },
+    { report: { reason: 'not_in_stock' } },
+    { report: { reason: 'unknown_product' }, lens: { ...label, product: null, stockItemId: null } },
+  ]);
+  expect(JSON.stringify(reports)).not.toContain('ANARUIZ');
+});
+
+test('a lens implanted elsewhere stays there, and cannot get a second note until that implant is voided', async () => {
+  const { lens, implant } = await confirmedImplant(clinic);
+  const { id } = await reportedImplant(clinic, lens.serial);
+  const settlement = { id, withNote: true, lensItemId: lens.id };
+
+  expect(await waiting()).toMatchObject([{ lens: { serial: lens.serial, stockItemId: null } }]);
+  expect(await supplier.refusal('settleReport', settlement)).toBe('report_unit_taken');
+  await clinic.nurse.call('voidImplant', { ...implant, reason: 'Era otra caja', lens: 'opened' });
+  await supplier.call('settleReport', settlement);
+
+  expect(await clinic.statusOf(lens)).toBe('implanted');
+});
+
+test('an implant that passes is not reported, but one whose injector fails is', async () => {
+  const { surgery, lens, injector } = await clinic.prepareImplant();
+  const report = { surgeryId: surgery.id, lens: { code: lens.serial }, reason: 'Inyector de otro proveedor' };
+
+  expect(await clinic.nurse.refusal('reportImplant', { ...report, injector: { code: injector.serial } })).toBe(
+    'nothing_to_report',
+  );
+  await clinic.nurse.call('reportImplant', { ...report, injector: { code: 'AJENO1' } });
+
+  expect(await waiting()).toMatchObject([{ report: { about: 'injector' }, lens: { stockItemId: lens.id } }]);
+});
+
+test('a lens that was waiting to be returned leaves its return', async () => {
+  const lens = await expiredLens();
+  await clinic.nurse.call('requestReturn', { lines: [{ stockItemId: lens.id, reason: 'expired' }] });
+
+  await reportedImplant(clinic, lens.serial);
+
+  expect(await clinic.statusOf(lens)).toBe('implanted');
+  const lines = server.db.selectFrom('returnLine').select('outcome').where('stockItemId', '=', lens.id);
+  expect(await lines.execute()).toEqual([{ outcome: 'withdrawn' }]);
+});
+
+test("the supplier names a unit from another client's shelf, and simultaneous settlements make one note", async () => {
+  const borrowed = await (await buildClinic(server)).stock(clinic.lensProduct);
+  const { id, surgery } = await reportedImplant(clinic, writeElementString(borrowed));
+  const settle = (lensItemId) => supplier.refusal('settleReport', { id, withNote: true, lensItemId });
+
+  expect(await settle()).toBe('report_needs_unit');
+  expect(await settle((await clinic.stock(clinic.injectorProduct)).id)).toBe('report_unit_differs');
+  const refusals = await Promise.all([1, 2, 3].map(() => settle(borrowed.id)));
+
+  expect(refusals.filter(Boolean)).toEqual(['report_closed', 'report_closed']);
+  const [{ note }] = (await usagesOf(clinic, surgery)).implants;
+  expect((await clinic.nurse.call('getDeliveryNote', { id: note.id })).lines).toMatchObject([
+    { serial: borrowed.serial },
+  ]);
+});
+
+test('a unit named after its lens was explanted is explanted too', async () => {
+  const lens = await clinic.stock();
+  const { id, surgery } = await reportedImplant(clinic, 'BORROSA');
+  await clinic.nurse.call('explantLens', { id, atSurgeryId: surgery.id, reason: 'Descentrada' });
+
+  await supplier.call('settleReport', { id, withNote: false, lensItemId: lens.id });
+
+  expect(await clinic.statusOf(lens)).toBe('explanted');
+});
+
+test('a report that the clinic voids can no longer be settled', async () => {
+  const { id, surgery } = await reportedImplant(clinic, (await expiredLens()).serial);
+
+  await clinic.nurse.call('voidImplant', { id, surgeryId: surgery.id, reason: 'No se usó', lens: 'sealed' });
+
+  expect(await supplier.refusal('settleReport', { id, withNote: true })).toBe('report_closed');
+});
+
+test('a lot that the supplier fills in later reaches the implant', async () => {
+  const lens = await expiredLens();
+  await reportedImplant(clinic, lens.serial);
+
+  await supplier.call('correctUnit', { id: lens.id, lot: 'L77', reason: 'Según el fabricante' });
+
+  expect(await waiting()).toMatchObject([{ lens: { lot: 'L77' } }]);
+});

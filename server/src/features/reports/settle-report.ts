@@ -1,0 +1,65 @@
+import { productKinds, type ProductKind, type Unit } from '@iol/domain';
+import type { Answer, Given } from '../../http/handler';
+import { lockUnits, moveUnits, transferUnits } from '../../ledger';
+import { accept, refuse, type Outcome, type Scope } from '../../scope';
+import { raiseDeliveryNote } from '../delivery-notes';
+import { copyOfLens, lockImplant, type LockedImplant } from '../implants';
+import { markReported, wasNeverImplanted } from './mark-reported';
+
+/** A box may have reached the clinic while the books still had it on another client's shelf. */
+async function bringToClient(scope: Scope, unit: Unit, clientId: string): Promise<boolean> {
+  const own = scope.db.selectFrom('warehouse').select('id').where('clientId', '=', clientId);
+  const warehouses = await own.orderBy('name').execute();
+  if (warehouses.some(({ id }) => id === unit.warehouseId)) return true;
+  if (unit.status !== 'in_stock' || !warehouses[0]) return false;
+  await transferUnits(scope, [unit], { clientId, warehouseId: warehouses[0].id });
+  return true;
+}
+
+/** Gives the implant a locked unit that the clinic's scan could not identify. */
+async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKind, unit: Unit): Promise<Outcome<null>> {
+  const scannedId = kind === 'lens' ? implant.lensItemId : implant.injectorItemId;
+  if (scannedId === unit.id) return accept(null);
+  const isOtherProduct = kind === 'lens' && implant.productId && implant.productId !== unit.product.id;
+  if (scannedId || isOtherProduct || unit.product.kind !== kind) return refuse('report_unit_differs');
+  if (!(await wasNeverImplanted(scope, unit)) || !(await bringToClient(scope, unit, implant.clientId)))
+    return refuse('report_unit_taken');
+
+  await markReported(scope, [unit]);
+  if (kind === 'lens' && implant.status === 'explanted')
+    await moveUnits(scope, [{ id: unit.id, status: 'implanted' }], { event: 'explanted', to: 'explanted' });
+  await scope.db
+    .updateTable('implant')
+    .set(kind === 'lens' ? { ...copyOfLens(unit), lot: unit.lot ?? implant.lot } : { injectorItemId: unit.id })
+    .where('id', '=', implant.id)
+    .execute();
+  return accept(null);
+}
+
+export async function settleReport(scope: Scope, input: Given<'settleReport'>): Answer<'settleReport'> {
+  const { id, withNote } = input;
+  const locked = await lockImplant(scope, { id });
+  if (!locked.ok) return locked;
+  const { clientId, reportStatus, lensItemId, injectorItemId } = locked.value;
+  if (reportStatus !== 'waiting') return refuse('report_closed');
+
+  const ids = { lens: input.lensItemId ?? lensItemId, injector: input.injectorItemId ?? injectorItemId };
+  if (withNote && !ids.lens) return refuse('report_needs_unit');
+  const units = await lockUnits(
+    scope,
+    Object.values(ids).filter((unitId) => unitId !== null),
+  );
+  for (const kind of productKinds.filter((each) => ids[each])) {
+    const unit = units.find((each) => each.id === ids[kind]);
+    const assigned = unit ? await assignUnit(scope, locked.value, kind, unit) : refuse('not_found');
+    if (!assigned.ok) return assigned;
+  }
+
+  await scope.db
+    .updateTable('implant')
+    .set({ reportStatus: 'settled', settledAt: scope.now, settledByName: scope.actor.name })
+    .where('id', '=', id)
+    .execute();
+  const deliveryNoteId = withNote ? await raiseDeliveryNote(scope, { clientId, implantId: id, units }) : null;
+  return accept({ clientId, deliveryNoteId });
+}
