@@ -34,7 +34,7 @@ export type RegisterEntry = z.infer<typeof registerEntry>;
 const registerFilter = periodShape.safeExtend({
   text: optionalText(MAX_CODE_LENGTH)
     .optional()
-    .describe("The start of a patient reference, or of a lens's or injector's serial or lot, in any case"),
+    .describe("A whole GS1 code, or the start of a patient reference or of a lens's or injector's serial or lot"),
 });
 export type RegisterFilter = z.infer<typeof registerFilter>;
 

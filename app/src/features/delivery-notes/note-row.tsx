@@ -16,10 +16,10 @@ export function NoteBadge({ note: { voidedAt, isInvoiced } }: Props): ReactNode 
   return isInvoiced ? <Badge tone="green" label={t.invoiced} /> : <Badge label={t.states.uninvoiced} />;
 }
 
-function useSummary({ lines: [first], implantId, createdAt, purchaseOrder }: NoteHeading): string {
+function useSummary({ lines: [first], implantId, createdAt, voidedAt, purchaseOrder }: NoteHeading): string {
   const t = useStrings(strings);
   const day = formatDay(dayIn(createdAt, useClient().timeZone));
-  const order = purchaseOrder ? `${t.purchaseOrder} ${purchaseOrder}` : t.noOrder;
+  const order = purchaseOrder ? `${t.purchaseOrder} ${purchaseOrder}` : !voidedAt && t.noOrder;
   return [first ? `${day} · ${describeProduct(first.product)}` : day, !implantId && t.loss, order]
     .filter(Boolean)
     .join('\n');

@@ -1,4 +1,4 @@
-import { writeElementString } from '@iol/domain';
+import { writeElementString, writeUdi } from '@iol/domain';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
@@ -25,6 +25,15 @@ test("finds by the start of a patient reference, or of either box's serial or lo
 
   for (const text of ['hC-7', 'AB12', 'l-9', ' k55 ']) expect(await idsFound({ text })).toEqual([id]);
   for (const text of ['%', '_', 'B12']) expect(await idsFound({ text })).toEqual([]);
+});
+
+test('a scanned code finds its own lens, and not another product with the same serial', async () => {
+  const { id, lens, injector } = await registerImplant(clinic, { lens: { lot: 'L7' } });
+  await registerImplant(clinic, { lens: { lot: 'L7' }, injector: { serial: lens.serial } });
+
+  for (const text of [writeUdi(lens), writeElementString(lens).replace('\u001d', ''), writeUdi(injector)]) {
+    expect(await idsFound({ text })).toEqual([id]);
+  }
 });
 
 test("dates are the clinic's, and pages lose no entry that shares its time", async () => {
@@ -58,7 +67,7 @@ test('reported, explanted and void entries stay, marked in the list and on their
   });
   expect(await idsFound({ text: '7788' })).toEqual([reported.id]);
   expect(await recordOf(voided)).toMatch(/ANULADA.*esta lente no se implantó.*Marta Gil/);
-  expect(await recordOf(reported)).toMatch(/NOTIFICADA.*REF9 7788.*Lente sin identificar/);
+  expect(await recordOf(reported)).toMatch(/NOTIFICADA.*Lente sin identificar.*REF9 7788/);
 });
 
 test('exports the matches with the full UDI, the patient, the eye, the surgeon and who scanned', async () => {

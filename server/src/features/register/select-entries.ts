@@ -1,5 +1,5 @@
 import type { RegisteredDevice, RegisterEntry, RegisterFilter, SurgeryHeading } from '@iol/contract';
-import type { Reason, RegisterState } from '@iol/domain';
+import { readLabel, type Day, type Reason, type RegisterState } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { productOf } from '../../db/fragments';
 import { inPeriod } from '../../db/period';
@@ -31,9 +31,17 @@ const deliveryNote = sql<RegisterEntry['deliveryNote']>`(
 const reported = (code: 'lensCode' | 'injectorCode'): RawBuilder<string | null> =>
   sql`(select translate(${sql.ref(code)}, chr(29), ' ') from reported_scan where implant_id = implant.id)`;
 
-function isMatch(clientId: string, text: string): RawBuilder<boolean> {
+/** A keyboard scanner types the whole code of a box, an implant card or a printed record. */
+const asScanned = (code: string, today: Day): RawBuilder<unknown>[] =>
+  readLabel(code, today).readings.map(({ gtin, serial, lot }) => {
+    const isUnit = serial ? sql`serial = ${serial}` : lot ? sql`lot = ${lot}` : sql`true`;
+    return sql`(product_id = (select id from product where gtin = ${gtin}) and ${isUnit})`;
+  });
+
+function isMatch(clientId: string, text: string, today: Day): RawBuilder<boolean> {
   const typed = sql`upper(${text}::text collate "C")`;
-  const hasLabel = sql`(upper(serial collate "C") ^@ ${typed} or upper(lot collate "C") ^@ ${typed})`;
+  const startsAsTyped = sql`upper(serial collate "C") ^@ ${typed} or upper(lot collate "C") ^@ ${typed}`;
+  const hasLabel = sql`(${sql.join([startsAsTyped, ...asScanned(text, today)], sql` or `)})`;
   // A box that was never identified has its serial and lot only somewhere inside its raw code.
   return sql`(${hasLabel}
     or surgery_id in (
@@ -45,7 +53,7 @@ function isMatch(clientId: string, text: string): RawBuilder<boolean> {
 }
 
 export function selectEntries(
-  { db, client }: ClientScope,
+  { db, client, today }: ClientScope,
   { text, ...period }: RegisterFilter = {},
 ): SelectQueryBuilder<DB, 'implant', RegisterEntry> {
   const entries = db
@@ -56,5 +64,5 @@ export function selectEntries(
     .select([reported('lensCode').as('lensCode'), reported('injectorCode').as('injectorCode')])
     .where('clientId', '=', client.id)
     .where(inPeriod('implantedAt', period, client.timeZone));
-  return text ? entries.where(isMatch(client.id, text)) : entries;
+  return text ? entries.where(isMatch(client.id, text, today)) : entries;
 }
