@@ -1,8 +1,10 @@
+import { countWords } from '@iol/domain';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState, type ReactNode } from 'react';
 import { useClient, usePages, useRead } from '../../api';
 import { useStrings } from '../../i18n';
-import { EmptyState, Screen, Segmented, useAppNavigation, type ScreenProps } from '../../ui';
+import { Button, EmptyState, Screen, Segmented, useAppNavigation, type ScreenProps } from '../../ui';
 import { EntryList, StockFinder, StockTree } from '../inventory';
 import { strings } from './strings';
 
@@ -10,6 +12,7 @@ const tabs = ['tree', 'missingOrDamaged'] as const;
 
 export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): ReactNode {
   const t = useStrings(strings);
+  const { counts } = useStrings(countWords);
   const navigation = useAppNavigation();
   const [tab, setTab] = useState<(typeof tabs)[number]>('tree');
   const inventory = useRead('getInventory', {});
@@ -22,6 +25,13 @@ export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): Rea
       overline={t.title}
       title={useClient().clientName}
       read={tab === 'tree' ? inventory : missingOrDamaged}
+      footer={
+        <Button
+          icon={ClipboardCheck}
+          label={counts}
+          onPress={() => navigation.navigate('ClientCounts', { clientId })}
+        />
+      }
     >
       <StockFinder onOpen={openUnit}>
         <Segmented

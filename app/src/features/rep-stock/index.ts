@@ -56,3 +56,5 @@ export const repStock: Feature = {
     useSummary: useAssignedSummary,
   },
 };
+
+export { forAssignedClient };

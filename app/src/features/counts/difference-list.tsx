@@ -1,0 +1,43 @@
+import { byDifferenceKind, type CountDifference, type CountDifferenceKind } from '@iol/domain';
+import { useMemo, type ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { Card, LongList, Stack, Text } from '../../ui';
+import { strings } from './strings';
+
+interface Props<Difference> {
+  differences: Difference[];
+  /** Scrolls away with the list. */
+  summary: ReactNode;
+  hints?: Record<CountDifferenceKind, string>;
+  children(difference: Difference): ReactNode;
+}
+
+export function DifferenceList<Difference extends CountDifference>({
+  differences,
+  summary,
+  hints,
+  children,
+}: Props<Difference>): ReactNode {
+  const t = useStrings(strings);
+  const rows = useMemo(
+    () => [
+      null,
+      ...byDifferenceKind(differences).flatMap((group) => [group, ...group.lines.map((line) => ({ line }))]),
+    ],
+    [differences],
+  );
+  return (
+    <LongList items={rows} rowHeight={76}>
+      {(row) => {
+        if (!row) return summary;
+        if ('line' in row) return <Card flush>{children(row.line)}</Card>;
+        return (
+          <Stack gap="hair">
+            <Text variant="strong" role="heading">{`${t.kind[row.kind]} (${row.qty})`}</Text>
+            {hints && <Text variant="caption">{hints[row.kind]}</Text>}
+          </Stack>
+        );
+      }}
+    </LongList>
+  );
+}

@@ -1,0 +1,5 @@
+export * from './differences';
+export * from './review-count';
+export * from './scans';
+export * from './take-scan';
+export * from './words';
