@@ -33,6 +33,7 @@ export const permissions = {
   editAddresses: { roles: decisionMakers, modules: ['profile'] },
   editAutoRestock: { roles: decisionMakers },
   editTargets: { roles: decisionMakers, modules: ['inventory'] },
+  expiryMail: { roles: ['manager', 'rep'], modules: ['inventory'] },
   repStock: { roles: ['rep'], modules: ['inventory'] },
 } as const satisfies Record<string, Permission>;
 

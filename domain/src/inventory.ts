@@ -2,7 +2,7 @@ import { plusDays, type Day } from './dates';
 import { translations } from './language';
 import { isExpired, isOnShelf, type Unit } from './stock/unit';
 
-const EXPIRING_SOON_DAYS = 90;
+export const EXPIRING_SOON_DAYS = 90;
 
 /** The last expiry date that counts as "soon". */
 export const expiringUntil = (today: Day): Day => plusDays(today, EXPIRING_SOON_DAYS);

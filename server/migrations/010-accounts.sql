@@ -24,6 +24,7 @@ create table app_user (
   licence_no text not null default '',
   specialty text not null default '',
   locale language, -- Empty until the first sign-in.
+  expiry_mail boolean not null default true,
   is_administrator boolean not null default false,
   disabled_at timestamptz
 );
@@ -83,7 +84,7 @@ create policy self on app_user to iol_member using (id = acting_user());
 create policy colleague on app_user for select to iol_member
   using (exists (select from membership where user_id = app_user.id));
 create policy supplier on app_user to iol_supplier using (true);
-grant select, update (full_name, licence_no, specialty, locale) on app_user to iol_member;
+grant select, update (full_name, licence_no, specialty, locale, expiry_mail) on app_user to iol_member;
 grant select, insert, update on app_user to iol_supplier;
 
 -- A clinic's records go on naming someone who has left, and whom row security now hides from it.

@@ -23,6 +23,7 @@ const me = z.object({
   licenceNo: z.string(),
   specialty: z.string(),
   locale: z.enum(languages).nullable(),
+  expiryMail: z.boolean().describe('Whether a manager or rep wants the weekly mail of what expires'),
   isAdministrator: z.boolean(),
   sessionEndsAt: instant.describe('Until when the app may go on without reaching the server'),
   memberships: z.array(membership),
@@ -41,7 +42,7 @@ export const accountRoutes = defineRoutes({
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: "Change the caller's professional record or language",
+    summary: "Change the caller's professional record, language or weekly mail",
     access: 'user',
     input: z
       .object({
@@ -49,6 +50,7 @@ export const accountRoutes = defineRoutes({
         licenceNo: optionalText(40),
         specialty: optionalText(80),
         locale: z.enum(languages),
+        expiryMail: z.boolean(),
       })
       .partial(),
     output: nothing,

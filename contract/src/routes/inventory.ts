@@ -25,7 +25,7 @@ const warehouse = counts.extend({ id: z.guid(), name: z.string(), categories: z.
 const inventory = counts.extend({ warehouses: z.array(warehouse) });
 export type Inventory = z.infer<typeof inventory>;
 
-const stockEntry = unitShape.extend({
+export const stockEntry = unitShape.extend({
   qty: z.int().describe('A unit with no serial stands for all of its lot with that warehouse and status'),
 });
 export type StockEntry = z.infer<typeof stockEntry>;

@@ -4,6 +4,7 @@ import { idOf, nothing, optionalText, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 
 const MAX_COMMENT_LENGTH = 500;
+export const MAX_STOCK_LINES = 5000;
 
 export const stockLine = z.object({
   stockItemId: idOf('stock_item'),
@@ -11,13 +12,31 @@ export const stockLine = z.object({
 });
 export type StockLine = z.output<typeof stockLine>;
 
-const lines = z.array(stockLine).min(1).max(5000);
+const lines = z.array(stockLine).min(1).max(MAX_STOCK_LINES);
 const unitCount = z.object({ count: z.int() });
 
 const repWarehouse = z.object({ id: z.guid(), name: z.string(), clientId: z.guid(), clientName: z.string() });
 export type RepWarehouse = z.infer<typeof repWarehouse>;
 
+const visit = z.object({
+  clientId: z.guid(),
+  recalled: z.int(),
+  expired: z.int(),
+  expiring: z.int(),
+  short: z.int().describe('Units under the targets that no order or shipment covers'),
+  daysSinceCount: z.int().nullable().describe('Null when no count has been closed'),
+});
+export type Visit = z.infer<typeof visit>;
+
 export const repStockRoutes = defineRoutes({
+  listVisits: {
+    method: 'GET',
+    path: '/rep-stock/visits',
+    summary: 'The clients whose stock the caller keeps as their rep, the one most in need of a visit first',
+    access: 'user',
+    input: nothing,
+    output: z.object({ items: z.array(visit) }),
+  },
   adjustStock: {
     method: 'POST',
     path: '/rep-stock/adjustments',

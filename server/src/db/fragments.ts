@@ -1,4 +1,4 @@
-import type { AddressKind, PostalAddress, Product } from '@iol/domain';
+import type { AddressKind, Day, Permission, PostalAddress, Product } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /** `= any($1)` keeps one statement for lists of every length, where `in` would make one for each. */
@@ -24,3 +24,11 @@ export const defaultAddressOf = (
   kind: AddressKind,
 ): RawBuilder<PostalAddress | null> =>
   sql`(select ${addressCopy} from address where address.client_id = ${clientId} and kind = ${sql.lit(kind)} and is_default)`;
+
+/** The day that it is for a `client` row. */
+export const clientToday = (now: string): RawBuilder<Day> =>
+  sql`(${now}::timestamptz at time zone client.time_zone)::date`;
+
+/** Whether a `membership` row and its `client` give the permission. */
+export const grants = ({ roles, modules }: Required<Permission>): RawBuilder<boolean> =>
+  sql`membership.role = any(${roles}) and client.modules && ${modules}`;

@@ -36,7 +36,7 @@ import { pickListHandlers } from '../features/pick-list';
 import { registerHandlers } from '../features/register';
 import { countHandlers } from '../features/counts';
 import { targetHandlers } from '../features/targets';
-import { expiryHandlers } from '../features/expiry';
+import { expiryHandlers, mailExpiring } from '../features/expiry';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -79,5 +79,6 @@ export const handlers: Handlers = {
 };
 
 export const scheduledJobs: Record<string, ScheduledJob> = {
+  mailExpiring,
   purgeExpired,
 };

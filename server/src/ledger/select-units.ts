@@ -1,5 +1,5 @@
 import type { Day, Product, Unit } from '@iol/domain';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isRecalled } from '../db/fragments';
 import type { DB } from '../db/schema.generated';
 import type { Scope } from '../scope';
@@ -19,5 +19,5 @@ export function selectUnits({ db, client }: Pick<Scope, 'db' | 'client'>): UnitQ
 }
 
 /** Whether `unit` is free to be used on that day. */
-export const isAvailable = (day: Day): RawBuilder<boolean> =>
+export const isAvailable = (day: Day | Expression<Day>): RawBuilder<boolean> =>
   sql`(unit.status = 'in_stock' and unit.expiry >= ${day} and not ${isRecalled('unit')})`;

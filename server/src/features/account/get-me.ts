@@ -14,7 +14,7 @@ export async function getMe({ db, actor, sessionId }: UserScope): Answer<'getMe'
 
   const me = await db
     .selectFrom('appUser')
-    .select(['id', 'email', 'fullName', 'licenceNo', 'specialty', 'locale', 'isAdministrator'])
+    .select(['id', 'email', 'fullName', 'licenceNo', 'specialty', 'locale', 'expiryMail', 'isAdministrator'])
     .select(sql<string>`(select session_end(s) from session s where s.id = ${sessionId})`.as('sessionEndsAt'))
     .select(jsonArrayFrom(memberships).as('memberships'))
     .where('id', '=', actor.id)

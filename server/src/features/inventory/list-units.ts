@@ -6,7 +6,7 @@ import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 
 const label = sql`coalesce(serial, lot)`;
-const byExpiry = sql`expiry, ${label}`;
+export const byExpiry = sql`expiry, ${label}`;
 const byLabel = sql`${label}, expiry`;
 
 interface Listing {
@@ -16,7 +16,10 @@ interface Listing {
 }
 
 /** A page of units, where those with no serial are one entry for each lot, warehouse and status. */
-function readEntries(scope: ClientScope, { matching, order, after }: Listing): Promise<Output<'searchInventory'>> {
+export function readEntries(
+  scope: ClientScope,
+  { matching, order, after }: Listing,
+): Promise<Output<'searchInventory'>> {
   const pastCursor = after
     ? sql`where (${order}, id) > (select ${order}, id from stock_item where id = ${after} and client_id = ${scope.client.id})`
     : sql``;

@@ -4,4 +4,4 @@ import { listOrders } from './list-orders';
 export const orderHandlers = { cancelOrder, listOrders };
 export { cancelOrders } from './cancel-order';
 export { moveOrders } from './move-orders';
-export { afterLeadTime, orderRestock, placeOrder } from './place-order';
+export { afterLeadTime, orderForShelf, orderRestock, placeOrder } from './place-order';

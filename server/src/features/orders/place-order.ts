@@ -1,24 +1,43 @@
+import { randomUUID } from 'node:crypto';
 import { plusDays, type Day } from '@iol/domain';
-import type { InsertObject } from 'kysely';
+import { sql, type InsertObject, type InsertQueryBuilder, type InsertResult } from 'kysely';
 import { defaultAddressOf, productOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
-import { mailNewOrder } from './mail-new-order';
+import { mailNewOrders } from './mail-new-orders';
 
-type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'clientId' | 'createdAt'>;
+type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'id' | 'clientId' | 'createdAt'> & { id?: string };
 
 export const afterLeadTime = ({ today, settings }: ClientScope): Day => plusDays(today, settings.RESTOCK_LEAD_DAYS);
 
 /** Every order is made here. */
-export async function placeOrder(scope: ClientScope, order: NewOrder): Promise<{ id: string }> {
-  const { id, ...placed } = await scope.db
-    .insertInto('lensOrder')
-    .values({ ...order, clientId: scope.client.id, createdAt: scope.now })
-    .returning(['id', 'number', 'qty', 'deliveryDate', 'address'])
+async function place(scope: ClientScope, insert: InsertQueryBuilder<DB, 'lensOrder', InsertResult>): Promise<void> {
+  const placed = await insert
+    .returning(['number', 'qty', 'deliveryDate', 'address'])
     .returning([productOf('productId').as('product'), productOf('injectorProductId').as('injector')])
-    .executeTakeFirstOrThrow();
-  await mailNewOrder(scope, placed);
+    .execute();
+  await mailNewOrders(scope, placed);
+}
+
+export async function placeOrder(
+  scope: ClientScope,
+  { id = randomUUID(), ...order }: NewOrder,
+): Promise<{ id: string }> {
+  const { db, client, now } = scope;
+  await place(scope, db.insertInto('lensOrder').values({ ...order, id, clientId: client.id, createdAt: now }));
   return { id };
+}
+
+/** Any number of restocks, in one statement and one mail. The client is locked, so that its addresses hold still. */
+export function orderForShelf(scope: ClientScope, lines: { productId: string; qty: number }[]): Promise<void> {
+  const { db, client, now } = scope;
+  const insert = db
+    .insertInto('lensOrder')
+    .columns(['productId', 'qty', 'clientId', 'createdAt', 'origin', 'deliveryDate', 'address']);
+  const rows = sql`
+    select line.*, ${client.id}, ${now}, 'restock', ${afterLeadTime(scope)}, ${defaultAddressOf(client.id, 'shipping')}
+    from unnest(${lines.map(({ productId }) => productId)}::uuid[], ${lines.map(({ qty }) => qty)}::int[]) line`;
+  return place(scope, insert.expression(rows));
 }
 
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */

@@ -1,7 +1,6 @@
 import type { RepWarehouse } from '@iol/contract';
 import { permissions } from '@iol/domain';
-import { sql } from 'kysely';
-import { anyOf } from '../../db/fragments';
+import { grants } from '../../db/fragments';
 import type { Answer } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
 
@@ -13,8 +12,7 @@ export function findRepWarehouses({ db, actor }: ClientScope): Promise<RepWareho
     .innerJoin('warehouse', 'warehouse.clientId', 'client.id')
     .select(['warehouse.id', 'warehouse.name', 'client.id as clientId', 'client.name as clientName'])
     .where('membership.userId', '=', actor.id)
-    .where('membership.role', '=', anyOf(permissions.repStock.roles))
-    .where(sql<boolean>`client.modules && ${permissions.repStock.modules}`)
+    .where(grants(permissions.repStock))
     .orderBy('client.name')
     .orderBy('warehouse.name')
     .execute();

@@ -12,3 +12,4 @@ export const returnHandlers = {
   withdrawReturn,
 };
 export { closeReturnLines, type ClosedUnit } from './close-return-lines';
+export { openReturn } from './request-return';

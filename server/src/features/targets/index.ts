@@ -1,1 +1,6 @@
-export const targetHandlers = {};
+import { listPowerLevels } from './list-power-levels';
+import { orderMissing } from './order-missing';
+import { setTargets } from './set-targets';
+
+export const targetHandlers = { listPowerLevels, orderMissing, setTargets };
+export { unitsShort } from './supply';

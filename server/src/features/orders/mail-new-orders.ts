@@ -6,11 +6,13 @@ import type { ClientScope } from '../../scope';
 const strings = translations({
   es: {
     subject: (client: string, number: number) => `${client}: nuevo pedido n.º ${number}`,
+    subjectOfMany: (client: string, count: number) => `${client}: ${count} pedidos nuevos`,
     due: (day: string) => `Entrega solicitada: ${day}`,
     noAddress: 'El pedido espera a que el centro añada una dirección de entrega.',
   },
   pt: {
     subject: (client, number) => `${client}: nova encomenda n.º ${number}`,
+    subjectOfMany: (client, count) => `${client}: ${count} novas encomendas`,
     due: (day) => `Entrega pedida: ${day}`,
     noAddress: 'A encomenda aguarda que a instituição adicione uma morada de entrega.',
   },
@@ -18,14 +20,20 @@ const strings = translations({
 
 type News = Pick<Order, 'number' | 'product' | 'injector' | 'qty' | 'deliveryDate' | 'address'>;
 
-export function mailNewOrder(scope: ClientScope, order: News): Promise<void> {
-  const goods = [order.product, order.injector].flatMap((each) =>
-    each ? `${order.qty} × ${describeProduct(each)}` : [],
+/** One mail for orders that share their delivery. */
+export async function mailNewOrders(scope: ClientScope, orders: News[]): Promise<void> {
+  const [order, another] = orders;
+  if (!order) return;
+  const goods = orders.flatMap(({ product, injector, qty }) =>
+    [product, injector].flatMap((each) => (each ? `${qty} × ${describeProduct(each)}` : [])),
   );
-  return mailSpecialist(scope, scope.client.id, ({ language, clientName }) => {
+  await mailSpecialist(scope, scope.client.id, ({ language, clientName }) => {
     const t = strings[language];
     const delivery = order.address ? t.due(formatDay(order.deliveryDate)) : t.noAddress;
     const text = [goods.join('\n'), delivery, `${scope.settings.PUBLIC_URL}/admin/orders`].join('\n\n');
-    return { subject: t.subject(clientName, order.number), text };
+    return {
+      subject: another ? t.subjectOfMany(clientName, orders.length) : t.subject(clientName, order.number),
+      text,
+    };
   });
 }
