@@ -1,5 +1,6 @@
 import { accountHandlers } from '../features/account';
 import { addressHandlers } from '../features/addresses';
+import { auditDaily } from '../features/audit';
 import { catalogueHandlers } from '../features/catalogue';
 import { clientHandlers } from '../features/clients';
 import { tokenHandlers } from '../features/tokens';
@@ -80,5 +81,6 @@ export const handlers: Handlers = {
 
 export const scheduledJobs: Record<string, ScheduledJob> = {
   mailExpiring,
+  auditDaily,
   purgeExpired,
 };
