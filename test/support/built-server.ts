@@ -4,10 +4,8 @@ import { scripts } from '../../package.json';
 import { eventually } from './eventually';
 import { surround } from './server';
 
-/** Runs what `npm run <script>` runs, with no npm in between, which could not pass SIGKILL on. */
-export function launch(script, words = [], { environment, cwd } = {}) {
-  const nodeArguments = scripts[script].replace(/^(exec )?node /, '').split(' ');
-  const child = spawn(process.execPath, [...nodeArguments, ...words], { cwd, env: { ...process.env, ...environment } });
+export function launchNode(nodeArguments, { environment, cwd } = {}) {
+  const child = spawn(process.execPath, nodeArguments, { cwd, env: { ...process.env, ...environment } });
   const program = { output: '', errors: '' };
   child.stdout.on('data', (chunk) => (program.output += chunk));
   child.stderr.on('data', (chunk) => (program.errors += chunk));
@@ -19,26 +17,30 @@ export function launch(script, words = [], { environment, cwd } = {}) {
   return program;
 }
 
+/** Runs what `npm run <script>` runs, with no npm in between, which could not pass SIGKILL on. */
+export const launch = (script, words = [], options = {}) =>
+  launchNode([...scripts[script].replace(/^(exec )?node /, '').split(' '), ...words], options);
+
 /**
  * The production build as real processes, on a database that is empty and unmigrated until one of them runs.
  * It needs the build, which only the tests in test/acceptance are sure to have.
  */
-export function builtServerForFile() {
+export function builtServerForFile({ template = 'template0', run = launch } = {}) {
   const server = {};
   const started = [];
   let clearUp;
-  beforeAll(async () => (clearUp = await surround(server, 'template0')));
+  beforeAll(async () => (clearUp = await surround(server, template)));
   afterAll(async () => {
     await Promise.all(started.map((program) => program.stop('SIGKILL')));
     await clearUp();
   });
 
-  server.admin = (...words) => launch('admin', words, server).ended;
+  server.admin = (...words) => run('admin', words, server).ended;
 
   /** Gives the process once it listens, or has ended. With another `PORT`, several can serve the one database. */
   server.start = async (settings) => {
     const environment = { ...server.environment, PORT: new URL(server.url).port, LOG_LEVEL: 'info', ...settings };
-    const program = launch('start', [], { environment });
+    const program = run('start', [], { environment });
     started.push(program);
     await eventually(() => program.output.includes('Server listening') || 'code' in program);
     return program;
