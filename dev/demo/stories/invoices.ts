@@ -1,5 +1,5 @@
 import { issuedInvoiceShape } from '@iol/contract';
-import { dayIn, describeProduct, plusDays, type IssuedInvoice } from '@iol/domain';
+import { dayIn, describeProduct, plusDays, plusMonths, type Day, type IssuedInvoice } from '@iol/domain';
 import { productOf } from '../../../server/src/db/fragments';
 import { storeInvoices } from '../../../server/src/features/invoices';
 import { asSupplier } from '../../../server/src/jobs/as-supplier';
@@ -91,7 +91,15 @@ async function historyOf(demo: Demo, account: Account): Promise<IssuedInvoice[]>
   return history;
 }
 
+/** The notes that are still to be billed are left for the visitor to number. */
+async function numberInvoicedNotes(demo: Demo, month: Day): Promise<void> {
+  const manager = await demo.as('manager', 'NORTE');
+  const { idsWithoutOrder: noteIds } = await manager.call('listDeliveryNotes', { month, state: 'invoiced' });
+  if (noteIds.length > 0) await manager.call('setPurchaseOrder', { noteIds, purchaseOrder: `PC-${month.slice(0, 7)}` });
+}
+
 export async function invoiceStory(demo: Demo): Promise<void> {
   const histories = await Promise.all(accounts.map((account) => historyOf(demo, account)));
   present((await asSupplier(demo.runtime, (scope) => storeInvoices(scope, histories.flat()))).ok);
+  await Promise.all([-1, 0].map((months) => numberInvoicedNotes(demo, plusMonths(demo.today('NORTE'), months))));
 }
