@@ -21,8 +21,9 @@ export function createServer(ports: Ports, settings: Settings): { http: FastifyI
   serveAppAssociations(http, settings);
 
   let stopJobs: (() => Promise<void>) | undefined;
-  http.addHook('onReady', async () => {
-    stopJobs = await runJobs(runtime, scheduledJobs);
+  http.addHook('onReady', (done) => {
+    stopJobs = runJobs(runtime, scheduledJobs);
+    done();
   });
   http.addHook('onClose', async () => {
     await stopJobs?.();
