@@ -6,7 +6,7 @@ test.each(unitStatuses)('a unit that is %s is accounted for exactly once', (stat
 });
 
 test('codes are pasted as a column, a row or a list', () => {
-  expect(splitCodes(' A1\r\nB-2\tC/3; D4,A1\n\n')).toEqual(['A1', 'B-2', 'C/3', 'D4']);
+  expect(splitCodes(' A1\r\nB-2\tC/3; D 4,A1\n\n')).toEqual(['A1', 'B-2', 'C/3', 'D 4']);
   expect(splitCodes(' \n')).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { formatDay, plusDays, type Day } from './dates';
 import { counted, translations, type Language } from './language';
+import { describeProduct, type Optics } from './product';
 import { shelfStatuses, unitStatuses, type UnitStatus } from './stock/unit';
 
 /** How many of a recall's units are in each status. */
@@ -31,8 +32,10 @@ const BANNER_DAYS = 30;
 export const needsBanner = ({ tally, changedAt }: { tally: RecallTally; changedAt: string }, today: Day): boolean =>
   hasUnitsToPull(tally) || changedAt >= plusDays(today, -BANNER_DAYS);
 
-/** A pasted column, row or list of lots or serials. GS1 allows no space in either. */
-export const splitCodes = (pasted: string): string[] => [...new Set(pasted.match(/[^\s,;]+/g))];
+/** A pasted column, row or list of lots or serials. An imported lot may hold a space. */
+export const splitCodes = (pasted: string): string[] => [
+  ...new Set(pasted.split(/[\n\t,;]/).flatMap((code) => code.trim() || [])),
+];
 
 export const recallWords = translations({
   es: {
@@ -82,7 +85,7 @@ export const describeTally = (tally: RecallTally, language: Language): string[] 
     .map((stage) => `${recallWords[language].stage[stage]}: ${countRecalled(tally, stage)}`);
 
 interface RecallCriteria {
-  models: string[];
+  products: Optics[];
   lots: string[];
   serialCount: number;
   expiryFrom: Day | null;
@@ -96,8 +99,8 @@ const firstOf = (names: string[]): string =>
 export function describeRecall(recall: RecallCriteria, language: Language): string {
   const t = recallWords[language];
   const parts = [
-    firstOf(recall.models),
-    recall.lots.length > 0 && `${t.lots}: ${firstOf(recall.lots)}`,
+    firstOf(recall.products.map(describeProduct)),
+    recall.lots.length > 0 && `${t.lots}: ${firstOf(recall.lots).toUpperCase()}`,
     recall.serialCount > 0 && t.serials(recall.serialCount),
     recall.expiryFrom && `${t.expiryFrom} ${formatDay(recall.expiryFrom)}`,
     recall.expiryTo && `${t.expiryTo} ${formatDay(recall.expiryTo)}`,

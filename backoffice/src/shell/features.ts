@@ -23,6 +23,7 @@ export const features: Feature[] = [
   losses,
   billing,
   stock,
+  recalls,
   clients,
   users,
   products,
@@ -31,5 +32,4 @@ export const features: Feature[] = [
   changeLog,
   tokens,
   reports,
-  recalls,
 ];

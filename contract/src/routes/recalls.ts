@@ -35,6 +35,8 @@ export const recallInput = z
   );
 export type RecallInput = z.infer<typeof recallInput>;
 
+const optics = productShape.pick({ model: true, dioptre: true, cylinder: true });
+
 export const oneRecall = z.object({ id: idOf('recall') });
 
 export const recallTally = z.partialRecord(z.enum(unitStatuses), z.int());
@@ -43,7 +45,7 @@ export const recallShape = z.object({
   id: z.guid(),
   reference: z.string(),
   instruction: z.string().nullable(),
-  models: z.array(z.string()),
+  products: z.array(optics).describe('A whole model comes once, with no power'),
   lots: z.array(z.string()),
   serialCount: z.int(),
   expiryFrom: day.nullable(),
@@ -133,7 +135,7 @@ export const recallRoutes = defineRoutes({
     summary: 'Every product, retired ones too, by model and power',
     access: 'supplier',
     input: nothing,
-    output: z.object({ items: z.array(productShape.pick({ gtin: true, model: true, dioptre: true, cylinder: true })) }),
+    output: z.object({ items: z.array(optics.extend({ gtin: z.string() })) }),
   },
   getRecall: {
     method: 'GET',

@@ -1,11 +1,11 @@
 import { recallInput, type Output } from '@iol/contract';
-import { recallWords, splitCodes } from '@iol/domain';
-import { Alert, SimpleGrid, Text, Textarea, TextInput } from '@mantine/core';
+import { recallWords, splitCodes, unitWords } from '@iol/domain';
+import { Alert, Group, Input, SimpleGrid, Text, Textarea, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useRead, useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { FormDialog, useForm } from '../../ui';
+import { FormDialog, PeriodInputs, useForm } from '../../ui';
 import { ProductPicker } from './product-picker';
 import { ReachSummary } from './reach-summary';
 import { strings } from './strings';
@@ -38,15 +38,11 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
       onChange={({ target }) => form.setFieldValue(field, splitCodes(target.value))}
     />
   );
-  const date = (field: 'expiryFrom' | 'expiryTo'): ReactNode => (
-    <TextInput
-      type="date"
-      label={words[field]}
-      defaultValue={recall?.[field] ?? ''}
-      error={form.errors[field]}
-      onChange={({ target }) => form.setFieldValue(field, target.value || null)}
-    />
-  );
+  const expiry = { from: form.values.expiryFrom ?? undefined, to: form.values.expiryTo ?? undefined };
+  const changeExpiry = (change: Partial<typeof expiry>): void => {
+    const { from, to } = { ...expiry, ...change };
+    form.setValues({ expiryFrom: from, expiryTo: to });
+  };
 
   return (
     <FormDialog
@@ -58,10 +54,17 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
       onSubmit={submit}
       onClose={onClose}
     >
-      <TextInput data-autofocus label={t.reference} {...form.getInputProps('reference')} />
       <Text size="sm" c="dimmed">
         {t.criteriaHint}
       </Text>
+      <SimpleGrid cols={2}>
+        <TextInput data-autofocus label={t.reference} {...form.getInputProps('reference')} />
+        <Input.Wrapper labelElement="div" label={useStrings(unitWords).expiry}>
+          <Group grow gap="xs">
+            <PeriodInputs value={expiry} onChange={changeExpiry} />
+          </Group>
+        </Input.Wrapper>
+      </SimpleGrid>
       <ProductPicker
         gtins={form.values.gtins}
         error={form.errors.gtins}
@@ -70,8 +73,6 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
       <SimpleGrid cols={2}>
         {codes('lots', words.lots)}
         {codes('serials', t.serials)}
-        {date('expiryFrom')}
-        {date('expiryTo')}
       </SimpleGrid>
       <Textarea rows={2} label={t.instruction} {...form.getInputProps('instruction')} />
       {preview.data && (

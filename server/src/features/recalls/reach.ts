@@ -4,11 +4,17 @@ import type { Scope } from '../../scope';
 
 /** A table of what a recall covers: units in every status, and reported implants that have no unit. */
 export function reachOf(recallId: string | Expression<unknown>, clientId?: string): RawBuilder<unknown> {
+  // Across clients, one pass over a list is cheaper than a look-up for each of a model's units.
+  const mayBeListed = (field: 'lot' | 'serial'): RawBuilder<boolean> => {
+    const list = sql`(select value from recall_term where recall_id = ${recallId} and field = ${sql.lit(field)})`;
+    return sql`(not exists ${list} or (upper(${sql.ref(field)} collate "default") collate "C" in ${list}) is not false)`;
+  };
+  const candidates = clientId ? sql`client_id = ${clientId}` : sql`${mayBeListed('lot')} and ${mayBeListed('serial')}`;
   const covered = (table: string): RawBuilder<unknown> => sql`
     device.id, client_id, product_id, serial collate "C" as serial, lot collate "C" as lot, expiry,
       is_by_lot and lot is null as lot_unknown
     from ${sql.table(table)} device, recalls_covering(product_id, lot, serial, expiry) covering
-    where covering.id = ${recallId} ${clientId ? sql`and client_id = ${clientId}` : sql``}
+    where covering.id = ${recallId} and ${candidates}
       and product_id = any(array(select unnest(product_ids) from recall named where named.id = ${recallId}))`;
   return sql`(
     select status, warehouse_id, false as reported, ${covered('stock_item')}

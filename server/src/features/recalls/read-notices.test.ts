@@ -1,4 +1,4 @@
-import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
+import { buildAdministrator, buildClinic, buildProduct } from '../../../../test/support/clinic';
 import { serverForFile } from '../../../../test/support/server';
 import { addMember, stockMany } from '../../../../test/support/shelf';
 
@@ -86,4 +86,14 @@ test('the supplier pages through every unit, and finds those of unknown lot', as
   expect((await admin.call('listRecallUnits', { id, only: 'lot_unknown' })).items).toMatchObject([{ serial: 'S0' }]);
   expect((await admin.call('getRecall', { id })).clients).toMatchObject([{ tally: { in_stock: 60 }, lotUnknown: 1 }]);
   expect(await admin.call('countRecalledStock')).toEqual({ count: count + 60 });
+});
+
+test('a recall names a model alone only when it covers every power', async () => {
+  const powers = await Promise.all(
+    ['20.00', '21.00'].map((dioptre) => buildProduct(server, { model: 'Duo', dioptre })),
+  );
+  const namedBy = async (gtins) => (await clinic.nurse.call('getRecallNotice', await recall({}, { gtins }))).products;
+
+  expect(await namedBy([powers[0].gtin])).toMatchObject([{ model: 'Duo', dioptre: '20.00' }]);
+  expect(await namedBy(powers.map(({ gtin }) => gtin))).toMatchObject([{ model: 'Duo', dioptre: null }]);
 });

@@ -1,15 +1,23 @@
 import type { Recall } from '@iol/contract';
-import { shelfStatuses } from '@iol/domain';
+import { shelfStatuses, type Optics } from '@iol/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { isRecalled } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type Scope } from '../../scope';
 import { hasStatus } from '../stock';
-import { readReachedClients } from './reach';
+import { reachOf, readReachedClients } from './reach';
 
 const itsProducts = sql`product where product.id in (select unnest(product_ids))`;
+
+const modelsAndProducts = sql<Optics[]>`to_json(array(
+  select json_build_object('model', model, 'dioptre', dioptre::text, 'cylinder', cylinder::text) from (
+    select distinct model, case when not whole then dioptre end as dioptre, case when not whole then cylinder end as cylinder
+    from (
+      select *, bool_and(id in (select unnest(product_ids))) over (partition by model) as whole
+      from product where model in (select model from ${itsProducts})
+    ) sibling where id in (select unnest(product_ids))
+  ) named order by model, named.dioptre, named.cylinder))`;
 
 export const selectRecalls = ({ db }: Scope): SelectQueryBuilder<DB, 'recall', Recall> =>
   db
@@ -17,7 +25,7 @@ export const selectRecalls = ({ db }: Scope): SelectQueryBuilder<DB, 'recall', R
     .select(['id', 'reference', 'instruction', 'expiryFrom', 'expiryTo', 'openedAt', 'liftedAt'])
     .select([
       sql<string>`coalesce(amended_at, opened_at)`.as('changedAt'),
-      sql<string[]>`array(select distinct model from ${itsProducts} order by model)`.as('models'),
+      modelsAndProducts.as('products'),
       sql<string[]>`coalesce(lots, '{}')`.as('lots'),
       sql<number>`coalesce(cardinality(serials), 0)`.as('serialCount'),
     ]);
@@ -40,11 +48,10 @@ export async function getRecall(scope: Scope, { id }: Given<'getRecall'>): Answe
 
 export async function countRecalledStock({ db }: Scope): Answer<'countRecalledStock'> {
   const counted = db
-    .selectFrom('stockItem as unit')
-    .select(sql<number>`count(*)::int`.as('count'))
-    .where(sql<boolean>`product_id = any(array(select unnest(product_ids) from recall where lifted_at is null))`)
-    .where(hasStatus([...shelfStatuses, 'in_transit']))
-    .where(isRecalled('unit'));
+    .selectFrom(['recall', sql`lateral ${reachOf(sql.ref('recall.id'))}`.as('unit')])
+    .select(sql<number>`count(distinct unit.id)::int`.as('count'))
+    .where('liftedAt', 'is', null)
+    .where(hasStatus([...shelfStatuses, 'in_transit']));
   return accept(await counted.executeTakeFirstOrThrow());
 }
 
