@@ -161,7 +161,7 @@ async function reportAndSettle(surgery, expired) {
 const statusesOf = async (units) => [...new Set(await Promise.all(units.map(clinic.statusOf)))];
 const serialsOf = (units) => units.map(({ serial }) => serial).sort();
 
-test('a morning with every mishap ends with stock, notes, orders and implants right', async () => {
+test('a morning with every mishap ends with stock, notes, orders and register right', async () => {
   clinic = await buildClinic(server, { autoRestock: true });
   const list = {
     backup: await book('08:00', 'P-801', '20.00'),
@@ -226,6 +226,16 @@ test('a morning with every mishap ends with stock, notes, orders and implants ri
   const restocks = (await restocksOf(clinic)).filter(({ status }) => status === 'submitted');
   expect(restocks.map(({ product }) => product.id).sort()).toEqual(
     [...used, list.dropped.lens].map(({ productId }) => productId).sort(),
+  );
+
+  const register = (await clinic.nurse.call('searchRegister')).items.toReversed();
+  const stateOf = (lens, status) => (lens === units.expired ? 'reported' : status.replace('live', 'implanted'));
+  expect(register).toMatchObject(
+    expected.map(([{ patientRef, eye }, lens, status]) => ({
+      surgery: { patientRef, eye },
+      lens: { serial: lens.serial },
+      state: stateOf(lens, status),
+    })),
   );
 
   await page.goto('/');

@@ -1,5 +1,6 @@
-import { translations, type Language } from '../language';
+import type { Language } from '../language';
 import { describeProduct, type Product, type ProductKind } from '../product';
+import { registerWords } from '../register';
 import { nameUnit } from '../stock/unit-words';
 import { checkImplant, checkLens, type ImplantToCheck, type Theatre } from './check-implant';
 import type { OverridableReason, Reason } from './verdict';
@@ -25,11 +26,6 @@ export function findFailedCheck(implant: ImplantToCheck, theatre: Theatre): Fail
   return { reason, about: isAboutLens ? 'lens' : 'injector', overridden };
 }
 
-const strings = translations({
-  es: { unknownLens: 'Lente sin identificar' },
-  pt: { unknownLens: 'Lente por identificar' },
-});
-
 interface PartlyKnownLens {
   product: Product | null;
   gtin: string | null;
@@ -42,7 +38,7 @@ export function describeKnownLens(lens: PartlyKnownLens, language: Language): { 
   const { product, gtin, serial, lot } = lens;
   const parts = [!product && gtin && `GTIN ${gtin}`, (serial ?? lot) && nameUnit(lens, language)];
   return {
-    title: product ? describeProduct(product) : strings[language].unknownLens,
+    title: product ? describeProduct(product) : registerWords[language].unknownLens,
     label: parts.filter(Boolean).join(' · '),
   };
 }

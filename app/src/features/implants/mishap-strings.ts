@@ -12,7 +12,7 @@ export const mishapStrings = translations({
     report: 'Ya está implantada: notificar',
     reportTitle: 'Notificar implante',
     reportReason: '¿Qué ha pasado?',
-    reportHint: 'El proveedor no verá este texto, el código leído ni el paciente.',
+    reportHint: 'El proveedor no verá este texto ni el código de paciente.',
     reportResult:
       'Notifíquelo solo si la lente ya está en el ojo. Entra en el registro de implantes y la cirugía se cierra. El albarán, si procede, lo emitirá el proveedor.',
     move: 'Mover implante',
@@ -37,7 +37,7 @@ export const mishapStrings = translations({
     report: 'Já está implantada: comunicar',
     reportTitle: 'Comunicar implante',
     reportReason: 'O que aconteceu?',
-    reportHint: 'O fornecedor não vê este texto, o código lido nem o doente.',
+    reportHint: 'O fornecedor não vê este texto nem o código do doente.',
     reportResult:
       'Comunique apenas se a lente já estiver no olho. Entra no registo de implantes e a cirurgia é encerrada. O registo de consumo, se for devido, é emitido pelo fornecedor.',
     move: 'Mover implante',

@@ -30,6 +30,8 @@ export async function getDeliveryNote(scope: ClientScope, { id }: Given<'getDeli
         .select('text')
         .whereRef('typedReason.implantId', '=', 'implant.id')
         .where('kind', '=', 'override')
+        // A move to the right surgery may have left nothing to override.
+        .where((eb) => eb(eb.fn('cardinality', ['implant.overrides']), '>', 0))
         .orderBy('typedReason.id', 'desc')
         .limit(1)
         .as('overrideReason'),

@@ -27,7 +27,7 @@ test('it keeps its note and restock, frees the lens held for the right surgery, 
 
 test('a lens that differs from the new plan moves only with a reason, given for the plan as it stands', async () => {
   const clinic = await buildClinic(server);
-  const { implant } = await confirmedImplant(clinic);
+  const { implant, note } = await confirmedImplant(clinic);
   const to = await clinic.schedule({
     plan: await buildProduct(server, { model: clinic.lensProduct.model, cylinder: '1.50' }),
   });
@@ -41,6 +41,12 @@ test('a lens that differs from the new plan moves only with a reason, given for 
   await clinic.nurse.call('moveImplant', { ...move, overrideReason });
 
   expect((await usagesOf(clinic, to)).implants).toMatchObject([{ overrides: ['lens_differs'], overrideReason }]);
+
+  await clinic.nurse.call('moveImplant', { id: implant.id, surgeryId: to.id, toSurgeryId: implant.surgeryId });
+  expect(await clinic.nurse.call('getDeliveryNote', { id: note.id })).toMatchObject({
+    overrides: [],
+    overrideReason: null,
+  });
 });
 
 test('two implants change places at once, and both surgeries stay done', async () => {

@@ -4,6 +4,7 @@ import { buildAdministrator, buildClinic } from '../../../../test/support/clinic
 import { confirmedImplant, reportedImplant, usagesOf } from '../../../../test/support/implants';
 import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
+import { newBox, orderLens, ship } from '../../../../test/support/shipments';
 
 const server = serverForFile();
 let clinic, supplier;
@@ -80,6 +81,17 @@ test('a lens that was waiting to be returned leaves its return', async () => {
   expect(await lines.execute()).toEqual([{ outcome: 'withdrawn' }]);
 });
 
+test('an ordered lens that nobody received is delivered by its report', async () => {
+  const box = newBox(clinic);
+  const order = await orderLens(clinic, { surgeryId: (await clinic.schedule()).id });
+  await ship(supplier, clinic, [box], { orderId: order.id });
+
+  await reportedImplant(clinic, box.serial);
+
+  expect(await waiting()).toMatchObject([{ report: { reason: 'not_received' } }]);
+  expect(await clinic.orders()).toMatchObject([{ status: 'delivered' }]);
+});
+
 test("the supplier names a unit from another client's shelf, and simultaneous settlements make one note", async () => {
   const borrowed = await (await buildClinic(server)).stock(clinic.lensProduct);
   const { id, surgery } = await reportedImplant(clinic, writeElementString(borrowed));
@@ -87,6 +99,7 @@ test("the supplier names a unit from another client's shelf, and simultaneous se
 
   expect(await settle()).toBe('report_needs_unit');
   expect(await settle((await clinic.stock(clinic.injectorProduct)).id)).toBe('report_unit_differs');
+  expect(await settle((await clinic.stock()).id)).toBe('report_unit_differs');
   const refusals = await Promise.all([1, 2, 3].map(() => settle(borrowed.id)));
 
   expect(refusals.filter(Boolean)).toEqual(['report_closed', 'report_closed']);

@@ -16,12 +16,16 @@ async function bringToClient(scope: Scope, unit: Unit, clientId: string): Promis
   return true;
 }
 
+/** The supplier may fill in what the box's code left out, but not change what the clinic's register says of it. */
+const contradictsLabel = (unit: Unit, { gtin, serial }: LockedImplant): boolean =>
+  (gtin ?? unit.gtin) !== unit.gtin || (serial ?? unit.serial)?.toUpperCase() !== unit.serial?.toUpperCase();
+
 /** Gives the implant a locked unit that the clinic's scan could not identify. */
 async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKind, unit: Unit): Promise<Outcome<null>> {
   const scannedId = kind === 'lens' ? implant.lensItemId : implant.injectorItemId;
   if (scannedId === unit.id) return accept(null);
-  const isOtherProduct = kind === 'lens' && implant.productId && implant.productId !== unit.product.id;
-  if (scannedId || isOtherProduct || unit.product.kind !== kind) return refuse('report_unit_differs');
+  if (scannedId || (kind === 'lens' && contradictsLabel(unit, implant)) || unit.product.kind !== kind)
+    return refuse('report_unit_differs');
   if (!(await wasNeverImplanted(scope, unit)) || !(await bringToClient(scope, unit, implant.clientId)))
     return refuse('report_unit_taken');
 
@@ -30,7 +34,7 @@ async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKin
     await moveUnits(scope, [{ id: unit.id, status: 'implanted' }], { event: 'explanted', to: 'explanted' });
   await scope.db
     .updateTable('implant')
-    .set(kind === 'lens' ? { ...copyOfLens(unit), lot: unit.lot ?? implant.lot } : { injectorItemId: unit.id })
+    .set(kind === 'lens' ? { ...copyOfLens(unit), lot: implant.lot ?? unit.lot } : { injectorItemId: unit.id })
     .where('id', '=', implant.id)
     .execute();
   return accept(null);
