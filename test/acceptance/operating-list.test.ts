@@ -1,4 +1,5 @@
 import { instantAt, plusDays } from '@iol/domain';
+import { auditLedger } from '../../server/src/features/audit';
 import { browserForFile, button, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic, buildProduct } from '../support/clinic';
 import { restocksOf, usagesOf } from '../support/implants';
@@ -237,6 +238,7 @@ test('a morning with every mishap ends with stock, notes, orders and register ri
       state: stateOf(lens, status),
     })),
   );
+  expect(await auditLedger(server.runtime)).toEqual([]);
 
   await page.goto('/');
   await expect(page).toShow(list.voided.patientRef);

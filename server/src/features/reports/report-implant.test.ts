@@ -5,10 +5,12 @@ import { confirmedImplant, reportedImplant, usagesOf } from '../../../../test/su
 import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
 import { newBox, orderLens, ship } from '../../../../test/support/shipments';
+import { auditLedger } from '../audit';
 
 const server = serverForFile();
 let clinic, supplier;
 beforeEach(async () => ([clinic, supplier] = [await buildClinic(server), await buildAdministrator(server)]));
+afterEach(async () => expect(await auditLedger(server.runtime)).toEqual([]));
 
 const waiting = async () => (await supplier.call('listReports', { clientId: clinic.id })).items;
 const expiredLens = () => clinic.stock(clinic.lensProduct, { expiry: plusDays(clinic.today(), -1) });
