@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import { routes, type Route, type RouteName } from '@iol/contract';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyError, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { refuse, type Runtime } from '../scope';
 import { bugsnagFor } from '../settings';
 import type { Handlers } from './handler';
@@ -30,7 +30,11 @@ export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstanc
   const connectSrc = bugsnag ? ["'self'", new URL(bugsnag.endpoint).origin] : ["'self'"];
   // The barcode decoder is WebAssembly. Upgrading requests would break an installation served over plain HTTP.
   const directives = { scriptSrc: ["'self'", "'wasm-unsafe-eval'"], connectSrc, upgradeInsecureRequests: null };
-  http.register(helmet, { contentSecurityPolicy: { directives } });
+  // Fastify's own plugin for Helmet would work the headers out again for every request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives } });
+  http.addHook('onRequest', (request, reply, next) =>
+    setSecurityHeaders(request.raw, reply.raw, (error) => next(error as Error | undefined)),
+  );
 
   // The route's pattern and not the URL, so that nothing a user typed reaches the log.
   http.addHook('onResponse', ({ log, method, routeOptions, caller }, reply, next) => {

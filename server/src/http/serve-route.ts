@@ -2,6 +2,7 @@ import { isFileOutput, isForSupplier, isWrite, type Access, type Route } from '@
 import { languageOf, type Language } from '@iol/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { logged } from '../change-log/logged';
+import type { Db } from '../db/database';
 import { refuse, type Outcome, type Runtime, type Scope } from '../scope';
 import { enterScope, type Caller } from './enter-scope';
 import type { FileAnswer, PublicScope } from './handler';
@@ -70,17 +71,15 @@ async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequ
 }
 
 function runAs(caller: Caller, runtime: Runtime, route: ServedRoute, reply: FastifyReply): Promise<Outcome<unknown>> {
-  return runtime.database.transact(
-    async (db) => {
-      const scope = await enterScope(runtime, db, route.access as Exclude<Access, 'public'>, caller);
-      if (!scope.ok) return scope;
-      reply.request.language = scope.value.language;
+  async function work(db: Db): Promise<Outcome<unknown>> {
+    const scope = await enterScope(runtime, db, route.access as Exclude<Access, 'public'>, caller);
+    if (!scope.ok) return scope;
+    reply.request.language = scope.value.language;
 
-      const outcome = await runInScope(scope.value, route, reply.request);
-      return outcome.ok && route.longRead ? spool(outcome.value as FileAnswer, reply) : outcome;
-    },
-    (outcome) => outcome.ok,
-  );
+    const outcome = await runInScope(scope.value, route, reply.request);
+    return outcome.ok && route.longRead ? spool(outcome.value as FileAnswer, reply) : outcome;
+  }
+  return isWrite(route) ? runtime.database.transact(work, ({ ok }) => ok) : runtime.database.read(work);
 }
 
 export function serveRoute(api: FastifyInstance, runtime: Runtime, route: ServedRoute): void {

@@ -6,15 +6,12 @@ import { selectUnits } from './select-units';
 /** Locks in id order, so that two commands cannot deadlock. Ids that the caller may not see are left out. */
 export async function lockUnits(scope: Scope, ids: string[]): Promise<Unit[]> {
   if (ids.length === 0) return [];
-  await scope.db
-    .selectFrom('stockItem')
-    .select('id')
-    .where('id', '=', anyOf(ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  // Read apart from the lock: a statement that had to wait would miss a recall opened meanwhile.
-  return selectUnits(scope).where('unit.id', '=', anyOf(ids)).execute();
+  const [, units] = await Promise.all([
+    scope.db.selectFrom('stockItem').select('id').where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute(),
+    // Read apart from the lock: a statement that had to wait would miss a recall opened meanwhile.
+    selectUnits(scope).where('unit.id', '=', anyOf(ids)).execute(),
+  ]);
+  return units;
 }
 
 interface TwinSearch {

@@ -33,19 +33,20 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
 
   const used = injector?.item ? [lens.item, injector.item] : [lens.item];
   const unused = [...locked.values()].filter((unit) => !used.includes(unit));
-  await moveUnits(scope, used, { event: 'implanted', to: 'implanted' });
-  await releaseHolds(scope, unused, surgery.id);
-  await changeSurgery(scope, surgery.id, { status: 'done' });
-
   const override = { refusals: verdict.overridable, reason: input.overrideReason };
-  const implantId = await recordImplant(scope, {
-    surgery,
-    lens: copyOfLens(lens.item),
-    injector: injector?.item,
-    scannedAt: input.scannedAt,
-    override,
-    replaced: replaced?.value,
-  });
+  const [implantId] = await Promise.all([
+    recordImplant(scope, {
+      surgery,
+      lens: copyOfLens(lens.item),
+      injector: injector?.item,
+      scannedAt: input.scannedAt,
+      override,
+      replaced: replaced?.value,
+    }),
+    moveUnits(scope, used, { event: 'implanted', to: 'implanted' }),
+    releaseHolds(scope, unused, surgery.id),
+    changeSurgery(scope, surgery.id, { status: 'done' }),
+  ]);
   if (input.restock ?? scope.client.autoRestock) {
     await orderRestock(scope, {
       implantId,

@@ -6,9 +6,12 @@ import { findSurgery } from './read-surgeries';
 
 /** The first lock of any command on a surgery: units come after it, and the note counter last. */
 export async function lockSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
-  await scope.db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  // Read apart from the lock: a statement that had to wait would still see the old plan.
-  return findSurgery(scope, id);
+  const [, surgery] = await Promise.all([
+    scope.db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate().execute(),
+    // Read apart from the lock: a statement that had to wait would still see the old plan.
+    findSurgery(scope, id),
+  ]);
+  return surgery;
 }
 
 /** Locks a surgery that is still open, and still as the user read it. */
