@@ -11,7 +11,7 @@ export function urlOfDatabase(name: string): string {
   return clusterUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-async function inCluster(statement: string, values: unknown[] = []): Promise<pg.QueryResult> {
+export async function inCluster(statement: string, values: unknown[] = []): Promise<pg.QueryResult> {
   const pool = openPool(clusterUrl(), { max: 1 });
   try {
     return await pool.query(statement, values);
