@@ -1,6 +1,6 @@
 import { countScanShape, type CountSheet } from '@iol/contract';
 import { keyOfBox, lookUpAmong, readLabel, takeScan, type Countable, type CountScan, type Optics } from '@iol/domain';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useToday } from '../../api';
 import { usePorts } from '../../ports';
 import type { CountScans } from './use-count-scans';
@@ -8,6 +8,11 @@ import type { CountScans } from './use-count-scans';
 export type ListedBox = Countable & { product: Optics; qty: number };
 
 const signals = { counted: 'green', repeat: 'amber', unlisted: 'amber', choose: 'red', unreadable: 'red' } as const;
+
+interface Choice {
+  code: string;
+  candidates: ListedBox[];
+}
 
 export interface Counting {
   listed: Map<string, ListedBox>;
@@ -45,7 +50,8 @@ export function useCounting(sheet: CountSheet, { byBox, record }: CountScans): C
   const { listed, expected, lookUp } = useMemo(() => indexSheet(sheet), [sheet]);
   const [repeated, setRepeated] = useState<string>();
   const [unreadable, setUnreadable] = useState(0);
-  const [choices, setChoices] = useState<{ code: string; candidates: ListedBox[] }[]>([]);
+  const [choices, setChoices] = useState<Choice[]>([]);
+  const justAsked = useRef<Choice>(undefined);
   const [isKept, setKept] = useState(true);
 
   const isCounted = (box: string): boolean => Boolean(byBox.get(box)?.qty);
@@ -76,9 +82,16 @@ export function useCounting(sheet: CountSheet, { byBox, record }: CountScans): C
       haptics.signal(signals[taken.outcome]);
       setRepeated(taken.outcome === 'repeat' ? taken.box : undefined);
       if (taken.outcome === 'unreadable') setUnreadable((count) => count + 1);
-      else if (taken.outcome === 'choose')
-        setChoices((waiting) => [...waiting, { code, candidates: taken.candidates }]);
-      else if (taken.outcome !== 'repeat') change({ box: taken.box, code, qty: 1 });
+      if (taken.outcome === 'counted' || taken.outcome === 'unlisted') change({ box: taken.box, code, qty: 1 });
+
+      // A camera may see a box's barcode just before its DataMatrix, which then answers the question.
+      const previous = justAsked.current;
+      if ('box' in taken && previous?.candidates.some((each) => keyOfBox(each) === taken.box)) {
+        setChoices((waiting) => waiting.filter((each) => each !== previous));
+      }
+      const choice = taken.outcome === 'choose' ? { code, candidates: taken.candidates } : undefined;
+      if (choice) setChoices((waiting) => [...waiting, choice]);
+      justAsked.current = choice;
     },
     pick(box) {
       if (box && choices[0]) change({ box: keyOfBox(box), code: choices[0].code, qty: 1 });
