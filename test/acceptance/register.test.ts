@@ -5,7 +5,7 @@ import { browserForFile, button, screenshot, tap } from '../support/browser';
 import { buildClinic } from '../support/clinic';
 import { invoiceOf, publish } from '../support/invoices';
 import { pdfText } from '../support/pdf';
-import { endEntry, registerImplant, reportUnknownLens } from '../support/register';
+import { explantEntry, registerImplant, reportUnknownLens, voidEntry } from '../support/register';
 
 const { server, open } = browserForFile();
 
@@ -17,9 +17,9 @@ async function download(page, name) {
 test('a nurse finds a patient in the register, exports the match and prints its record', async () => {
   const clinic = await buildClinic(server);
   const { lens } = await registerImplant(clinic, { patientRef: 'HC-0418', lens: { lot: 'L2301' } });
-  await endEntry(server, await registerImplant(clinic), 'void');
-  await endEntry(server, await registerImplant(clinic, { eye: 'OS' }), 'explanted');
-  await reportUnknownLens(server, clinic, 'REF9-7788');
+  await voidEntry(clinic, await registerImplant(clinic));
+  await explantEntry(clinic, await registerImplant(clinic, { eye: 'OS' }));
+  await reportUnknownLens(clinic, 'REF9-7788');
   const page = await open(clinic.nurse);
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));
@@ -58,7 +58,7 @@ test('at month end a manager numbers the notes, and goes from one to its invoice
     await registerImplant(clinic),
     await registerImplant(clinic),
   ];
-  await endEntry(server, await registerImplant(clinic), 'void');
+  await voidEntry(clinic, await registerImplant(clinic));
   await publish(server, [invoiceOf(clinic, { number: 'FT 7', notes: [note] })]);
   const page = await open(clinic.manager, { locale: 'pt-PT' });
 

@@ -9,32 +9,13 @@ export async function registerImplant(clinic, { lens: lensLabel, injector: injec
   return { id: note.implantId, lens, injector, surgery, note };
 }
 
-/** Leaves the register's rows as a void or an explant does, without moving stock. */
-export async function endEntry(server, { id }, status) {
-  const endedAt = server.clock.now().toISOString();
-  await server.db
-    .updateTable('implant')
-    .set({ status, endedAt, endedByName: 'Marta Gil' })
-    .where('id', '=', id)
-    .execute();
-  if (status === 'void')
-    await server.db.updateTable('deliveryNote').set({ voidedAt: endedAt }).where('implantId', '=', id).execute();
-}
+export const voidEntry = (clinic, { id, surgery }) =>
+  clinic.manager.call('voidImplant', { id, surgeryId: surgery.id, reason: 'Caja equivocada', lens: 'sealed' });
 
-/** The entry of a reported lens of which only the raw code is known. */
-export async function reportUnknownLens(server, clinic, lensCode) {
-  const surgery = await clinic.schedule();
-  const report = { reportReason: 'unknown_product', reportAbout: 'lens', reportStatus: 'waiting' };
-  const scan = {
-    scannedBy: clinic.nurse.id,
-    scannedByName: clinic.nurse.fullName,
-    implantedAt: server.clock.now().toISOString(),
-  };
-  const { id } = await server.db
-    .insertInto('implant')
-    .values({ clientId: clinic.id, surgeryId: surgery.id, overrides: [], ...scan, ...report })
-    .returning('id')
-    .executeTakeFirst();
-  await server.db.insertInto('reportedScan').values({ implantId: id, clientId: clinic.id, lensCode }).execute();
-  return { id, surgery };
+export const explantEntry = (clinic, { id, surgery }) =>
+  clinic.surgeon.call('explantLens', { id, atSurgeryId: surgery.id, reason: 'Háptico roto' });
+
+export async function reportUnknownLens(clinic, code) {
+  const { id: surgeryId } = await clinic.schedule();
+  return clinic.nurse.call('reportImplant', { surgeryId, lens: { code }, reason: 'Ya implantada', restock: false });
 }

@@ -3,7 +3,7 @@ import { buildAdministrator, buildClinic, buildUser } from '../../../../test/sup
 import { implantedNote, invoiceOf, publish } from '../../../../test/support/invoices';
 import { lostUnit } from '../../../../test/support/losses';
 import { pdfText } from '../../../../test/support/pdf';
-import { endEntry, registerImplant } from '../../../../test/support/register';
+import { registerImplant, voidEntry } from '../../../../test/support/register';
 import { serverForFile } from '../../../../test/support/server';
 
 const server = serverForFile();
@@ -18,7 +18,7 @@ const putOrder = (notes, purchaseOrder) =>
 
 async function voidNote() {
   const implant = await registerImplant(clinic);
-  await endEntry(server, implant, 'void');
+  await voidEntry(clinic, implant);
   return implant.note;
 }
 
@@ -86,7 +86,7 @@ test('a note leads to its invoice and credit note, but not for a nurse', async (
 test("the PDF is in the reader's language, keeps the old names, is marked void and holds no patient data", async () => {
   const implant = await registerImplant(clinic);
   await putOrder([implant.note], 'PC-4');
-  await endEntry(server, implant, 'void');
+  await voidEntry(clinic, implant);
   await server.db.updateTable('client').set({ name: 'Otro nombre' }).where('id', '=', clinic.id).execute();
   const reader = await buildUser(server, [{ clientId: clinic.id, role: 'nurse' }], { locale: 'pt' });
   const text = await pdfText(await reader.call('getDeliveryNotePdf', { id: implant.note.id }));
