@@ -35,3 +35,5 @@ export * from './counts';
 export * from './targets';
 export * from './delivery-notes';
 export * from './register';
+export * from './expiry';
+export * from './visits';

@@ -1,4 +1,5 @@
 import type { Day } from './dates';
+import type { VerdictColour } from './implants/verdict';
 import { canMove } from './stock/transitions';
 import { isExpired, type Unit, type UnitStatus } from './stock/unit';
 
@@ -23,4 +24,10 @@ export function checkTransfer(
   if (!toOtherClient) return null;
   if (unit.recalled) return 'transfer_recalled';
   return isExpired(unit, today) ? 'transfer_expired' : null;
+}
+
+/** Amber is a unit that may move only within its client. */
+export function judgeForTransfer(unit: Unit, today: Day): VerdictColour {
+  if (checkTransfer(unit, { toOtherClient: false, today })) return 'red';
+  return checkTransfer(unit, { toOtherClient: true, today }) ? 'amber' : 'green';
 }

@@ -40,5 +40,3 @@ export function seriesOf<Each extends Optics>(levels: Each[]): PowerSeries<Each>
   }
   return series;
 }
-export * from './expiry';
-export * from './visits';

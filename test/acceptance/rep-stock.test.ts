@@ -22,7 +22,10 @@ test('check 12: a rep of X and Y picks only those, and cannot mark a unit missin
   await tap(page, 'Stock del delegado');
 
   await expect(page).toShow('Clínica Y');
-  expect(await button(page, 'Clínica').allInnerTexts()).toEqual(['Clínica X', 'Clínica Y']);
+  expect((await button(page, 'Clínica').allInnerTexts()).map((text) => text.split('\n')[0])).toEqual([
+    'Clínica X',
+    'Clínica Y',
+  ]);
   await screenshot(page, 'rep-clients');
   for (const row of ['Clínica Y', lens.product.model, '+21,00 D', lens.serial, 'Ajustar']) await tap(page, row);
   await page.getByRole('radio', { name: 'No localizada', exact: true }).click();
@@ -50,7 +53,7 @@ test('a rep transfers part of a lot to another assigned client', async () => {
   for (const row of [
     'Clínica X',
     'Stock do delegado',
-    /^Clínica X$/,
+    'Clínica X',
     x.injectorProduct.model,
     'Lote FAB45',
     'Transferir',

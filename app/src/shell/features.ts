@@ -18,7 +18,6 @@ import { recallNotices } from '../features/recall-notices';
 import { register } from '../features/register';
 import { counts } from '../features/counts';
 import { targets } from '../features/targets';
-import { expiry } from '../features/expiry';
 
 export const features: Feature[] = [
   // Tiles and cards appear on the home screen in this order.
@@ -41,5 +40,4 @@ export const features: Feature[] = [
   register,
   counts,
   targets,
-  expiry,
 ];

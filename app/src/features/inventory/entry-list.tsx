@@ -16,7 +16,7 @@ export function EntryList({ read, whenEmpty, onOpen }: Props): ReactNode {
         items.length === 0 ? (
           whenEmpty
         ) : (
-          <LongList joined items={items} rowHeight={81} read={read}>
+          <LongList joined items={items} rowHeight={101} read={read}>
             {(entry) => <EntryRow standalone entry={entry} onOpen={onOpen} />}
           </LongList>
         )

@@ -25,7 +25,8 @@ export function EntryRow({ entry, standalone, onOpen }: Props): ReactNode {
         <Text variant="strong">{entry.serial ?? lot(entry.lot ?? '')}</Text>
         {entry.serial === null && <Text variant="label">{t.units(entry.qty)}</Text>}
         {standalone && <Text>{describeProduct(entry.product)}</Text>}
-        <Text variant="caption">{standalone ? entry.warehouseName : sayExpiry(formatDay(entry.expiry))}</Text>
+        <Text variant="caption">{sayExpiry(formatDay(entry.expiry))}</Text>
+        {standalone && <Text variant="caption">{entry.warehouseName}</Text>}
       </MarkedLine>
     </Touchable>
   );

@@ -2,10 +2,11 @@ import { permissions, words } from '@iol/domain';
 import Boxes from 'lucide-react-native/icons/boxes';
 import type { Feature } from '../../ui';
 import { useStockSummary } from './use-stock-summary';
+import type { StockView } from './use-stock-views';
 
 declare module '../../ui/navigation' {
   interface Screens {
-    Inventory: undefined;
+    Inventory: { view?: StockView } | undefined;
     Unit: { id: string };
   }
 }
@@ -31,8 +32,10 @@ export const inventory: Feature = {
   },
 };
 
-export { EntryList } from './entry-list';
+export { useMarkBadges } from './marks';
+export { ReturnUnitButton } from './return-unit-button';
 export { StockFinder } from './stock-finder';
-export { StockTree } from './stock-tree';
+export { StockViews } from './stock-views';
 export { UnitCard } from './unit-card';
 export { UnitHistory } from './unit-history';
+export { useStockViews } from './use-stock-views';

@@ -2,26 +2,26 @@ import { countWords } from '@iol/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useRead } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { DocumentIconButton, IconButton, Screen, useAppNavigation } from '../../ui';
+import { DocumentIconButton, IconButton, Screen, useAppNavigation, type ScreenProps } from '../../ui';
 import { IncomingCard } from '../receiving';
 import { StockFinder } from './stock-finder';
-import { StockTree } from './stock-tree';
+import { StockViews } from './stock-views';
 import { strings } from './strings';
+import { useStockViews } from './use-stock-views';
 
-export function InventoryScreen(): ReactNode {
+export function InventoryScreen({ view }: ScreenProps<'Inventory'>): ReactNode {
   const t = useStrings(strings);
   const { counts } = useStrings(countWords);
   const navigation = useAppNavigation();
-  const inventory = useRead('getInventory', {});
+  const views = useStockViews(view);
   const openUnit = (id: string): void => navigation.navigate('Unit', { id });
 
   return (
     <Screen
       fixed
       title={useWords().module.inventory}
-      read={inventory}
+      read={views.reads[views.view]}
       actions={
         <>
           <IconButton icon={ClipboardCheck} label={counts} onPress={() => navigation.navigate('Counts')} />
@@ -31,7 +31,7 @@ export function InventoryScreen(): ReactNode {
     >
       <StockFinder onOpen={openUnit}>
         <IncomingCard />
-        <StockTree inventory={inventory} onOpen={openUnit} />
+        <StockViews {...views} onOpen={openUnit} />
       </StockFinder>
     </Screen>
   );

@@ -1,16 +1,25 @@
-import { markOf, stockMarkWords, type StockMark, type Unit, type UnitStatus } from '@iol/domain';
+import { markOf, stockMarks, stockMarkWords, type StockMark, type Unit, type UnitStatus } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import { Badge, space, type Tone } from '../../ui';
+import { strings } from './strings';
 
-export const markTones: Record<StockMark, Tone> = {
+const markTones: Record<StockMark, Tone> = {
   recalled: 'red',
   expired: 'red',
   pendingReturn: 'neutral',
   expiring: 'amber',
 };
+
+/** A badge for each mark that has units, the gravest first. */
+export function useMarkBadges(counts: Partial<Record<StockMark, number>>): { label: string; tone: Tone }[] {
+  const t = useStrings(strings);
+  return stockMarks
+    .filter((mark) => counts[mark])
+    .map((mark) => ({ label: t.marked[mark](counts[mark] ?? 0), tone: markTones[mark] }));
+}
 
 const statusTones: Partial<Record<UnitStatus, Tone>> = { in_stock: 'green', missing: 'red', damaged: 'red' };
 

@@ -1,4 +1,3 @@
-import { stockMarks } from '@iol/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactNode } from 'react';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n';
 import { Badge, Loaded, space, Spinner, TARGET, Text, Touchable, useColours } from '../../ui';
 import { EntryRow } from './entry-row';
-import { MarkedLine, markTones } from './marks';
+import { MarkedLine, useMarkBadges } from './marks';
 import { strings } from './strings';
 import type { TreeRow } from './tree-rows';
 
@@ -23,9 +22,7 @@ function NodeRow({
   const { label, counts } = node;
   const Chevron = isOpen ? ChevronDown : ChevronRight;
   // The rows under an open node show its marks themselves.
-  const marks = stockMarks
-    .filter((mark) => counts[mark] && !isOpen)
-    .map((mark) => ({ label: t.marked[mark](counts[mark] ?? 0), tone: markTones[mark] }));
+  const marks = useMarkBadges(isOpen ? {} : counts);
 
   return (
     <Touchable

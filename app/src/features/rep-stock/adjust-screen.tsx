@@ -1,4 +1,4 @@
-import { repStockRoutes, type StockEntry } from '@iol/contract';
+import { repStockRoutes, stockLine, type StockEntry } from '@iol/contract';
 import { possibleFindings } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient, useWrite } from '../../api';
@@ -18,9 +18,9 @@ import {
 } from '../../ui';
 import { UnitCard } from '../inventory';
 import { strings } from './strings';
-import { QuantityField, quantityShape, WithUnit } from './unit-form';
+import { QuantityField, WithUnit } from './unit-form';
 
-const shape = repStockRoutes.adjustStock.input.omit({ lines: true }).extend(quantityShape);
+const shape = repStockRoutes.adjustStock.input.omit({ lines: true }).extend({ qty: stockLine.shape.qty });
 
 function AdjustForm({ unit }: { unit: StockEntry }): ReactNode {
   const t = useStrings(strings);

@@ -3,6 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { Feature } from '../../ui';
 import { forAssignedClient, useAssignedSummary } from './assigned-clients';
 import { strings } from './strings';
+import { ChosenClientVisit } from './visit-card';
 
 interface UnitAtClient {
   clientId: string;
@@ -16,6 +17,8 @@ declare module '../../ui/navigation' {
     RepUnit: UnitAtClient;
     AdjustUnit: UnitAtClient;
     TransferUnit: UnitAtClient;
+    RepReturn: UnitAtClient;
+    ScanTransfer: { clientId: string };
   }
 }
 
@@ -48,7 +51,18 @@ export const repStock: Feature = {
       permission,
       load: async () => forAssignedClient((await import('./transfer-screen')).TransferScreen),
     },
+    RepReturn: {
+      path: 'rep-stock/:clientId/units/:id/return',
+      permission,
+      load: async () => forAssignedClient((await import('./rep-return-screen')).RepReturnScreen),
+    },
+    ScanTransfer: {
+      path: 'rep-stock/:clientId/transfer',
+      permission,
+      load: async () => forAssignedClient((await import('./scan-transfer-screen')).ScanTransferScreen),
+    },
   },
+  homeCard: { permission, Component: ChosenClientVisit },
   tile: {
     screen: 'RepStock',
     icon: ClipboardList,
@@ -58,3 +72,4 @@ export const repStock: Feature = {
 };
 
 export { forAssignedClient };
+export { VisitList } from './visit-list';

@@ -1,33 +1,25 @@
 import { describeFailure } from '@iol/contract';
 import { checkAccess, permissions } from '@iol/domain';
-import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
+import { useRead } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { ListCard, ListRow, Screen, Text, useAppNavigation } from '../../ui';
+import { Screen, useAppNavigation } from '../../ui';
 import { useAssignedClients } from './assigned-clients';
 import { strings } from './strings';
+import { VisitCard } from './visit-card';
+import { VisitList } from './visit-list';
 
 export function PickClientScreen(): ReactNode {
-  const t = useStrings(strings);
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const visits = useRead('listVisits', {});
   return (
-    <Screen title={t.title}>
-      <Text variant="label">{t.pickClient}</Text>
-      <ListCard>
-        {useAssignedClients().map(({ clientId, clientName, ...member }) => {
-          const code = checkAccess(permissions.repStock, member);
-          return (
-            <ListRow
-              key={clientId}
-              icon={Hospital}
-              title={clientName}
-              subtitle={code ? describeFailure({ code }, language) : undefined}
-              onPress={code ? undefined : () => navigation.navigate('ClientStock', { clientId })}
-            />
-          );
-        })}
-      </ListCard>
+    <Screen title={useStrings(strings).title} read={visits}>
+      <VisitList read={visits} onPick={(clientId) => navigation.navigate('ClientStock', { clientId })} />
+      {useAssignedClients().map(({ clientId, clientName, ...member }) => {
+        const code = checkAccess(permissions.repStock, member);
+        return code && <VisitCard key={clientId} title={clientName} remark={describeFailure({ code }, language)} />;
+      })}
     </Screen>
   );
 }

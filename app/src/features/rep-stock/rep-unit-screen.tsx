@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useClient, useRead, useToday } from '../../api';
 import { useStrings } from '../../i18n';
 import { Button, Loaded, Screen, useAppNavigation, type ScreenProps } from '../../ui';
-import { UnitCard, UnitHistory } from '../inventory';
+import { ReturnUnitButton, UnitCard, UnitHistory } from '../inventory';
 import { strings } from './strings';
 
 export function RepUnitScreen(params: ScreenProps<'RepUnit'>): ReactNode {
@@ -16,6 +16,7 @@ export function RepUnitScreen(params: ScreenProps<'RepUnit'>): ReactNode {
 
   const footer = read.data && (
     <>
+      <ReturnUnitButton unit={read.data} onPress={() => navigation.navigate('RepReturn', params)} />
       {!checkTransfer(read.data, { toOtherClient: false, today }) && (
         <Button
           look="secondary"

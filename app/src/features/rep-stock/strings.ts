@@ -4,11 +4,13 @@ export const strings = translations({
   es: {
     title: 'Stock del delegado',
     assigned: (count: number) => counted(count, 'centro asignado', 'centros asignados'),
-    pickClient: 'Elija un centro',
-    tree: 'Existencias',
-    missingOrDamaged: 'No localizadas y dañadas',
-    noneMissing: 'No hay unidades no localizadas ni dañadas',
-    noneMissingHint: 'Para registrar una, ábrala en Existencias y pulse «Ajustar».',
+    byNeed: 'Primero, los centros que más necesitan una visita.',
+    nextVisit: 'Próxima visita',
+    short: (count: number) => `${count} bajo el objetivo`,
+    counted(days: number | null): string {
+      if (days === null) return 'Nunca se ha contado';
+      return days === 0 ? 'Contado hoy' : `Contado hace ${counted(days, 'día', 'días')}`;
+    },
     adjust: 'Ajustar',
     finding: 'Resultado del recuento',
     findings: { found: 'Encontrada', missing: 'No localizada', damaged: 'Dañada' },
@@ -24,6 +26,12 @@ export const strings = translations({
     commentHint: 'Lo verán este centro y el proveedor. No escriba datos de pacientes.',
     saveAdjustment: 'Guardar ajuste',
     transfer: 'Traspasar',
+    scanTransfer: 'Traspasar unidades',
+    notTransferable: 'No se puede traspasar',
+    blocked: (count: number) =>
+      `Quite ${counted(count, 'línea que no puede', 'líneas que no pueden')} ir a ese destino.`,
+    remove: (label: string) => `Quitar ${label}`,
+    origin: 'Origen',
     destination: 'Destino',
     noDestination: 'No tiene otro almacén asignado',
     leavesClient: (client: string) => `Dejará de figurar en el inventario de ${client}.`,
@@ -34,11 +42,13 @@ export const strings = translations({
   pt: {
     title: 'Stock do delegado',
     assigned: (count) => counted(count, 'instituição atribuída', 'instituições atribuídas'),
-    pickClient: 'Escolha uma instituição',
-    tree: 'Stock',
-    missingOrDamaged: 'Em falta e danificadas',
-    noneMissing: 'Não há unidades em falta nem danificadas',
-    noneMissingHint: 'Para registar uma, abra-a em Stock e toque em «Acertar».',
+    byNeed: 'Primeiro, as instituições que mais precisam de uma visita.',
+    nextVisit: 'Próxima visita',
+    short: (count) => `${count} abaixo do objetivo`,
+    counted(days) {
+      if (days === null) return 'Nunca foi contado';
+      return days === 0 ? 'Contado hoje' : `Contado há ${counted(days, 'dia', 'dias')}`;
+    },
     adjust: 'Acertar',
     finding: 'Resultado da contagem',
     findings: { found: 'Encontrada', missing: 'Em falta', damaged: 'Danificada' },
@@ -54,6 +64,11 @@ export const strings = translations({
     commentHint: 'Fica visível para esta instituição e o fornecedor. Não escreva dados de doentes.',
     saveAdjustment: 'Guardar acerto',
     transfer: 'Transferir',
+    scanTransfer: 'Transferir unidades',
+    notTransferable: 'Não é possível transferir',
+    blocked: (count) => `Retire ${counted(count, 'linha que não pode', 'linhas que não podem')} ir para esse destino.`,
+    remove: (label) => `Retirar ${label}`,
+    origin: 'Origem',
     destination: 'Destino',
     noDestination: 'Não tem outro armazém atribuído',
     leavesClient: (client) => `Deixa de constar do inventário de ${client}.`,

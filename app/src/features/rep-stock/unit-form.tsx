@@ -1,11 +1,9 @@
-import { stockLine, type StockEntry } from '@iol/contract';
+import type { StockEntry } from '@iol/contract';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { useStrings } from '../../i18n';
 import { Loaded, Screen, Stepper, type Binding } from '../../ui';
 import { strings } from './strings';
-
-export const quantityShape = { qty: stockLine.shape.qty };
 
 /** Only a lot has a quantity to ask for. */
 export function QuantityField({ unit, ...binding }: Binding<number> & { unit: StockEntry }): ReactNode {

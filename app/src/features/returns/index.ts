@@ -1,6 +1,7 @@
 import { permissions, words } from '@iol/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Feature } from '../../ui';
+import type { NewReturnScreen } from './new-return-screen';
 import { useReturnSummary } from './use-return-summary';
 
 declare module '../../ui/navigation' {
@@ -10,6 +11,9 @@ declare module '../../ui/navigation' {
     Return: { id: string };
   }
 }
+
+export const loadNewReturnScreen = async (): Promise<typeof NewReturnScreen> =>
+  (await import('./new-return-screen')).NewReturnScreen;
 
 export const returns: Feature = {
   screens: {
@@ -21,7 +25,7 @@ export const returns: Feature = {
     NewReturn: {
       path: 'returns/new',
       permission: permissions.returns,
-      load: async () => (await import('./new-return-screen')).NewReturnScreen,
+      load: loadNewReturnScreen,
     },
     Return: {
       path: 'returns/:id',

@@ -17,9 +17,14 @@ import { DraftLineCard } from './draft-line-card';
 import { strings } from './strings';
 import { useReturnDraft } from './use-return-draft';
 
-function ReturnForm({ first }: { first?: Unit }): ReactNode {
+interface Ending {
+  /** By default, the new return opens. */
+  onSent?(): void;
+}
+
+function ReturnForm({ first, onSent }: { first?: Unit } & Ending): ReactNode {
   const t = useStrings(strings);
-  const { collector, lines, incomplete, isSending, failure, submit } = useReturnDraft(first);
+  const { collector, lines, incomplete, isSending, failure, submit } = useReturnDraft(first, onSent);
   const hasLines = lines.length > 0;
 
   const footer = (
@@ -44,7 +49,7 @@ function ReturnForm({ first }: { first?: Unit }): ReactNode {
   );
 }
 
-export function NewReturnScreen({ unitId }: ScreenProps<'NewReturn'>): ReactNode {
+export function NewReturnScreen({ unitId, onSent }: ScreenProps<'NewReturn'> & Ending): ReactNode {
   const t = useStrings(strings);
   // The form starts from the server's answer and not the cache's, and no later read may restart it.
   const [first, setFirst] = useState<Unit>();
@@ -52,7 +57,7 @@ export function NewReturnScreen({ unitId }: ScreenProps<'NewReturn'>): ReactNode
   const read = useRead('getUnitToReturn', unitId && !first ? { id: unitId } : null);
   if (!first && read.data && (read.failure || (read.updatedAt ?? '') >= openedAt)) setFirst(read.data.unit);
 
-  if (!unitId || first) return <ReturnForm first={first} />;
+  if (!unitId || first) return <ReturnForm first={first} onSent={onSent} />;
   return (
     <Screen title={t.newReturn}>
       <Loaded read={read}>{() => <Spinner />}</Loaded>

@@ -29,7 +29,7 @@ interface ReturnDraft {
   submit(): Promise<void>;
 }
 
-export function useReturnDraft(first?: CollectedLine['unit']): ReturnDraft {
+export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => void): ReturnDraft {
   const today = useToday();
   const error = fieldErrorsIn(useLanguage());
   const navigation = useAppNavigation();
@@ -63,7 +63,7 @@ export function useReturnDraft(first?: CollectedLine['unit']): ReturnDraft {
     setProblems(new Map());
     if (valid.length < drafts.length) return;
     const result = await write.run({ lines: valid });
-    if (result.ok) return navigation.replace('Return', result.value);
+    if (result.ok) return onSent ? onSent() : navigation.replace('Return', result.value);
 
     const problemAt = (index: number): string | undefined =>
       result.failure?.errors?.find(({ field }) => field === `lines.${index}`)?.message;

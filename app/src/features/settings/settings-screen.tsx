@@ -8,6 +8,7 @@ import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { LanguageSwitch, ListCard, ListRow, Screen, Text, useAppNavigation } from '../../ui';
 import { RecallsLink } from '../recall-notices';
 import { AutoRestock } from './auto-restock';
+import { ExpiryMail } from './expiry-mail';
 import { SignOutButton } from './sign-out-button';
 import { strings } from './strings';
 
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Passkeys')}
         />
       </ListCard>
+      <ExpiryMail />
       <Text variant="strong" role="heading">
         {clientName}
       </Text>

@@ -1,8 +1,10 @@
+import { checkAccess, permissions } from '@iol/domain';
 import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
-import { chooseClient, useAppDispatch, useMe } from '../../api';
+import { chooseClient, useAppDispatch, useMe, useRead } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import { FailureNotice, LanguageSwitch, ListCard, ListRow, Screen } from '../../ui';
+import { VisitList } from '../rep-stock';
 import { SignOutButton } from '../settings';
 import { strings } from './strings';
 
@@ -11,18 +13,30 @@ export function ChooseClientScreen(): ReactNode {
   const words = useWords();
   const dispatch = useAppDispatch();
   const { fullName, memberships } = useMe();
+  const unranked = memberships.filter((member) => checkAccess(permissions.repStock, member));
+  const isRep = unranked.length < memberships.length;
+  const visits = useRead('listVisits', isRep ? {} : null);
+  const choose = (clientId: string): void => void dispatch(chooseClient(clientId));
 
   return (
-    <Screen isRoot overline={fullName} title={t.chooseClient} actions={<LanguageSwitch />} footer={<SignOutButton />}>
+    <Screen
+      isRoot
+      overline={fullName}
+      title={t.chooseClient}
+      read={isRep ? visits : undefined}
+      actions={<LanguageSwitch />}
+      footer={<SignOutButton />}
+    >
       {memberships.length === 0 && <FailureNotice failure={{ code: 'account_not_enabled' }} />}
+      {isRep && <VisitList read={visits} onPick={choose} />}
       <ListCard>
-        {memberships.map(({ clientId, clientName, role }) => (
+        {unranked.map(({ clientId, clientName, role }) => (
           <ListRow
             key={clientId}
             icon={Hospital}
             title={clientName}
             subtitle={words.role[role]}
-            onPress={() => dispatch(chooseClient(clientId))}
+            onPress={() => choose(clientId)}
           />
         ))}
       </ListCard>

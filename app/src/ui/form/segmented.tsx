@@ -1,31 +1,42 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text';
-import { radius, space, TARGET, themed } from '../theme';
+import { radius, space, TARGET, themed, useColours, type Icon } from '../theme';
 import { Touchable } from '../touchable';
 import type { Binding } from './field';
 import type { Option } from './select-field';
 
-type Props<Value> = Binding<NoInfer<Value>> & { /** For screen readers. */ label: string; options: Option<Value>[] };
+type Props<Value> = Binding<NoInfer<Value>> & {
+  /** For screen readers. */ label: string;
+  /** An icon is drawn in place of the label. */
+  options: (Option<Value> & { icon?: Icon })[];
+};
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const colours = useColours();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
+        const ink = isChosen ? 'ink' : 'neutral';
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={isChosen}
+            aria-label={option.icon && option.label}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
             <View style={[styles.thumb, isChosen && styles.chosen]}>
-              <Text variant="label" colour={isChosen ? 'ink' : 'neutral'} centred>
-                {option.label}
-              </Text>
+              {option.icon ? (
+                <option.icon size={20} color={colours[ink]} />
+              ) : (
+                <Text variant="label" colour={ink} centred>
+                  {option.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -40,7 +51,8 @@ const useStyles = themed((colours) => ({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.s,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
     borderRadius: radius.small,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -1,3 +1,0 @@
-import type { Feature } from '../../ui';
-
-export const expiry: Feature = { screens: {} };

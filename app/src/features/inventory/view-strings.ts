@@ -1,0 +1,36 @@
+import { counted, translations } from '@iol/domain';
+
+export const viewStrings = translations({
+  es: {
+    views: 'Vista',
+    view: { tree: 'Árbol', powers: 'Potencias', expiry: 'Caducidad', missingOrDamaged: 'No localizadas y dañadas' },
+    noneMissing: 'No hay unidades no localizadas ni dañadas',
+    noneMissingHint: 'Aparecen aquí tras una recepción, un recuento o un ajuste del delegado.',
+    expired: 'Caducadas',
+    days: (count: number) => `${count} días`,
+    noneExpired: 'No hay unidades caducadas',
+    noneExpiring: (days: number) => `Nada caduca en ${days} días`,
+    returnThese: (units: string) => `Devolver ${units}`,
+    returnFollows: 'Se pedirá su devolución al proveedor y, mientras tanto, no se podrán implantar.',
+    holdsEnd: 'Si alguna está asignada a una cirugía, dejará de estarlo.',
+    heldStay: (count: number) => `No incluye ${counted(count, 'unidad asignada', 'unidades asignadas')} a cirugías.`,
+    confirmReturn: 'Enviar devolución',
+    returned: (units: string) => `Devolución enviada: ${units}`,
+  },
+  pt: {
+    views: 'Vista',
+    view: { tree: 'Árvore', powers: 'Potências', expiry: 'Validade', missingOrDamaged: 'Em falta e danificadas' },
+    noneMissing: 'Não há unidades em falta nem danificadas',
+    noneMissingHint: 'Aparecem aqui após uma receção, uma contagem ou um acerto do delegado.',
+    expired: 'Expiradas',
+    days: (count) => `${count} dias`,
+    noneExpired: 'Não há unidades fora de validade',
+    noneExpiring: (days) => `Nada expira em ${days} dias`,
+    returnThese: (units) => `Devolver ${units}`,
+    returnFollows: 'A devolução é pedida ao fornecedor e, entretanto, não podem ser implantadas.',
+    holdsEnd: 'Se alguma estiver atribuída a uma cirurgia, deixa de o estar.',
+    heldStay: (count) => `Não inclui ${counted(count, 'unidade atribuída', 'unidades atribuídas')} a cirurgias.`,
+    confirmReturn: 'Enviar devolução',
+    returned: (units) => `Devolução enviada: ${units}`,
+  },
+});
