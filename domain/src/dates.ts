@@ -30,6 +30,17 @@ export function weeksOfMonth(day: Day): (Day | null)[][] {
   );
 }
 
+/** Only a zone's own name, spelt exactly, since PostgreSQL and every phone must know it too. */
+export function isTimeZone(name: string): boolean {
+  try {
+    return (
+      /^[A-Z]/.test(name) && new Intl.DateTimeFormat('en-GB', { timeZone: name }).resolvedOptions().timeZone === name
+    );
+  } catch {
+    return false;
+  }
+}
+
 // The time-zone libraries ask Intl for offsets in ways that Hermes does not answer, so we read the wall clock.
 const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
 

@@ -1,7 +1,6 @@
 import type { BugsnagSettings } from '@iol/contract';
+import { isTimeZone } from '@iol/domain';
 import * as z from 'zod';
-
-const isTimeZone = (name: string): boolean => Intl.supportedValuesOf('timeZone').includes(name);
 
 const fingerprint = z
   .string()

@@ -1,4 +1,4 @@
-import { countries, hasValidPostalCode, modules, sectors } from '@iol/domain';
+import { countries, hasValidPostalCode, modules, sectors, isTimeZone } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
 import { created, email, idOf, nothing, optionalText, text } from '../fields';
@@ -6,7 +6,7 @@ import { defineRefusals, defineRoutes } from '../route';
 import { addressFields, addressRoutes, wrongPostalCode } from './addresses';
 
 const timeZone = text(64).refine(
-  (name) => name === 'UTC' || Intl.supportedValuesOf('timeZone').includes(name),
+  isTimeZone,
   saying({
     es: 'Zona horaria desconocida. Ejemplos: Europe/Madrid, Atlantic/Canary.',
     pt: 'Fuso horário desconhecido. Exemplos: Europe/Lisbon, Atlantic/Azores.',
