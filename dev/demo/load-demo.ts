@@ -62,5 +62,5 @@ export async function keepDemoCurrent(server: RunningServer, clock: MovableClock
   const bookToday = (): Promise<void> =>
     todaysList(demo).catch((err: unknown) => ports.log.warn({ err }, "could not book today's list"));
   await bookToday();
-  setInterval(() => void bookToday(), NEW_DAY_CHECK_MS);
+  setInterval(() => void bookToday(), NEW_DAY_CHECK_MS).unref();
 }
