@@ -43,15 +43,19 @@ create function acting_user() returns uuid language sql stable
 return nullif(current_setting('iol.actor', true), '')::uuid;
 
 -- These run as the owner, so that membership's own policy can use them without recursing.
-create function member_clients() returns uuid[] language plpgsql stable security definer as $$
+create function member_clients() returns uuid[]
+language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
 begin
   return array(select client_id from public.membership where user_id = public.acting_user());
 end $$;
 
-create function staff_clients() returns uuid[] language plpgsql stable security definer as $$
+create function staff_clients() returns uuid[]
+language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
 begin
   return array(select client_id from public.membership where user_id = public.acting_user() and role <> 'rep');
 end $$;
+revoke execute on function member_clients, staff_clients from public;
+grant execute on function member_clients, staff_clients to iol_member;
 
 -- The sub-select makes PostgreSQL call the function once a query, not once a row.
 create procedure tenant_table(name regclass, member_may text, supplier_may text) language plpgsql as $$
@@ -86,12 +90,6 @@ create policy colleague on app_user for select to iol_member
 create policy supplier on app_user to iol_supplier using (true);
 grant select, update (full_name, licence_no, specialty, locale, expiry_mail) on app_user to iol_member;
 grant select, insert, update on app_user to iol_supplier;
-
--- A clinic's records go on naming someone who has left, and whom row security now hides from it.
-create function name_of_user(user_id uuid) returns text language plpgsql stable security definer as $$
-begin
-  return (select full_name from public.app_user where id = user_id);
-end $$;
 
 create type address_kind as enum ('shipping', 'billing');
 

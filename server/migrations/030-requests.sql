@@ -13,7 +13,8 @@ grant select, insert, update (answer) on repeatable_write to iol_member, iol_sup
 
 -- Lets a command queue a job in its own transaction without any right to read the queue.
 -- Retries slow down to one in six hours, so these attempts outlast any outage.
-create function queue_job(task text, payload json) returns void language plpgsql security definer as $$
+create function queue_job(task text, payload json) returns void
+language plpgsql security definer set search_path = pg_catalog, pg_temp as $$
 begin
   perform graphile_worker.add_job(task, payload, max_attempts => 1000);
 end $$;

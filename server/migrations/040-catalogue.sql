@@ -47,13 +47,15 @@ create table recall_term (
 );
 grant select on recall_term to iol_member, iol_supplier;
 
-create function index_recall() returns trigger language plpgsql security definer as $$
+create function index_recall() returns trigger
+language plpgsql security definer set search_path = pg_catalog, pg_temp as $$
 begin
   delete from public.recall_term where recall_id = old.id;
   insert into public.recall_term
     select new.id, 'lot', upper(unnest(new.lots)) union select new.id, 'serial', upper(unnest(new.serials));
   return null;
 end $$;
+revoke execute on function index_recall from public;
 create trigger index_lists after insert or update of lots, serials on recall for each row execute function index_recall();
 
 -- A plan kept from when the table was small would not use its key.

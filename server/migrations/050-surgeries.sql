@@ -18,6 +18,19 @@ create index on surgery (client_id, starts_at);
 -- The supplier's right to update lets it lock a surgery while a delivery fills its plan.
 call tenant_table('surgery', 'select, insert, update', 'select (id, client_id, starts_at, status), update (version)');
 
+-- A surgery goes on naming a surgeon who has left, and whom row security now hides from the clinic.
+create function surgeon_name_of(surgery_id uuid) returns text
+language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
+begin
+  return (
+    select u.full_name from public.surgery s
+    join public.membership m on m.client_id = s.client_id and m.user_id = public.acting_user()
+    join public.app_user u on u.id = s.surgeon_id
+    where s.id = surgery_id);
+end $$;
+revoke execute on function surgeon_name_of from public;
+grant execute on function surgeon_name_of to iol_member;
+
 create table surgery_patient (
   surgery_id uuid primary key,
   client_id uuid not null,

@@ -23,7 +23,8 @@ call tenant_table('loss', 'select', 'select, update (status, delivery_note_id, c
 
 -- Every move of a unit appends an event under the unit's lock, so no way back can leave its loss billed.
 -- Collecting a broken or opened unit does not undo its loss.
-create function follow_losses() returns trigger language plpgsql security definer as $$
+create function follow_losses() returns trigger
+language plpgsql security definer set search_path = pg_catalog, pg_temp as $$
 begin
   with recovered as (
     update public.loss set status = 'recovered', closed_at = new.at, closed_by_name = new.actor_name
@@ -41,6 +42,7 @@ begin
   end if;
   return null;
 end $$;
+revoke execute on function follow_losses from public;
 create trigger follow_losses after insert on stock_event for each row
   when (new.from_status is distinct from new.to_status and new.type <> 'collected' and (
     new.to_status in ('missing', 'damaged', 'wasted') or new.from_status in ('missing', 'damaged', 'wasted', 'returned')

@@ -49,7 +49,7 @@ function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
 }
 
 async function readInFull({ client }: ClientScope, query: SurgeryQuery): Promise<Surgery[]> {
-  const surgeonName = sql<string | null>`name_of_user(surgery.surgeon_id)`;
+  const surgeonName = sql<string | null>`surgeon_name_of(surgery.id)`;
   const rows = await query
     .select(['notes', 'surgeonId', surgeonName.as('surgeonName'), planWithUnits.as('plan')])
     .select([openOrders.as('openOrders'), hasImplant.as('hasImplant')])
