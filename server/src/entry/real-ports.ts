@@ -8,7 +8,7 @@ import { bugsnagFor, type Settings } from '../settings';
 export function realPorts(settings: Settings): Ports {
   const log = jsonLog(settings.LOG_LEVEL);
   return {
-    mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, log),
     files: diskFiles(settings.FILES_DIR),
     clock: { now: () => new Date() },
     log,
