@@ -3,9 +3,9 @@ import * as z from 'zod';
 /** The id of a row in that table. The OpenAPI document shows the table, and the isolation test aims at it. */
 export const idOf = (entity: string): z.ZodGUID => z.guid().toLowerCase().meta({ 'x-entity': entity });
 
-// PostgreSQL cannot store NUL, and no other control character but tab and line ends belongs in typed text.
+// PostgreSQL cannot store NUL or half a surrogate pair, and no control character but tab and line ends belongs in text.
 // eslint-disable-next-line no-control-regex
-const PRINTABLE = /^[^\u0000-\u0008\u000b\u000c\u000e-\u001f]*$/;
+const PRINTABLE = /^[^\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]*$/u;
 
 export const optionalText = (maxLength: number): z.ZodString => z.string().trim().max(maxLength).regex(PRINTABLE);
 export const text = (maxLength: number): z.ZodString => optionalText(maxLength).min(1);
@@ -13,14 +13,14 @@ export const text = (maxLength: number): z.ZodString => optionalText(maxLength).
 const inOurTime = (date: string): boolean => date >= '1970' && date < '2200';
 
 export const day = z.iso.date().refine(inOurTime);
-export const instant = z.iso.datetime({ offset: true }).refine(inOurTime);
+export const instant = z.iso.datetime({ offset: true }).max(35).refine(inOurTime);
 export const decimal = z.string().regex(/^-?\d{1,12}(\.\d{1,8})?$/);
 export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
 
 export const nothing = z.object({});
 export const created = z.object({ id: z.guid() });
 
-export const after = optionalText(100).optional().describe("The previous page's `next`");
+export const after = z.guid().optional().describe("The previous page's `next`");
 
 export const pageOf = <Item extends z.ZodType>(
   item: Item,

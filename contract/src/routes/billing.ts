@@ -1,6 +1,6 @@
 import { noteBillingStates } from '@iol/domain';
 import * as z from 'zod';
-import { created, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import { after, created, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { deviceShape } from '../shapes';
 import { invoiceFilterShape, invoiceHeadingShape, invoiceShape, issuedInvoiceShape } from './invoices';
@@ -11,7 +11,7 @@ const ofClient = { clientId: z.guid(), clientName: z.string() };
 const anInvoice = z.object({ id: idOf('invoice') });
 const listing = z.object({
   clientId: idOf('client').optional(),
-  after: z.guid().optional().describe("The previous page's `next`"),
+  after,
 });
 const { status, type, number } = invoiceFilterShape.shape;
 

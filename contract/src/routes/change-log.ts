@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { after, instant, optionalText, pageOf } from '../fields';
+import { instant, optionalText, pageOf } from '../fields';
 import { defineRoutes } from '../route';
 import { periodFilter } from './exports';
 
@@ -93,12 +93,11 @@ export const changeLogRoutes = defineRoutes({
     input: periodFilter.safeExtend({
       action: optionalText(60).optional(),
       search: optionalText(100).optional().describe("Part of the author's or a subject's name"),
-      after: after.pipe(
-        z
-          .string()
-          .regex(/^\d{1,18}$/)
-          .optional(),
-      ),
+      after: z
+        .string()
+        .regex(/^\d{1,18}$/)
+        .optional()
+        .describe("The previous page's `next`"),
     }),
     output: pageOf(change),
   },

@@ -8,7 +8,7 @@ import {
   type CountScan,
 } from '@iol/domain';
 import * as z from 'zod';
-import { created, idOf, instant, nothing, pageOf, text } from '../fields';
+import { after, created, idOf, instant, nothing, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { productShape, unitShape } from '../shapes';
 import { repStockRoutes } from './rep-stock';
@@ -25,7 +25,7 @@ export const countScanShape = z.object({
     .string()
     .min(1)
     .max(MAX_CODE_LENGTH)
-    .refine((code) => !code.includes('\0')),
+    .regex(/^[^\0\ud800-\udfff]*$/u),
   qty: z.int().min(0).max(MAX_COUNTED_QTY).describe('Zero undoes the scan'),
   changedAt: instant.describe('Of two scans of one box, the later one stands'),
 }) satisfies z.ZodType<CountScan>;
@@ -83,7 +83,7 @@ export const countRoutes = defineRoutes({
     path: '/counts',
     summary: 'Counts, the latest first. The clinic sees the closed ones.',
     access: permissions.inventory,
-    input: z.object({ after: z.guid().optional() }),
+    input: z.object({ after }),
     output: pageOf(countHeading),
   },
   startCount: {

@@ -36,7 +36,10 @@ export const importRoutes = defineRoutes({
     maxBodyBytes: MAX_IMPORT_BYTES,
     input: z.object({
       kind,
-      dryRun: z.stringbool().optional().describe('`true` answers as the import would, and stores nothing'),
+      dryRun: text(10)
+        .pipe(z.stringbool())
+        .optional()
+        .describe('`true` answers as the import would, and stores nothing'),
       client: text(40).optional().describe("The code of an XML invoice's client"),
       run: z.guid().toLowerCase().optional().describe('An id of your choosing, under which to report progress'),
     }),

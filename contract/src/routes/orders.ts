@@ -31,7 +31,7 @@ export const orderRoutes = defineRoutes({
     path: '/orders',
     summary: 'Orders by requested delivery date',
     access: permissions.surgeries,
-    input: calendarRange.safeExtend({ after: after.pipe(z.guid().optional()) }),
+    input: calendarRange.safeExtend({ after }),
     output: pageOf(listedOrder),
   },
   requestLens: {

@@ -46,7 +46,7 @@ export const receivingRoutes = defineRoutes({
     path: '/shipments',
     summary: 'Shipments on their way, newest first',
     access: permissions.inventory,
-    input: z.object({ after: after.pipe(z.guid().optional()) }),
+    input: z.object({ after }),
     output: pageOf(shipmentShape),
   },
   getIncomingShipment: {

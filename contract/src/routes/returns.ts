@@ -1,7 +1,7 @@
 import { needsReasonText, permissions, returnOutcomes, returnReasons, returnStatuses } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { created, idOf, instant, nothing, optionalText, pageOf } from '../fields';
+import { after, created, idOf, instant, nothing, optionalText, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { deviceShape, unitShape } from '../shapes';
 import { MAX_TYPED_REASON_LENGTH } from './implants';
@@ -61,7 +61,7 @@ export const returnRoutes = defineRoutes({
     path: '/returns',
     summary: "Returns with each line's outcome, the newest first",
     access: permissions.returns,
-    input: z.object({ after: z.guid().optional().describe("The previous page's `next`") }),
+    input: z.object({ after }),
     output: pageOf(returnShape),
   },
   countPendingReturns: {

@@ -48,7 +48,7 @@ const receivingDifference = z.object({
   reviewedAt: instant.nullable(),
 });
 
-const listInput = z.object({ clientId: idOf('client').optional(), after: after.pipe(z.guid().optional()) });
+const listInput = z.object({ clientId: idOf('client').optional(), after });
 const search = optionalText(100).optional();
 const anOrder = z.object({ id: idOf('order') });
 const aShipment = z.object({ id: idOf('shipment') });

@@ -1,13 +1,13 @@
 import { stockEventTypes, unitStatuses } from '@iol/domain';
 import * as z from 'zod';
-import { day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import { after, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { unitShape } from '../shapes';
 
 /** The input of a list that spans clients. */
 export const acrossClients = z.object({
   clientId: idOf('client').optional(),
-  after: z.guid().optional().describe("The previous page's `next`"),
+  after,
 });
 export const ofClient = { clientId: z.guid(), clientName: z.string() };
 

@@ -1,6 +1,7 @@
 import { routes } from '@iol/contract';
 import { accountExamples } from './account';
 import { clientExamples } from './clients';
+import { signInExamples } from './sign-in';
 import { tokenExamples } from './tokens';
 import { implantExamples } from './implants';
 import { surgeryExamples } from './surgeries';
@@ -35,6 +36,7 @@ import { expiryExamples } from './expiry';
 const examples = {
   ...accountExamples,
   ...clientExamples,
+  ...signInExamples,
   ...tokenExamples,
   ...implantExamples,
   ...surgeryExamples,
