@@ -1,66 +1,58 @@
 import { randomUUID } from 'node:crypto';
 import { isWrite, routes } from '@iol/contract';
 import { modules, roles } from '@iol/domain';
-import * as z from 'zod';
-import { callerWith } from '../support/caller';
-import { buildAdministrator, buildClinic, buildUser } from '../support/clinic';
-import { serverForFile } from '../support/server';
+import { sql } from 'kysely';
+import { buildClinic, buildUser } from '../support/clinic';
+import { joinEveryClient } from '../support/database-roles';
+import { addMember } from '../support/shelf';
 import { exampleOf } from './examples';
+import { isPdf, textOf } from './file-text';
+import { fieldsOf, valueAt, withValueAt } from './input-fields';
+import { routesWhere, worldForFile } from './world';
 
-const server = serverForFile();
-const world = { server };
+const world = worldForFile();
+const { server } = world;
 
+const isTenantId = ({ 'x-entity': entity }) => entity && !/product|recall/.test(entity);
+
+// A rep moves stock between the clients that they serve.
+const acrossOwnClients = ['listRepWarehouses'];
+
+let clientTables;
 beforeAll(async () => {
-  world.administrator = await buildAdministrator(server);
-  const token = await server.db
-    .insertInto('apiToken')
-    .values({ name: 'ERP', createdAt: 'now' })
-    .returning('id')
-    .executeTakeFirst();
-  world.erp = callerWith(server, server.runtime.tokens.sign({ use: 'api', sub: token.id }));
+  const { rows } = await sql`
+    select table_name from information_schema.columns where table_schema = 'public' and column_name = 'client_id'`.execute(
+    server.db,
+  );
+  clientTables = rows.map(({ tableName }) => sql.table(tableName));
 });
 
-/** The paths, in an input, of the ids that belong to one client. */
-function tenantIdPaths(schema, path = []) {
-  if (schema['x-entity']) return /product|recall/.test(schema['x-entity']) ? [] : [path];
-  return [
-    ...(schema.anyOf ?? schema.oneOf ?? []).flatMap((option) => tenantIdPaths(option, path)),
-    ...(schema.items ? tenantIdPaths(schema.items, [...path, 0]) : []),
-    ...Object.entries(schema.properties ?? {}).flatMap(([name, field]) => tenantIdPaths(field, [...path, name])),
-  ];
+async function rowsOf({ id }) {
+  const selects = clientTables.map((table) => sql`select t::text from ${table} t where client_id = ${id}`);
+  return (await sql`${sql.join(selects, sql` union all `)} order by 1`.execute(server.db)).rows;
 }
-
-const valueAt = (input, path) => path.reduce((value, step) => value?.[step], input);
-
-function withValueAt(input, path, value) {
-  const copy = structuredClone(input);
-  valueAt(copy, path.slice(0, -1))[path.at(-1)] = value;
-  return copy;
-}
-
-const routesWhere = (matches) => Object.entries(routes).filter(([, { access }]) => matches(access));
 
 test('only sign-in, the health check, the monitor settings and the API description are public', () => {
-  const publicPaths = routesWhere((access) => access === 'public').map(([, { path }]) => path);
+  const publicPaths = routesWhere(({ access }) => access === 'public').map(([, { path }]) => path);
   expect(publicPaths.filter((path) => !path.startsWith('/auth/'))).toEqual(['/health', '/monitoring', '/openapi.json']);
 });
 
-test.each(routesWhere((access) => access === 'user'))('%s is for signed-in people', async (name) => {
+test.each(routesWhere(({ access }) => access === 'user'))('%s is for signed-in people', async (name) => {
   const clinic = await buildClinic(server);
   const { input } = await exampleOf(name, clinic, world);
 
-  expect(await callerWith(server).refusal(name, input)).toBe('unauthenticated');
+  expect(await world.stranger.refusal(name, input)).toBe('unauthenticated');
   expect(await world.erp.refusal(name, input)).toBe('no_access');
   await clinic.rep.call(name, input);
 });
 
-for (const [name, { access }] of routesWhere((access) => ['supplier', 'administrator'].includes(access))) {
+for (const [name, { access }] of routesWhere(({ access }) => ['supplier', 'administrator'].includes(access))) {
   test(`${name} is for the supplier, and logged if it writes`, async () => {
     const clinic = await buildClinic(server);
     const { input, file } = await exampleOf(name, clinic, world);
     const refused = [...roles.map((role) => clinic[role]), ...(access === 'administrator' ? [world.erp] : [])];
 
-    expect(await callerWith(server).refusal(name, input, { file })).toBe('unauthenticated');
+    expect(await world.stranger.refusal(name, input, { file })).toBe('unauthenticated');
     for (const caller of refused) expect(await caller.refusal(name, input, { file })).toBe('no_access');
     await (access === 'supplier' ? world.erp : world.administrator).call(name, input, { file });
 
@@ -71,7 +63,7 @@ for (const [name, { access }] of routesWhere((access) => ['supplier', 'administr
   });
 }
 
-describe.each(routesWhere((access) => typeof access === 'object'))('%s', (name, { access, input: shape }) => {
+describe.each(routesWhere(({ access }) => typeof access === 'object'))('%s', (name, { access }) => {
   const [allowedRole] = access.roles;
   let clinic, other, input, othersInput, memberOfBoth;
 
@@ -88,7 +80,7 @@ describe.each(routesWhere((access) => typeof access === 'object'))('%s', (name, 
 
   test('refuses no token, the supplier, a member of another client and each role without the right', async () => {
     const options = { clientId: clinic.id };
-    expect(await callerWith(server).refusal(name, input, options)).toBe('unauthenticated');
+    expect(await world.stranger.refusal(name, input, options)).toBe('unauthenticated');
     expect(await world.erp.refusal(name, input, options)).toBe('no_access');
     for (const outsider of [world.administrator, other[allowedRole]]) {
       expect(await outsider.refusal(name, input, options)).toBe('not_a_member');
@@ -109,7 +101,7 @@ describe.each(routesWhere((access) => typeof access === 'object'))('%s', (name, 
     });
   }
 
-  for (const path of tenantIdPaths(z.toJSONSchema(shape, { io: 'input' }))) {
+  for (const { path } of fieldsOf(routes[name]).filter(isTenantId)) {
     test(`answers another client's ${path.join('.')} as it does an unknown one`, async () => {
       expect(valueAt(othersInput, path)).toBeDefined();
       for (const id of [valueAt(othersInput, path), randomUUID()]) {
@@ -120,8 +112,52 @@ describe.each(routesWhere((access) => typeof access === 'object'))('%s', (name, 
     });
   }
 
-  test('accepts the same request from the right caller, and tells nothing of the other client', async () => {
-    const answer = JSON.stringify(await clinic[allowedRole].call(name, input));
+  test('accepts the same request from the right caller, and neither tells of nor changes their other client', async () => {
+    const caller = clinic[allowedRole];
+    await addMember(server, other, caller, allowedRole);
+    const rowsOfOther = await rowsOf(other);
+
+    const answer = JSON.stringify(await caller.call(name, input));
+    expect(await rowsOf(other)).toEqual(rowsOfOther);
+    if (acrossOwnClients.includes(name)) return;
     for (const id of [other.id, ...other.warehouseIds, other.surgeon.id]) expect(answer).not.toContain(id);
   });
+});
+
+/** A PDF's pages are in its streams. The rest holds the time at which it was drawn. */
+const contentOf = (body) =>
+  isPdf(body)
+    ? body
+        .toString('latin1')
+        .match(/\bstream\n[^]*?endstream/g)
+        .join()
+    : textOf(body);
+
+function withoutFilters(name, input) {
+  const { shape } = routes[name].input;
+  return Object.fromEntries(Object.entries(input).filter(([field]) => !shape[field]?.safeParse(undefined).success));
+}
+
+// These come last, when the tests above have left records of every kind in other clients.
+describe('to a member of every client, whom row security hides nothing from,', () => {
+  const reads = routesWhere((route) => route.access.roles && !isWrite(route));
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each(reads.filter(([name]) => !acrossOwnClients.includes(name)))(
+    '%s answers as to a member of one',
+    async (name, { access }) => {
+      const [clinic, other] = await Promise.all([buildClinic(server), buildClinic(server)]);
+      const examples = await Promise.all([clinic, other].map((each) => exampleOf(name, each, world)));
+      const [own, others] = examples.map(({ input }) => input);
+      const inputs = [withoutFilters(name, own), others];
+      const [role] = access.roles;
+      jest.spyOn(server.clock, 'now').mockReturnValue(server.clock.now());
+      const read = () =>
+        Promise.all(inputs.map(async (input) => contentOf((await clinic[role].send(name, input)).body)));
+
+      const asMemberOfOne = await read();
+      await joinEveryClient(server, clinic[role], role);
+      expect(await read()).toEqual(asMemberOfOne);
+    },
+  );
 });
