@@ -127,9 +127,13 @@ test.each(patientTables)("%s is closed to the supplier's role and to a rep of ev
 
 test("a failure that quotes the patient's row reaches the log and Bugsnag without it", async () => {
   const clinic = await markedClinic();
-  await sql`alter table surgery_patient add constraint planted_fault check (false) not valid`.execute(server.db);
+  await sql`create function planted_fault() returns trigger language plpgsql
+    as 'begin raise exception ''planted_fault'' using detail = new::text; end'`.execute(server.db);
+  await sql`create trigger fail before insert on surgery_patient for each row execute function planted_fault()`.execute(
+    server.db,
+  );
   await expect(clinic.schedule()).rejects.toThrow('internal_error');
-  await sql`alter table surgery_patient drop constraint planted_fault`.execute(server.db);
+  await sql`drop function planted_fault cascade`.execute(server.db);
 
   await eventually(() => bugsnag.reports.length > 0);
   expect(JSON.stringify(server.logs)).toContain('planted_fault');

@@ -93,6 +93,9 @@ test('any text is read without throwing, into a bounded number of readings and s
     fc.string({ unit: 'binary', maxLength: MAX_CODE_LENGTH + 10, size: 'max' }),
     textOf(pieces, 0, 150),
     textOf(['10', '21', '91'], 30, 60),
+    fc
+      .tuple(labels, fc.constantFrom(asDigitalLink, ...wholeForms), textOf('%(\0\ud800', 1, 2))
+      .map(([{ elements }, write, damage]) => write(elements) + damage),
   );
   fc.assert(
     fc.property(codes, (code) => {

@@ -5,10 +5,12 @@ import type { Logger } from 'pino';
 // pg reads $USER, which can be empty; psql asks the system.
 pg.defaults.user ||= userInfo().username;
 
-// Dates are read as ISO text whatever the cluster's style, and JIT takes longer to compile a query than ours take to run.
-// These are not start-up `options`, which pg drops when the URL has its own.
+// Dates are read as ISO text whatever the cluster's style. JIT takes longer to compile a query than ours do to run.
+export const SESSION_SETTINGS = ['datestyle=iso', 'timezone=utc', 'jit=off'];
+
+// They are not start-up `options`, which pg drops when the URL has its own.
 const onConnect = (client: pg.ClientBase): unknown =>
-  client.query('set datestyle = iso; set timezone = utc; set jit = off');
+  client.query(SESSION_SETTINGS.map((setting) => `set ${setting};`).join(''));
 
 export function openPool(url: string, options: pg.PoolConfig, log?: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 8000, onConnect, ...options });
