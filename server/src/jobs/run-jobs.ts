@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Logger, parseCronItems, run, type RunnerOptions, type TaskList, type WorkerEvents } from 'graphile-worker';
@@ -68,7 +68,8 @@ export function runJobs(runtime: Runtime, scheduled: Record<string, ScheduledJob
     const stop = (): void => void runner.stop().catch(() => undefined);
     signal.onabort = stop;
     if (signal.aborted) stop();
-    await runner.promise;
+    // After several failed batches the runner takes no more jobs, yet its promise may never settle.
+    await Promise.race([runner.promise, once(runner.events, 'pool:fatalError').then(stop)]);
   }
 
   async function keepRunning(): Promise<void> {
