@@ -7,10 +7,12 @@ pg.defaults.user ||= userInfo().username;
 
 // Dates are read as ISO text whatever the cluster's style. JIT takes longer to compile a query than ours do to run.
 export const SESSION_SETTINGS = ['datestyle=iso', 'timezone=utc', 'jit=off'];
+// A machine that vanishes closes no connection. PostgreSQL would keep its locks, the note counter's too, for two hours.
+const NOTICE_LOST_PEER = ['tcp_keepalives_idle=15', 'tcp_keepalives_interval=5', 'tcp_user_timeout=60000'];
 
 // They are not start-up `options`, which pg drops when the URL has its own.
 const onConnect = (client: pg.ClientBase): unknown =>
-  client.query(SESSION_SETTINGS.map((setting) => `set ${setting};`).join(''));
+  client.query([...SESSION_SETTINGS, ...NOTICE_LOST_PEER].map((setting) => `set ${setting};`).join(''));
 
 export function openPool(url: string, options: pg.PoolConfig, log?: Logger): pg.Pool {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 8000, onConnect, ...options });
