@@ -12,7 +12,7 @@ const loss = deviceShape.extend({
   id: z.guid(),
   stockItemId: z.guid(),
   kind: z.enum(lossKinds),
-  inTransit: z.boolean().describe('It was lost or damaged before it reached the client'),
+  inTransit: z.boolean().describe('It was lost or damaged before it reached the client, so it cannot be billed'),
   at: instant,
   actorName: z.string(),
   note: z.string().nullable(),
@@ -81,6 +81,11 @@ export const lossRefusals = defineRefusals({
     status: 409,
     es: 'Alguna de estas unidades ya figura en un albarán de consumo vigente',
     pt: 'Alguma destas unidades já consta de um registo de consumo em vigor',
+  },
+  lost_in_transit: {
+    status: 409,
+    es: 'Lo perdido o dañado en el transporte no se factura al cliente. Dé de baja esas unidades.',
+    pt: 'O que se perdeu ou danificou no transporte não é faturado ao cliente. Abata essas unidades.',
   },
   not_collectable: {
     status: 409,

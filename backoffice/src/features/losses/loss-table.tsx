@@ -67,6 +67,7 @@ export function LossTable({ status, clientId }: { status: LossStatus; clientId?:
         size="compact-sm"
         variant="light"
         color={settlement === 'billed' ? undefined : 'red'}
+        disabled={settlement === 'billed' && losses.every((loss) => loss.inTransit)}
         onClick={() => setSettling({ losses, settlement })}
       >
         {t.settle[settlement]}

@@ -1,6 +1,6 @@
 import type { Loss } from '@iol/contract';
 import { unitWords, type LossSettlement } from '@iol/domain';
-import { Alert, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
@@ -17,7 +17,6 @@ export function SettleDialog({ losses, settlement, onClose }: Settling & { onClo
   const units = useStrings(unitWords).units(losses.length);
   const settle = useWrite('settleLosses');
   const bills = settlement === 'billed';
-  const inTransit = losses.filter((loss) => loss.inTransit).length;
   return (
     <FormDialog
       title={`${t.settle[settlement]} ${units}`}
@@ -28,7 +27,6 @@ export function SettleDialog({ losses, settlement, onClose }: Settling & { onClo
       onClose={onClose}
     >
       <Text>{bills ? t.billConsequence(losses.length) : t.writeOffConsequence(units)}</Text>
-      {bills && inTransit > 0 && <Alert color="yellow">{t.neverArrived(inTransit)}</Alert>}
     </FormDialog>
   );
 }

@@ -32,8 +32,6 @@ export const strings = translations({
     settle: { billed: 'Facturar', written_off: 'Dar de baja' },
     billConsequence: (count: number) =>
       `Se ${count === 1 ? 'emite un albarán de consumo' : `emiten ${count} albaranes de consumo`} y se avisa por correo a los gestores del cliente.`,
-    neverArrived: (count: number) =>
-      `Atención: ${counted(count, 'pérdida ocurrió', 'pérdidas ocurrieron')} en el transporte, antes de llegar al cliente.`,
     writeOffConsequence: (units: string) => `Usted asume la pérdida de ${units}: ya no se podrá facturar al cliente.`,
     collect: 'Registrar recogida',
     collectConsequence: (units: string) => `Se registra la salida de ${units} del depósito, sin opción de reenvío.`,
@@ -69,8 +67,6 @@ export const strings = translations({
     settle: { billed: 'Faturar', written_off: 'Abater' },
     billConsequence: (count) =>
       `${count === 1 ? 'É emitido um registo' : `São emitidos ${count} registos`} de consumo e os gestores do cliente são avisados por e-mail.`,
-    neverArrived: (count) =>
-      `Atenção: ${counted(count, 'perda ocorreu', 'perdas ocorreram')} no transporte, antes de chegar ao cliente.`,
     writeOffConsequence: (units) => `Assume a perda de ${units}: já não poderá ser faturada ao cliente.`,
     collect: 'Registar levantamento',
     collectConsequence: (units) => `É registada a saída de ${units} da consignação, sem opção de reenvio.`,

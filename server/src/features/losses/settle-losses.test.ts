@@ -88,10 +88,12 @@ test('a missing unit cannot be collected', async () => {
   expect((await admin.call('listUnitsToCollect', { clientId: clinic.id })).items).toMatchObject([{ id: damaged.id }]);
 });
 
-test('a unit lost on its way is marked so', async () => {
+test('a unit lost on its way is marked so, and can only be written off', async () => {
   await moveInLedger(server, await clinic.stock(undefined, { status: 'in_transit' }), 'received', 'missing');
 
   expect(await losses()).toMatchObject([{ kind: 'missing', inTransit: true }]);
+  expect(await admin.refusal('settleLosses', await allWaiting('billed'))).toBe('lost_in_transit');
+  expect(await settleAll('written_off')).toEqual({ deliveryNoteIds: [] });
 });
 
 test("a lens whose implant's note is still live is not billed again", async () => {

@@ -9,6 +9,8 @@ import { mailBilledLosses } from './mail-billed-losses';
 const hasLiveNote = sql<boolean>`exists (
   select from delivery_note_line line where line.stock_item_id = loss.stock_item_id and live)`;
 
+const wasInTransit = sql<boolean>`(select from_status = 'in_transit' from stock_event where id = loss.event_id)`;
+
 export async function settleLosses(
   scope: Scope,
   { lossIds, settlement }: Given<'settleLosses'>,
@@ -20,11 +22,12 @@ export async function settleLosses(
   // A loss changes only under its unit's lock, so the unit cannot be found while it is being billed.
   await lockUnits(scope, unitIds);
   const losses = await named
-    .select(['id', 'clientId', 'status', hasLiveNote.as('hasLiveNote')])
+    .select(['id', 'clientId', 'status', hasLiveNote.as('hasLiveNote'), wasInTransit.as('inTransit')])
     .orderBy('eventId')
     .execute();
   if (losses.some(({ status }) => status !== 'waiting')) return refuse('loss_closed');
   const billed = settlement === 'billed' ? losses : [];
+  if (billed.some((loss) => loss.inTransit)) return refuse('lost_in_transit');
   if (billed.some((loss) => loss.hasLiveNote)) return refuse('unit_on_live_note');
 
   const deliveryNoteIds = await Promise.all(
