@@ -43,6 +43,11 @@ const productStatuses = ['active', 'retired'] as const;
 const listedProduct = productShape.extend({ status: z.enum(productStatuses) });
 export type ListedProduct = z.infer<typeof listedProduct>;
 
+const listedInjector = listedProduct.extend({
+  onlyOneFor: z.array(z.string()).describe('The lens models on offer that have no other injector on offer'),
+});
+export type ListedInjector = z.infer<typeof listedInjector>;
+
 const oneProduct = z.object({ id: idOf('product') });
 
 export const productRoutes = defineRoutes({
@@ -65,7 +70,7 @@ export const productRoutes = defineRoutes({
     summary: 'Every injector that a lens can name',
     access: 'supplier',
     input: nothing,
-    output: z.object({ items: z.array(listedProduct) }),
+    output: z.object({ items: z.array(listedInjector) }),
   },
   createProduct: {
     method: 'POST',

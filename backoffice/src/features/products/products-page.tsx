@@ -1,4 +1,4 @@
-import type { Input, ListedProduct } from '@iol/contract';
+import type { Input, ListedInjector, ListedProduct } from '@iol/contract';
 import { describePower, describeProduct } from '@iol/domain';
 import { Badge } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';
@@ -9,7 +9,7 @@ import { ActionButton, Choice, DataTable, DialogButton, Loaded, Page, SearchInpu
 import { ProductDialog } from './product-dialog';
 import { strings } from './strings';
 
-function ProductActions({ product, injectors }: { product: ListedProduct; injectors: ListedProduct[] }): ReactNode {
+function ProductActions({ product, injectors }: { product: ListedProduct; injectors: ListedInjector[] }): ReactNode {
   const t = useStrings(strings);
   const common = useCommonStrings();
   const input = { id: product.id };
@@ -21,6 +21,8 @@ function ProductActions({ product, injectors }: { product: ListedProduct; inject
       </>
     );
   }
+  const stranded = injectors.find(({ id }) => id === product.id)?.onlyOneFor.join(', ');
+  const consequence = t.retireConsequence(describeProduct(product));
   return (
     <>
       {product.kind === 'lens' && (
@@ -36,7 +38,7 @@ function ProductActions({ product, injectors }: { product: ListedProduct; inject
         label={t.retire}
         route="retireProduct"
         input={input}
-        consequence={t.retireConsequence(describeProduct(product))}
+        consequence={stranded ? `${consequence} ${t.onlyInjector(stranded)}` : consequence}
       />
     </>
   );

@@ -24,6 +24,7 @@ export const strings = translations({
     retire: 'Descatalogar',
     retireConsequence: (product: string) =>
       `Los centros ya no podrán pedir ${product}. Las unidades que tengan se podrán seguir usando.`,
+    onlyInjector: (models: string) => `Atención: es el único inyector en catálogo para ${models}.`,
     restore: 'Recuperar',
   },
   pt: {
@@ -49,6 +50,7 @@ export const strings = translations({
     retire: 'Descontinuar',
     retireConsequence: (product) =>
       `As instituições deixam de poder encomendar ${product}. As unidades que tiverem podem continuar a ser usadas.`,
+    onlyInjector: (models) => `Atenção: é o único injetor em catálogo para ${models}.`,
     restore: 'Repor',
   },
 });

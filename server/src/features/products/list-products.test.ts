@@ -36,3 +36,16 @@ test('a retired lens cannot be ordered until it is restored, but keeps its GTIN 
   await administrator.call('restoreProduct', { id });
   expect(await clinic.nurse.refusal('requestLens', { productId: id })).toBeUndefined();
 });
+
+test('an injector names the lenses that retiring it would leave with none', async () => {
+  const { injectorProduct: first } = await buildClinic(server);
+  const { injectorProduct: second } = await buildClinic(server);
+  const injectors = [first.gtin, second.gtin];
+  await administrator.call('createProduct', lensRowOf({ model: 'Dual', preloaded: false, injectors }));
+  const dependants = async () =>
+    (await administrator.call('listInjectors', {})).items.find(({ id }) => id === first.id).onlyOneFor;
+
+  expect(await dependants()).not.toContain('Dual');
+  await administrator.call('retireProduct', { id: second.id });
+  expect(await dependants()).toContain('Dual');
+});

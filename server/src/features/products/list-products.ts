@@ -34,6 +34,12 @@ export async function listProducts(scope: Scope, filter: Given<'listProducts'>):
   return accept(await readPage(query));
 }
 
+const onlyOneFor = sql<string[]>`array(
+  select distinct lens.model from product lens
+  where product.id = any(lens.injector_ids) and lens.retired_at is null and not lens.preloaded and not exists (
+    select from product other where other.id = any(lens.injector_ids) and other.id <> product.id and other.retired_at is null)
+  order by lens.model)`.as('onlyOneFor');
+
 export async function listInjectors(scope: Scope): Answer<'listInjectors'> {
-  return accept({ items: await selectProducts(scope).where('kind', '=', 'injector').execute() });
+  return accept({ items: await selectProducts(scope).select(onlyOneFor).where('kind', '=', 'injector').execute() });
 }
