@@ -18,6 +18,7 @@ create table invoice (
   -- Numbers rather than ids, because the other invoice may arrive later, or never.
   replaces text check (replaces <> number),
   corrects text,
+  cited_number text, -- The one that it replaces or else corrects, as printed.
   pdf_key text,
   content_hash text not null, -- Of what was last published, so that sending it again undoes no later change.
   arrival bigint generated always as identity,
@@ -30,6 +31,7 @@ create index on invoice (client_id, issued_at, issuer_number);
 create index on invoice (issued_at, issuer_number, id);
 create index on invoice (client_id, replaces) where replaces is not null;
 create index on invoice (client_id, corrects) where corrects is not null;
+create index on invoice (client_id, cited_number) where cited_number is not null;
 create index unpaid_invoices on invoice (client_id) where status <> 'paid';
 call tenant_table('invoice', 'select', 'select, insert, update, delete');
 

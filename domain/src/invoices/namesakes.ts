@@ -4,6 +4,14 @@ import { grouped } from './standing-charges';
 export interface Numbered extends Pick<IssuedInvoice, 'clientId' | 'number' | 'issuedAt' | 'replaces' | 'corrects'> {
   /** As printed, whereas `number` is unique within the client. */
   issuerNumber: string;
+  /** The number that it replaces or else corrects, as printed. */
+  citedNumber: string | null;
+}
+
+interface Numbering {
+  numbered: (IssuedInvoice & Numbered)[];
+  /** Stored corrections that arrived ahead of their invoice, and now point at it. */
+  redirected: Numbered[];
 }
 
 type Dated = Pick<Numbered, 'number' | 'issuedAt'>;
@@ -18,8 +26,8 @@ export const numberWithYear = (invoice: Dated): string => `${invoice.number} (${
  * Some systems restart their numbers each year. Such a namesake is another invoice, known here as `17 (2027)`, and a
  * correction that gives no year means the latest one issued by its own date.
  */
-export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): (IssuedInvoice & Numbered)[] {
-  const incoming = issued.map((invoice) => ({ ...invoice, issuerNumber: invoice.number }));
+export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): Numbering {
+  const incoming = issued.map((invoice) => ({ ...invoice, issuerNumber: invoice.number, citedNumber: invoice.replaces ?? invoice.corrects }));
   const namesakes = grouped(stored, (each) => keyOf(each, each.issuerNumber));
   const corrections = grouped([...stored, ...incoming], (each) => keyOf(each, each.replaces ?? each.corrects));
 
@@ -41,9 +49,18 @@ export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): (Is
     const earlier = namesakes.get(key)?.filter((each) => each !== invoice && byDate(each, invoice) <= 0);
     return (earlier?.sort(byDate).pop() ?? byYear.get(key))?.number ?? number;
   }
-  return incoming.map((invoice) => ({
+  const numbered = incoming.map((invoice) => ({
     ...invoice,
     replaces: cited(invoice, invoice.replaces),
     corrects: cited(invoice, invoice.corrects),
   }));
+
+  const arriving = new Set(incoming.map(invoiceKey));
+  const redirected = stored.flatMap((invoice) => {
+    const relation = invoice.replaces ? 'replaces' : 'corrects';
+    const target = cited(invoice, invoice.citedNumber);
+    const moves = target !== invoice[relation] && arriving.has(keyOf(invoice, target));
+    return moves && target !== invoice.number ? { ...invoice, [relation]: target } : [];
+  });
+  return { numbered, redirected };
 }

@@ -158,6 +158,12 @@ test('lines make one invoice wherever they stand', async () => {
   expect(await rowsOf('invoiceLine', 'invoiceId', invoices.find(({ number }) => number === 'F1').id)).toHaveLength(2);
 });
 
+test('one file may use a number in two years', async () => {
+  const lines = [2025, 2026].map((year) => `17;invoice;15/01/${year};EUR;paid;110;Lente;1;100;10;`);
+
+  await expectImportedOnce('invoices', invoiceFile(await buildClinic(server), ...lines), 2);
+});
+
 test("an invoice's fault is placed on its line", async () => {
   const clinic = await buildClinic(server);
   const line = (total, note) => `F1;invoice;15/01/2026;EUR;open;${total};Lente;1;100;10;${note}`;

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 
 type Key = Pick<IssuedInvoice, 'clientId' | 'number'>;
+type Citing = Key & Pick<IssuedInvoice, 'replaces' | 'corrects'>;
 
 export interface Known extends Key {
   stored: (Pick<IssuedInvoice, 'type' | 'status'> & { id: string; contentHash: string }) | null;
@@ -12,7 +13,7 @@ const keyRows = (keys: Key[]): RawBuilder<Key> =>
   sql`unnest(${keys.map(({ clientId }) => clientId)}::uuid[], ${keys.map(({ number }) => number)}::text[])
     as given (client_id, number)`;
 
-const namedKeys = (documents: Omit<Numbered, 'issuerNumber'>[]): Key[] =>
+const namedKeys = (documents: Citing[]): Key[] =>
   documents.flatMap(({ clientId, number, replaces, corrects }) =>
     [number, replaces, corrects].flatMap((each) => (each ? [{ clientId, number: each }] : [])),
   );
@@ -25,7 +26,7 @@ export async function lockInvoices(db: Db): Promise<void> {
 /** The invoices of any year that have, or cite, a number that these have or cite, with or without its year. */
 export async function readNamesakes(db: Db, issued: IssuedInvoice[]): Promise<Numbered[]> {
   const { rows } = await sql<Numbered>`
-    select distinct found.client_id, found.number, issuer_number, issued_at, replaces, corrects
+    select distinct found.client_id, found.number, issuer_number, issued_at, replaces, corrects, cited_number
     from ${keyRows(namedKeys(issued))}, lateral (
       select * from invoice where client_id = given.client_id
         and issuer_number = any (array[given.number, regexp_replace(given.number, ' [(][0-9]{4}[)]$', '')])
@@ -33,6 +34,8 @@ export async function readNamesakes(db: Db, issued: IssuedInvoice[]): Promise<Nu
       select * from invoice where client_id = given.client_id and replaces = given.number
       union all
       select * from invoice where client_id = given.client_id and corrects = given.number
+      union all
+      select * from invoice where client_id = given.client_id and cited_number = given.number
     ) as found
   `.execute(db);
   return rows;
@@ -51,7 +54,7 @@ export async function readKnown(db: Db, keys: Key[]): Promise<Map<string, Known>
 }
 
 /** The notes named by these documents, by their stored versions, and by whatever either replaces or corrects. */
-export async function readAffectedNotes(db: Db, documents: BillingDocument[]): Promise<BillableNote[]> {
+export async function readAffectedNotes(db: Db, documents: (Citing & Pick<BillingDocument, 'mentions'>)[]): Promise<BillableNote[]> {
   const keys = namedKeys(documents);
   const numbers = documents.flatMap(({ mentions }) => mentions.map(({ note }) => note));
   const { rows } = await sql<BillableNote>`

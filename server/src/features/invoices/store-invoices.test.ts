@@ -109,6 +109,18 @@ test('a number used again in a new year is another invoice, and a credit takes t
   expect(await liveInvoices()).toEqual([]);
 });
 
+test("a credit that arrives ahead of its invoice leaves last year's namesake once that comes", async () => {
+  const credit = invoiceOf(clinic, { type: 'credit', corrects: '17' });
+  await publish(server, [billing({ number: '17', issuedAt: plusMonths(clinic.today(), -12) })]);
+  await publish(server, [credit]);
+
+  const [{ id }] = await publish(server, [invoiceOf(clinic, { number: '17' })]);
+
+  expect(await clinic.manager.call('getInvoice', { id })).toMatchObject({ related: [{ number: credit.number }] });
+  expect(await reasons(billing())).toEqual(['note_already_billed']);
+  expect(await changes(credit)).toEqual(['unchanged']);
+});
+
 test('a credit of an invoice never published does not cancel a later one with that number', async () => {
   await publish(server, [
     invoiceOf(clinic, { type: 'credit', corrects: '17', issuedAt: plusMonths(clinic.today(), -6) }),

@@ -20,7 +20,7 @@ import {
   readRelatedDocuments,
   type Known,
 } from './read-billing';
-import { writeBilling, writeInvoices, type InvoiceToWrite } from './write-invoices';
+import { writeBilling, writeInvoices, writeTargets, type InvoiceToWrite } from './write-invoices';
 
 export interface StoredInvoice {
   id: string;
@@ -48,7 +48,8 @@ function faultOf(invoice: IssuedInvoice, known: Known | undefined, isRepeat: boo
 
 function toEntry(invoice: IssuedInvoice & Numbered, known: Known | undefined, isRepeat: boolean): Entry {
   const stored = isRepeat ? null : known?.stored;
-  const contentHash = createHash('sha256').update(JSON.stringify(invoice)).digest('base64');
+  const asPrinted = { ...invoice, [invoice.replaces ? 'replaces' : 'corrects']: invoice.citedNumber };
+  const contentHash = createHash('sha256').update(JSON.stringify(asPrinted)).digest('base64');
   return {
     ...invoice,
     id: stored?.id ?? randomUUID(),
@@ -69,7 +70,7 @@ function toEntry(invoice: IssuedInvoice & Numbered, known: Known | undefined, is
 export async function storeInvoices({ db, language }: Scope, issued: IssuedInvoice[]): Promise<StoreResult> {
   await lockInvoices(db);
 
-  const numbered = tellYearsApart(issued.map(normaliseInvoice), await readNamesakes(db, issued));
+  const { numbered, redirected } = tellYearsApart(issued.map(normaliseInvoice), await readNamesakes(db, issued));
   const known = await readKnown(db, numbered);
   const seen = new Set<string>();
   const entries = numbered.map((invoice) => {
@@ -80,11 +81,16 @@ export async function storeInvoices({ db, language }: Scope, issued: IssuedInvoi
   });
 
   const sent = entries.filter(({ change, fault }) => change !== 'unchanged' && !fault);
-  const notes = await readAffectedNotes(db, sent);
-  const stored = await readRelatedDocuments(db, sent, notes);
+  const notes = await readAffectedNotes(db, [...sent, ...redirected.map((each) => ({ ...each, mentions: [] }))]);
+  const stored = await readRelatedDocuments(db, [...sent, ...redirected], notes);
+  const targets = new Map(redirected.map((each) => [invoiceKey(each), each]));
+  for (const entry of sent) targets.delete(invoiceKey(entry));
+  const moved = stored
+    .filter((each) => targets.has(invoiceKey(each)))
+    .map((each) => ({ ...each, ...targets.get(invoiceKey(each)) }));
   const before = new Map(stored.map(({ id, mentions }) => [id, mentions]));
   const changed = sent.map((entry) => ({ ...entry, mentions: mentionsAfterUpdate(entry, before.get(entry.id) ?? []) }));
-  const billing = billNotes(notes, stored, changed);
+  const billing = billNotes(notes, stored, [...changed, ...moved]);
 
   const refusals: BillingRefusal[] = [
     ...entries.flatMap(({ id, fault }) => (fault ? [{ invoiceId: id, reason: fault }] : [])),
@@ -102,6 +108,7 @@ export async function storeInvoices({ db, language }: Scope, issued: IssuedInvoi
   }
 
   await writeInvoices(db, changed, notes);
+  await writeTargets(db, moved);
   await writeBilling(db, notes, billing.units);
   return { ok: true, invoices: entries.map(({ id, change }) => ({ id, change })) };
 }

@@ -1,9 +1,9 @@
-import type { BillableNote, BilledUnit, BillingDocument, IssuedInvoice } from '@iol/domain';
+import type { BillableNote, BilledUnit, BillingDocument, IssuedInvoice, Numbered } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 import { anyOf } from '../../db/fragments';
 
-export type InvoiceToWrite = IssuedInvoice & BillingDocument & { issuerNumber: string; contentHash: string };
+export type InvoiceToWrite = IssuedInvoice & BillingDocument & Numbered & { contentHash: string };
 
 // One parameter carries every row, where `values` would run into PostgreSQL's limit of 65,535.
 const records = (rows: object[]): RawBuilder<unknown> => sql`json_to_recordset(${JSON.stringify(rows)})`;
@@ -30,13 +30,14 @@ export async function writeInvoices(db: Db, invoices: InvoiceToWrite[], notes: B
   const headings = invoices.map((invoice) => ({ ...invoice, lines: undefined, taxes: undefined, mentions: undefined }));
   await sql`
     insert into invoice (id, client_id, number, type, issued_at, due_at, status, currency, net_total, total, payable,
-      replaces, corrects, content_hash, issuer_number)
+      replaces, corrects, content_hash, issuer_number, cited_number)
     select * from ${records(headings)} as given (id uuid, "clientId" uuid, number text, type invoice_type,
       "issuedAt" date, "dueAt" date, status invoice_status, currency text, "netTotal" numeric, total numeric,
-      payable numeric, replaces text, corrects text, "contentHash" text, "issuerNumber" text)
+      payable numeric, replaces text, corrects text, "contentHash" text, "issuerNumber" text, "citedNumber" text)
     on conflict (id) do update set issued_at = excluded.issued_at, due_at = excluded.due_at, status = excluded.status,
       currency = excluded.currency, net_total = excluded.net_total, total = excluded.total, payable = excluded.payable,
-      replaces = excluded.replaces, corrects = excluded.corrects, content_hash = excluded.content_hash
+      replaces = excluded.replaces, corrects = excluded.corrects, cited_number = excluded.cited_number,
+      content_hash = excluded.content_hash
   `.execute(db);
   await sql`
     insert into invoice_tax (client_id, invoice_id, position, name, rate, base, amount)
@@ -49,6 +50,13 @@ export async function writeInvoices(db: Db, invoices: InvoiceToWrite[], notes: B
       as given (${place}, description text, qty numeric, "unitPrice" numeric, "taxRate" numeric, amount numeric)
   `.execute(db);
   await writeLinks(db, invoices, notes);
+}
+
+export async function writeTargets(db: Db, corrections: BillingDocument[]): Promise<void> {
+  await sql`
+    update invoice set replaces = given.replaces, corrects = given.corrects
+    from ${records(corrections)} as given (id uuid, replaces text, corrects text) where invoice.id = given.id
+  `.execute(db);
 }
 
 export async function writeLinks(db: Db, invoices: BillingDocument[], notes: BillableNote[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { invoiceRow, type InvoiceRow } from '@iol/contract';
-import type { IssuedInvoice, Language } from '@iol/domain';
+import { numberWithYear, type IssuedInvoice, type Language } from '@iol/domain';
 import { refuseRows, type Change, type RowFault, type Stored } from '../../../db/batch';
 import { inBatches } from '../../../db/in-batches';
 import type { Scope } from '../../../scope';
@@ -43,7 +43,8 @@ async function groupLines(rows: InvoiceRow[], language: Language): Promise<{ gro
   const faults: RowFault[] = [];
   for await (const batch of inBatches(rows.entries())) {
     for (const [index, row] of batch) {
-      const key = `${row.client}\0${row.number}`;
+      // Some systems restart their numbers each year.
+      const key = `${row.client}\0${numberWithYear(row)}`;
       const group = byKey.get(key) ?? { head: row, lines: [] };
       byKey.set(key, group);
       group.lines.push({ index, row });
