@@ -5,6 +5,7 @@ import { defaultAddressOf, productOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
 import { mailNewOrders } from './mail-new-orders';
+import { stillOffered } from './still-offered';
 
 type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'id' | 'clientId' | 'createdAt'> & { id?: string };
 
@@ -43,10 +44,13 @@ export function orderForShelf(scope: ClientScope, lines: { productId: string; qt
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */
 export async function orderRestock(
   scope: ClientScope,
-  used: Pick<NewOrder, 'productId' | 'injectorProductId' | 'implantId' | 'wasteId'>,
-): Promise<{ id: string }> {
+  used: Pick<NewOrder, 'implantId' | 'wasteId'> & { productId: string; injectorProductId?: string },
+): Promise<void> {
+  const [productId, injectorProductId] = await stillOffered(scope, [used.productId, used.injectorProductId ?? []].flat());
+  if (!productId) return;
+
   // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
   await scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute();
   const address = defaultAddressOf(scope.client.id, 'shipping');
-  return placeOrder(scope, { ...used, origin: 'restock', qty: 1, deliveryDate: afterLeadTime(scope), address });
+  await placeOrder(scope, { ...used, productId, injectorProductId, origin: 'restock', qty: 1, deliveryDate: afterLeadTime(scope), address });
 }

@@ -1,4 +1,5 @@
 import { buildAdministrator, buildClinic, buildProduct } from '../../../../test/support/clinic';
+import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
 import { lensRowOf } from '../../../../test/support/set-up';
 
@@ -35,6 +36,19 @@ test('a retired lens cannot be ordered until it is restored, but keeps its GTIN 
 
   await administrator.call('restoreProduct', { id });
   expect(await clinic.nurse.refusal('requestLens', { productId: id })).toBeUndefined();
+});
+
+test('a retired lens is not restocked, though its injector is, and both sides are told', async () => {
+  const clinic = await buildClinic(server);
+  const { confirmation } = await clinic.prepareImplant();
+  await administrator.call('retireProduct', { id: clinic.lensProduct.id });
+
+  await clinic.nurse.call('confirmImplant', { ...confirmation, restock: true });
+
+  const restocks = (await clinic.orders()).filter(({ origin }) => origin === 'restock');
+  expect(restocks).toMatchObject([{ product: { id: clinic.injectorProduct.id }, injector: null }]);
+  for (const reader of [clinic.specialistEmail, clinic.manager.email])
+    expect((await takeMail(server, reader, /descatalogado/)).text).toContain(clinic.lensProduct.model);
 });
 
 test('an injector names the lenses that retiring it would leave with none', async () => {
