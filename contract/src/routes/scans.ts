@@ -18,7 +18,8 @@ export const scanRoutes = defineRoutes({
     summary: "Find the client's unit that a code means, with no verdict",
     access: permissions.scanning,
     readOnly: true,
-    input: z.object({ code: scannedCode }),
+    input: z.object({
+ code: scannedCode, receiving: z.boolean().optional().describe('A partial code then offers units in transit, not those on the shelf') }),
     output: identifiedShape,
   },
 });

@@ -1,4 +1,4 @@
-import { isOnShelf, unitStatuses, type Unit } from '../stock/unit';
+import { shelfStatuses, unitStatuses, type Unit, type UnitStatus } from '../stock/unit';
 import type { Label, Reading } from './read-label';
 
 type Identifiable = Pick<Unit, 'id' | 'gtin' | 'serial' | 'lot' | 'expiry' | 'status'>;
@@ -56,8 +56,8 @@ function agrees(reading: Reading, unit: Identifiable): boolean {
 }
 
 /** A partial code (a GTIN, or the half of a label with the lot) fits several boxes, so it only offers them. */
-function offers(reading: Reading, unit: Identifiable): boolean {
-  if (reading.serial || !isOnShelf(unit) || !agrees(reading, unit)) return false;
+function offers(reading: Reading, unit: Identifiable, offered: readonly UnitStatus[]): boolean {
+  if (reading.serial || !offered.includes(unit.status) || !agrees(reading, unit)) return false;
   return reading.gtin ? reading.gtin === unit.gtin : Boolean(reading.lot && unit.lot);
 }
 
@@ -83,6 +83,7 @@ export function identifyUnit<Item extends Identifiable>(
   label: Label,
   units: Item[],
   knownGtins: readonly string[],
+  offered: readonly UnitStatus[] = shelfStatuses,
 ): Identification<Item> {
   const readings = [...label.readings, { serial: label.text, guessed: true }];
   const named = units.filter((unit) => readings.some((reading) => names(reading, unit)));
@@ -100,10 +101,10 @@ export function identifyUnit<Item extends Identifiable>(
 
   const embedded = embeddedSerials(label);
   // With no camera, the lot is all that a nurse can type of a cartridge.
-  const isTypedLot = (unit: Item): boolean => offers({ lot: label.text, guessed: true }, unit);
+  const isTypedLot = (unit: Item): boolean => offers({ lot: label.text, guessed: true }, unit, offered);
   const isOffered = (unit: Item): boolean =>
     (unit.serial === null ? isTypedLot(unit) : embedded.includes(unit.serial)) ||
-    label.readings.some((reading) => offers(reading, unit));
+    label.readings.some((reading) => offers(reading, unit, offered));
   const candidates = withoutTwins(first ? named : units.filter(isOffered));
   const reason = candidates.length > 0 ? 'ambiguous' : whyNotFound(label, knownGtins);
   return { reason, item: null, candidates, exact: false };

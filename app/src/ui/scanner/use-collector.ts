@@ -10,12 +10,12 @@ export interface Collector extends Collection, CollectorActions {
 }
 
 /** Collects units scanned one after another. Draw it with `CollectingScanner`. The options are read once. */
-export function useCollector(options: CollectorOptions): Collector {
+export function useCollector({ receiving, ...options }: CollectorOptions & { receiving?: boolean }): Collector {
   const call = useCall();
   const { haptics } = usePorts();
   const [store] = useState(() =>
     createCollector(options, {
-      identify: (code) => call('identifyScan', { code }),
+      identify: (code) => call('identifyScan', { code, receiving }),
       signal: (verdict) => haptics.signal(verdict),
     }),
   );

@@ -103,3 +103,13 @@ test('a client with only the implants module receives one unit, and the others s
   await theatre.nurse.call('receiveUnit', { id: lines[0].id });
   expect(await Promise.all(lines.map(theatre.statusOf))).toEqual(['in_stock', 'in_transit']);
 });
+
+test('when receiving, a partial code offers the boxes on their way and not those on the shelf', async () => {
+  const onShelf = await clinic.stock();
+  const { lines } = await ship(supplier, clinic);
+  const offered = async (receiving) =>
+    (await clinic.nurse.call('identifyScan', { code: `01${clinic.lensProduct.gtin}`, receiving })).candidates;
+
+  expect(await offered(true)).toMatchObject([{ serial: lines[0].serial }]);
+  expect(await offered()).toMatchObject([{ id: onShelf.id }]);
+});

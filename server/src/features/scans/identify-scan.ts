@@ -6,6 +6,7 @@ import {
   type Identification,
   type Label,
   type Unit,
+  type UnitStatus,
 } from '@iol/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/fragments';
@@ -18,8 +19,8 @@ async function unitsBySerial(scope: ClientScope, label: Label): Promise<Unit[]> 
   return serials.length === 0 ? [] : selectUnits(scope).where('unit.serial', '=', anyOf(serials)).execute();
 }
 
-/** For readings with no serial: the boxes on the shelf, and one unit for each lot of those that have no serial. */
-async function unitsByProductOrLot(scope: ClientScope, label: Label): Promise<Unit[]> {
+/** For readings with no serial: the boxes to offer, and one unit for each lot of those that have no serial. */
+async function unitsByProductOrLot(scope: ClientScope, label: Label, offered: readonly UnitStatus[]): Promise<Unit[]> {
   const partial = label.readings.filter((reading) => !reading.serial);
   if (label.freeForm) partial.push({ lot: label.text, guessed: true });
   const gtins = partial.flatMap(({ gtin }) => gtin ?? []);
@@ -29,7 +30,7 @@ async function unitsByProductOrLot(scope: ClientScope, label: Label): Promise<Un
   const ofProduct = sql`product_id = any(array(select id from product where gtin = any(${gtins})))`;
   const ids = sql<string>`any(array(
     select distinct on (product_id, lot, expiry, serial) id from stock_item
-    where client_id = ${scope.client.id} and (serial is null or status = any(${shelfStatuses}))
+    where client_id = ${scope.client.id} and (serial is null or status = any(${offered}))
       and (${lots.length > 0 ? sql`${ofProduct} or lot = any(${lots})` : ofProduct})
     order by product_id, lot, expiry, serial, status))`;
   return selectUnits(scope).where('unit.id', '=', ids).execute();
@@ -43,13 +44,13 @@ async function knownGtins({ db }: ClientScope, label: Label, units: Unit[]): Pro
 }
 
 /** The one look-up behind every screen that scans. It knows nothing of plans. */
-export async function identify(scope: ClientScope, code: string): Promise<Identification> {
+export async function identify(scope: ClientScope, code: string, offered: readonly UnitStatus[] = shelfStatuses): Promise<Identification> {
   const label = readLabel(code, scope.today);
-  const units = (await Promise.all([unitsBySerial(scope, label), unitsByProductOrLot(scope, label)])).flat();
-  return identifyUnit(label, units, await knownGtins(scope, label, units));
+  const units = (await Promise.all([unitsBySerial(scope, label), unitsByProductOrLot(scope, label, offered)])).flat();
+  return identifyUnit(label, units, await knownGtins(scope, label, units), offered);
 }
 
-export async function identifyScan(scope: ClientScope, { code }: Given<'identifyScan'>): Answer<'identifyScan'> {
-  const { reason, item, candidates } = await identify(scope, code);
+export async function identifyScan(scope: ClientScope, { code, receiving }: Given<'identifyScan'>): Answer<'identifyScan'> {
+  const { reason, item, candidates } = await identify(scope, code, receiving ? ['in_transit'] : shelfStatuses);
   return accept({ reason, item, candidates });
 }
