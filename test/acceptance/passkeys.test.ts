@@ -1,8 +1,9 @@
+import { fill, follow, submit } from '../support/back-office';
 import { browserForFile, screenshot, signIn, tap } from '../support/browser';
-import { buildClinic } from '../support/clinic';
+import { buildAdministrator, buildClinic } from '../support/clinic';
 import { takeMail } from '../support/mail';
 
-const { server, open } = browserForFile();
+const { server, open, openBackOffice } = browserForFile();
 
 /** Gives the page a fingerprint reader of Chromium's own making. */
 async function plugInAuthenticator(page) {
@@ -98,4 +99,32 @@ test('an expired token is renewed unseen, and a session that has ended leads bac
   await expect(page).toShow('Su sesión ha terminado');
   await tap(page, 'Entrar con llave de acceso');
   await expect(page).toShow('Cuenta no habilitada, contacte con su especialista.');
+});
+
+test('an administrator gets past a page that fails to load, then adds, uses and removes a passkey', async () => {
+  const administrator = await buildAdministrator(server);
+  const page = await openBackOffice(administrator);
+  await plugInAuthenticator(page);
+  await page.route('**/passkeys-page-*', (route) => route.abort());
+  await follow(page, 'Llaves de acceso');
+  await expect(page).toShow('No se ha podido mostrar esta página');
+  await screenshot(page, 'admin-crashed');
+  await page.unroute('**/passkeys-page-*');
+  await tap(page, 'Reintentar');
+
+  await tap(page, 'Añadir llave de acceso');
+  await fill(page, { Nombre: 'Portátil' });
+  await screenshot(page, 'admin-passkeys-add');
+  await submit(page, 'Crear llave');
+  expect((await takeMail(server, administrator.email, /llave de acceso/)).text).toContain('/admin/passkeys');
+
+  await tap(page, 'Cerrar sesión');
+  await expect(page).toShow('Entrar con llave de acceso');
+  await screenshot(page, 'admin-passkeys-sign-in');
+  await tap(page, 'Entrar con llave de acceso');
+  await expect(page).toShow('Portátil');
+  await screenshot(page, 'admin-passkeys');
+  await tap(page, 'Eliminar llave');
+  await submit(page, 'Eliminar llave');
+  await expect(page).toShow('Aún no tiene llaves de acceso');
 });

@@ -12,6 +12,7 @@ import { FeaturesContext } from '../ui';
 import { pageColours, theme } from '../ui/theme';
 import { features } from './features';
 import { Frame } from './frame';
+import { Recoverable } from './recoverable';
 
 function Root(): ReactNode {
   const { isSignedIn, language } = useSession();
@@ -26,7 +27,7 @@ export function BackOffice({ backend }: { backend: Backend }): ReactNode {
       <BrowserRouter basename="/admin">
         <FeaturesContext value={features}>
           <SessionProvider backend={backend}>
-            <Root />
+            <Recoverable><Root /></Recoverable>
           </SessionProvider>
         </FeaturesContext>
       </BrowserRouter>

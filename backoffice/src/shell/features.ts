@@ -14,6 +14,7 @@ import { exportFiles } from '../features/export-files';
 import { changeLog } from '../features/change-log';
 import { reports } from '../features/reports';
 import { recalls } from '../features/recalls';
+import { passkeys } from '../features/passkeys';
 
 export const features: Feature[] = [
   // The menu lists the pages in this order.
@@ -32,4 +33,5 @@ export const features: Feature[] = [
   changeLog,
   tokens,
   reports,
+  passkeys,
 ];

@@ -6,6 +6,7 @@ import { useRead, useSession, useWrite } from '../api';
 import { useCommonStrings, useWords } from '../i18n';
 import { FailureAlert, LanguageSwitch, Loaded } from '../ui';
 import { features } from './features';
+import { Recoverable } from './recoverable';
 
 const pages = features
   .flatMap((feature) => feature.pages)
@@ -13,14 +14,14 @@ const pages = features
 
 function Pages(): ReactNode {
   return (
-    <Suspense>
+    <Recoverable><Suspense>
       <Routes>
         {pages.map(({ path, Component }) => (
           <Route key={path} path={path} Component={Component} />
         ))}
         <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
       </Routes>
-    </Suspense>
+    </Suspense></Recoverable>
   );
 }
 

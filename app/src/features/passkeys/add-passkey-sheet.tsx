@@ -1,13 +1,13 @@
 import { MAX_PASSKEY_NAME_LENGTH, passkeyNameShape } from '@iol/contract';
+import { passkeyWords } from '@iol/domain';
 import { useState, type ReactNode } from 'react';
 import { useAttempt, useCall } from '../../api';
 import { useStrings } from '../../i18n';
 import { usePorts, type PasskeyMishap } from '../../ports';
 import { Button, FailureNotice, Notice, Sheet, TextField, useForm } from '../../ui';
-import { strings } from './strings';
 
 export function AddPasskeySheet({ onAdded, onClose }: { onAdded(): void; onClose(): void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useStrings(passkeyWords);
   const { passkeys } = usePorts();
   const call = useCall();
   const form = useForm(passkeyNameShape, { name: '' });

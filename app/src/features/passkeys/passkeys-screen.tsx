@@ -1,4 +1,5 @@
 import type { Passkey } from '@iol/contract';
+import { passkeyWords } from '@iol/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -9,12 +10,11 @@ import { Button, EmptyState, ListCard, Loaded, Notice, Screen, Text } from '../.
 import { AddPasskeySheet } from './add-passkey-sheet';
 import { PasskeyRow } from './passkey-row';
 import { RemovePasskeyDialog } from './remove-passkey-dialog';
-import { strings } from './strings';
 
 type Step = { kind: 'listing' | 'adding' | 'added' } | { kind: 'removing'; passkey: Passkey };
 
 export function PasskeysScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useStrings(passkeyWords);
   const canAdd = usePorts().passkeys.isSupported();
   const read = useRead('listPasskeys', {});
   const [step, setStep] = useState<Step>({ kind: 'listing' });

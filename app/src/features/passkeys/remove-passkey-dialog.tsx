@@ -1,12 +1,12 @@
 import type { Passkey } from '@iol/contract';
+import { passkeyWords } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
 import { ConfirmDialog } from '../../ui';
-import { strings } from './strings';
 
 export function RemovePasskeyDialog({ passkey, onClose }: { passkey: Passkey; onClose(): void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useStrings(passkeyWords);
   const remove = useWrite('removePasskey');
   return (
     <ConfirmDialog

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useAttempt, useSession, useWrite } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { FailureAlert, LanguageSwitch, useForm } from '../../ui';
+import { PasskeyButton } from '../passkeys';
 
 function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
   const t = useStrings(signInWords);
@@ -24,6 +25,7 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
         <Button type="submit" loading={sendCode.isPending}>
           {t.sendCode}
         </Button>
+        <PasskeyButton />
       </Stack>
     </form>
   );

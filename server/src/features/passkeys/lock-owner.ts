@@ -4,6 +4,7 @@ import type { UserScope } from '../../scope';
 interface Owner {
   email: string;
   locale: Language | null;
+  isAdministrator: boolean;
   credentialIds: string[];
 }
 
@@ -11,7 +12,7 @@ interface Owner {
 export async function lockOwner({ db, actor }: UserScope): Promise<Owner> {
   const user = await db
     .selectFrom('appUser')
-    .select(['email', 'locale'])
+    .select(['email', 'locale', 'isAdministrator'])
     .where('id', '=', actor.id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();

@@ -1,0 +1,27 @@
+import { translations } from '@iol/domain';
+import { Alert, Button, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useLocation } from 'react-router';
+import { useCommonStrings, useStrings } from '../i18n';
+
+const strings = translations({
+  es: { title: 'No se ha podido mostrar esta página', hint: 'Lo que ya estaba guardado no se ha perdido.' },
+  pt: { title: 'Não foi possível mostrar esta página', hint: 'O que já estava guardado não se perdeu.' },
+});
+
+/** Trying again reloads, because the usual cause is a page's script that an upgrade has replaced. */
+export function Recoverable({ children }: { children: ReactNode }): ReactNode {
+  const t = useStrings(strings);
+  const apology = (
+    <Alert color="red" title={t.title}>
+      <Text mb="sm">{t.hint}</Text>
+      <Button onClick={() => location.reload()}>{useCommonStrings().tryAgain}</Button>
+    </Alert>
+  );
+  return (
+    <ErrorBoundary fallback={apology} resetKeys={[useLocation().pathname]}>
+      {children}
+    </ErrorBoundary>
+  );
+}
