@@ -64,3 +64,12 @@ test("an open invoice falls overdue at the client's midnight; a paid, replaced o
   server.clock.advance(60);
   expect(await numbers({ status: 'overdue' })).toEqual(['stated', 'due']);
 });
+
+test('dates left empty in the address mean the recent invoices', async () => {
+  await given({ number: 'F1' });
+  const headers = { Authorization: `Bearer ${clinic.manager.accessToken}`, 'X-Client-Id': clinic.id };
+
+  const response = await fetch(`${server.url}/api/invoices?from=&to=`, { headers });
+
+  expect(await response.json()).toMatchObject({ count: 1 });
+});
