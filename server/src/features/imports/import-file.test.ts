@@ -4,6 +4,7 @@ import { exampleGtin } from '../../../../dev/seed/records';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
 import { eventually } from '../../../../test/support/eventually';
 import { facturae, facturaeInvoice } from '../../../../test/support/invoice-files';
+import { invoiceOf, publish } from '../../../../test/support/invoices';
 import { serverForFile } from '../../../../test/support/server';
 
 const server = serverForFile();
@@ -162,6 +163,18 @@ test('one file may use a number in two years', async () => {
   const lines = [2025, 2026].map((year) => `17;invoice;15/01/${year};EUR;paid;110;Lente;1;100;10;`);
 
   await expectImportedOnce('invoices', invoiceFile(await buildClinic(server), ...lines), 2);
+});
+
+test('a row that marks a replacing invoice paid keeps its taxes, and the replaced one out of the sums', async () => {
+  const clinic = await buildClinic(server);
+  const taxes = [{ name: 'IVA', rate: '10', base: '100', amount: '10' }];
+  const replacing = invoiceOf(clinic, { number: 'R1', replaces: 'F1', taxes });
+  const [, { id }] = await publish(server, [invoiceOf(clinic, { number: 'F1' }), replacing]);
+
+  await upload('invoices', invoiceFile(clinic, `R1;invoice;${replacing.issuedAt};EUR;paid;110;Lente;1;100;10;`));
+
+  expect(await clinic.manager.call('getInvoice', { id })).toMatchObject({ status: 'paid', taxes });
+  expect((await clinic.manager.call('listInvoices', {})).sums).toEqual([{ currency: 'EUR', total: '110.00' }]);
 });
 
 test("an invoice's fault is placed on its line", async () => {

@@ -9,3 +9,4 @@ export { getInvoice, getInvoicePdf };
 export { amendInvoice } from './amend-invoice';
 export { isPdf, savePdfs } from './original-pdf';
 export { isMatch, selectInvoices } from './select-invoices';
+export { withStoredDetails } from './with-stored-details';

@@ -3,7 +3,7 @@ import { numberWithYear, type IssuedInvoice, type Language } from '@iol/domain';
 import { refuseRows, type Change, type RowFault, type Stored } from '../../../db/batch';
 import { inBatches } from '../../../db/in-batches';
 import type { Scope } from '../../../scope';
-import { storeInvoices } from '../../invoices';
+import { storeInvoices, withStoredDetails } from '../../invoices';
 import { choiceOf } from '../cells/choices';
 import { readDay } from '../cells/days';
 import { readPrice, readQuantity, readRate, readTotal } from '../cells/numbers';
@@ -75,7 +75,7 @@ async function storeLines(
   const changes: Change[] = [];
   for await (const batch of inBatches(groups, INVOICES_AT_ONCE)) {
     const invoices = batch.map((group) => toInvoice(group, clientIdOf(group.head.client)));
-    const stored = await storeInvoices(scope, invoices);
+    const stored = await storeInvoices(scope, await withStoredDetails(scope.db, invoices));
     if (!stored.ok) {
       return refuseRows(
         stored.refusals.map(({ index, line, message }) => ({
