@@ -27,7 +27,9 @@ export function BackOffice({ backend }: { backend: Backend }): ReactNode {
       <BrowserRouter basename="/admin">
         <FeaturesContext value={features}>
           <SessionProvider backend={backend}>
-            <Recoverable><Root /></Recoverable>
+            <Recoverable>
+              <Root />
+            </Recoverable>
           </SessionProvider>
         </FeaturesContext>
       </BrowserRouter>

@@ -14,14 +14,16 @@ const pages = features
 
 function Pages(): ReactNode {
   return (
-    <Recoverable><Suspense>
-      <Routes>
-        {pages.map(({ path, Component }) => (
-          <Route key={path} path={path} Component={Component} />
-        ))}
-        <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
-      </Routes>
-    </Suspense></Recoverable>
+    <Recoverable>
+      <Suspense>
+        <Routes>
+          {pages.map(({ path, Component }) => (
+            <Route key={path} path={path} Component={Component} />
+          ))}
+          <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
+        </Routes>
+      </Suspense>
+    </Recoverable>
   );
 }
 

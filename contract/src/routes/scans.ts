@@ -19,7 +19,9 @@ export const scanRoutes = defineRoutes({
     access: permissions.scanning,
     readOnly: true,
     input: z.object({
- code: scannedCode, receiving: z.boolean().optional().describe('A partial code then offers units in transit, not those on the shelf') }),
+      code: scannedCode,
+      receiving: z.boolean().optional().describe('A partial code then offers units in transit, not those on the shelf'),
+    }),
     output: identifiedShape,
   },
 });

@@ -27,7 +27,11 @@ export const numberWithYear = (invoice: Dated): string => `${invoice.number} (${
  * correction that gives no year means the latest one issued by its own date.
  */
 export function tellYearsApart(issued: IssuedInvoice[], stored: Numbered[]): Numbering {
-  const incoming = issued.map((invoice) => ({ ...invoice, issuerNumber: invoice.number, citedNumber: invoice.replaces ?? invoice.corrects }));
+  const incoming = issued.map((invoice) => ({
+    ...invoice,
+    issuerNumber: invoice.number,
+    citedNumber: invoice.replaces ?? invoice.corrects,
+  }));
   const namesakes = grouped(stored, (each) => keyOf(each, each.issuerNumber));
   const corrections = grouped([...stored, ...incoming], (each) => keyOf(each, each.replaces ?? each.corrects));
 

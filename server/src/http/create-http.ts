@@ -65,8 +65,10 @@ export function createHttp(runtime: Runtime, handlers: Handlers): FastifyInstanc
         zlibOptions: { level: 3 },
         globalDecompression: false,
       });
-      api.addHook('onRequest', (_request, reply, next) => {
+      api.addHook('onRequest', ({ headers }, reply, next) => {
         reply.header('Cache-Control', 'no-store');
+        // Many programs label every request as JSON, also one with no body.
+        if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
         next();
       });
       api.setNotFoundHandler((_request, reply) => sendRefusal(reply, refuse('not_found')));

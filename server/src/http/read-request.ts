@@ -21,7 +21,9 @@ export function readInput(request: FastifyRequest, route: Route, language: Langu
   if (typeof sent !== 'object' || Array.isArray(sent)) return refuse('invalid_input');
 
   // In `?from=&to=` no filter is set. A write gets no such leave, since `?dryRun=` must not import.
-  const given = Object.fromEntries(Object.entries({ ...sent }).filter(([, value]) => value !== '' || route.method !== 'GET'));
+  const given = Object.fromEntries(
+    Object.entries({ ...sent }).filter(([, value]) => value !== '' || route.method !== 'GET'),
+  );
   const input = route.input.safeParse({ ...given, ...(request.params as object) }, { error: fieldErrorsIn(language) });
   if (input.success) return accept(input.data);
   const errors = input.error.issues.slice(0, 50).map(({ path, message }) => ({ field: path.join('.'), message }));

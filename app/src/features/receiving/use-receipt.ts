@@ -34,7 +34,11 @@ export function useReceipt(lines: ShipmentLine[]): ReceiptDraft {
   const awaited = tally(units.filter(({ outcome }) => outcome === 'in_transit').map(keyOfBox));
   const [damaged, setDamaged] = useState<Record<string, number>>({});
   const { collector, strangers } = useStrangers(
-    useCollector({ receiving: true, maxLines: MAX_RECEIVED_BOXES, judge: (unit) => (awaited.has(keyOfBox(unit)) ? 'green' : 'amber') }),
+    useCollector({
+      receiving: true,
+      maxLines: MAX_RECEIVED_BOXES,
+      judge: (unit) => (awaited.has(keyOfBox(unit)) ? 'green' : 'amber'),
+    }),
     lines,
   );
 

@@ -54,7 +54,10 @@ export async function readKnown(db: Db, keys: Key[]): Promise<Map<string, Known>
 }
 
 /** The notes named by these documents, by their stored versions, and by whatever either replaces or corrects. */
-export async function readAffectedNotes(db: Db, documents: (Citing & Pick<BillingDocument, 'mentions'>)[]): Promise<BillableNote[]> {
+export async function readAffectedNotes(
+  db: Db,
+  documents: (Citing & Pick<BillingDocument, 'mentions'>)[],
+): Promise<BillableNote[]> {
   const keys = namedKeys(documents);
   const numbers = documents.flatMap(({ mentions }) => mentions.map(({ note }) => note));
   const { rows } = await sql<BillableNote>`

@@ -46,11 +46,22 @@ export async function orderRestock(
   scope: ClientScope,
   used: Pick<NewOrder, 'implantId' | 'wasteId'> & { productId: string; injectorProductId?: string },
 ): Promise<void> {
-  const [productId, injectorProductId] = await stillOffered(scope, [used.productId, used.injectorProductId ?? []].flat());
+  const [productId, injectorProductId] = await stillOffered(
+    scope,
+    [used.productId, used.injectorProductId ?? []].flat(),
+  );
   if (!productId) return;
 
   // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
   await scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute();
   const address = defaultAddressOf(scope.client.id, 'shipping');
-  await placeOrder(scope, { ...used, productId, injectorProductId, origin: 'restock', qty: 1, deliveryDate: afterLeadTime(scope), address });
+  await placeOrder(scope, {
+    ...used,
+    productId,
+    injectorProductId,
+    origin: 'restock',
+    qty: 1,
+    deliveryDate: afterLeadTime(scope),
+    address,
+  });
 }

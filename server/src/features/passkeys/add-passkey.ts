@@ -41,7 +41,9 @@ export async function addPasskey(scope: UserScope, { name, credential }: Given<'
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  const mail = mails[owner.locale ?? scope.language](`${settings.PUBLIC_URL}/${owner.isAdministrator ? 'admin' : 'settings'}/passkeys`);
+  const mail = mails[owner.locale ?? scope.language](
+    `${settings.PUBLIC_URL}/${owner.isAdministrator ? 'admin' : 'settings'}/passkeys`,
+  );
   await queueMails(scope, [{ to: owner.email, ...mail }]);
   return accept(passkey);
 }

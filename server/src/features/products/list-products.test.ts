@@ -63,3 +63,12 @@ test('an injector names the lenses that retiring it would leave with none', asyn
   await administrator.call('retireProduct', { id: second.id });
   expect(await dependants()).toContain('Dual');
 });
+
+test('a call with no body may still be labelled as JSON', async () => {
+  const { id } = await buildProduct(server, {});
+  const headers = { Authorization: `Bearer ${administrator.accessToken}`, 'Content-Type': 'application/json' };
+
+  const response = await fetch(`${server.url}/api/admin/products/${id}/restore`, { method: 'POST', headers });
+
+  expect(response.status).toBe(200);
+});

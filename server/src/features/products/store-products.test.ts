@@ -71,3 +71,11 @@ test('stores more values than a statement has parameters', async () => {
   const { changes } = await store(Array.from({ length: 9000 }, () => lensRowOf()));
   expect(changes.filter((change) => change === 'created')).toHaveLength(9000);
 });
+
+test('a dioptre of zero is a power for a lens, and none for an injector', async () => {
+  const injector = { ...injectorRowOf(), dioptre: '0' };
+  const lens = lensRowOf({ dioptre: '0', injectors: [injector.gtin] });
+  await store([injector, lens]);
+
+  expect([await stored(injector), await stored(lens)]).toMatchObject([{ dioptre: null }, { dioptre: '0.00' }]);
+});

@@ -12,7 +12,7 @@ const twoDecimals = (power: ProductRow['dioptre']): ProductRow['dioptre'] => pow
 /** Writes equal values alike, so that they compare as equal. */
 const tidy = (row: ProductRow): ProductRow => ({
   ...row,
-  dioptre: twoDecimals(row.dioptre),
+  dioptre: row.kind === 'injector' && Number(row.dioptre) === 0 ? null : twoDecimals(row.dioptre),
   cylinder: Number(row.cylinder) === 0 ? null : twoDecimals(row.cylinder),
   injectors: row.injectors && [...new Set(row.injectors)].sort(),
 });

@@ -44,13 +44,20 @@ async function knownGtins({ db }: ClientScope, label: Label, units: Unit[]): Pro
 }
 
 /** The one look-up behind every screen that scans. It knows nothing of plans. */
-export async function identify(scope: ClientScope, code: string, offered: readonly UnitStatus[] = shelfStatuses): Promise<Identification> {
+export async function identify(
+  scope: ClientScope,
+  code: string,
+  offered: readonly UnitStatus[] = shelfStatuses,
+): Promise<Identification> {
   const label = readLabel(code, scope.today);
   const units = (await Promise.all([unitsBySerial(scope, label), unitsByProductOrLot(scope, label, offered)])).flat();
   return identifyUnit(label, units, await knownGtins(scope, label, units), offered);
 }
 
-export async function identifyScan(scope: ClientScope, { code, receiving }: Given<'identifyScan'>): Answer<'identifyScan'> {
+export async function identifyScan(
+  scope: ClientScope,
+  { code, receiving }: Given<'identifyScan'>,
+): Answer<'identifyScan'> {
   const { reason, item, candidates } = await identify(scope, code, receiving ? ['in_transit'] : shelfStatuses);
   return accept({ reason, item, candidates });
 }
