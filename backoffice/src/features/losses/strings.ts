@@ -1,4 +1,4 @@
-import { counted, translations } from '@iol/domain';
+import { translations } from '@iol/domain';
 
 export const strings = translations({
   es: {
