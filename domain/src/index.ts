@@ -4,6 +4,7 @@ export * from './dates';
 export * from './exports';
 export * from './implants/check-implant';
 export * from './implants/check-offline';
+export * from './implants/implant-time';
 export * from './implants/report';
 export * from './implants/verdict';
 export * from './labels/gtin';

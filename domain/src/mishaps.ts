@@ -21,6 +21,9 @@ export type WasteReason = (typeof wasteReasons)[number];
 export const packStates = ['sealed', 'opened'] as const;
 export type PackState = (typeof packStates)[number];
 
+/** Where a lens is, once the one booked in its place turns out not to have been implanted. */
+export const replacedLensStates = ['in_the_eye', 'explanted'] as const;
+
 interface OperatedEye {
   patientRef: string;
   eye: Eye;

@@ -45,6 +45,7 @@ create index on implant (client_id, implanted_at);
 create index on implant (product_id);
 create index reports on implant (report_status, implanted_at, id) where report_status is not null;
 create unique index one_implant_a_lens on implant (lens_item_id) where status <> 'void';
+create index on implant (lens_item_id) where ended_at is not null;
 call tenant_table(
   'implant',
   'select, insert, update',
@@ -106,6 +107,7 @@ create table waste (
 );
 create index on waste (surgery_id);
 create unique index one_waste_a_unit on waste (stock_item_id) where voided_at is null;
+create index on waste (stock_item_id) where voided_at is not null;
 call tenant_table('waste', 'select, insert, update (voided_at)', 'select, update (voided_at)');
 
 create type typed_reason_kind as enum ('override', 'report', 'void', 'explant', 'waste');

@@ -32,6 +32,7 @@ create table return_line (
   foreign key (client_id, return_id) references return_request (client_id, id)
 );
 create index on return_line (return_id);
+create index on return_line (stock_item_id);
 create index pending_returns on return_line (client_id, return_id) where outcome = 'pending';
 create unique index one_open_return_a_unit on return_line (stock_item_id) where outcome = 'pending';
 call tenant_table(

@@ -35,7 +35,9 @@ const anotherLens = z.boolean().optional().describe('Allows one more lens on a s
 /** What confirming and reporting an implant have in common. */
 export const implantFields = z.object({
   surgeryId: idOf('surgery'),
-  scannedAt: instant.optional().describe('The time for the register. By default now, and never later'),
+  scannedAt: instant
+    .optional()
+    .describe('The time for the register, by default now. Ignored if it is later, or long before the surgery'),
   restock: z.boolean().optional().describe("By default the client's auto-restock setting"),
   overrideReason: optionalText(MAX_TYPED_REASON_LENGTH).nullish(),
   overrides: z.array(z.enum(reasons)).max(reasons.length).default([]).describe("The check's `overridable` list"),

@@ -4,6 +4,7 @@ import {
   overridableReasons,
   packStates,
   permissions,
+  replacedLensStates,
   wasteReasons,
 } from '@iol/domain';
 import * as z from 'zod';
@@ -108,6 +109,7 @@ export const mishapRoutes = defineRoutes({
       reason: typedReason,
       lens: z.enum(packStates),
       injector: z.enum(packStates).optional().describe('By default as the lens'),
+      replaced: z.enum(replacedLensStates).optional().describe('The lens whose place it took: by default, in the eye'),
     }),
     output: nothing,
   },

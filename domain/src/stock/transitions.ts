@@ -28,6 +28,7 @@ const transitions = {
   voided: [
     { from: ['implanted'], to: ['in_stock', 'wasted'] },
     { from: ['wasted'], to: ['in_stock'] },
+    { from: ['explanted'], to: ['implanted'] },
   ],
   explanted: [{ from: ['implanted'], to: ['explanted'] }],
   return_requested: [{ from: shelfStatuses, to: ['pending_return'] }],

@@ -1,5 +1,5 @@
 import { mishapRoutes, type ImplantUsage } from '@iol/contract';
-import { packStates, productKinds } from '@iol/domain';
+import { packStates, productKinds, replacedLensStates } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
@@ -13,9 +13,15 @@ const shape = mishapRoutes.voidImplant.input.required();
 export function VoidSheet({ implant, onClose }: { implant: ImplantUsage; onClose(): void }): ReactNode {
   const t = useStrings(strings);
   const write = useWrite('voidImplant');
-  const { id, surgeryId, injector } = implant;
+  const { id, surgeryId, injector, replacesId } = implant;
   // No box is presumed sealed: an opened one must never go back on the shelf.
-  const form = useForm(shape, { id, surgeryId, reason: '', injector: injector ? undefined : 'opened' });
+  const form = useForm(shape, {
+    id,
+    surgeryId,
+    reason: '',
+    injector: injector ? undefined : 'opened',
+    replaced: replacesId ? undefined : 'in_the_eye',
+  });
   return (
     <WriteSheet
       title={t.void}
@@ -36,6 +42,15 @@ export function VoidSheet({ implant, onClose }: { implant: ImplantUsage; onClose
             />
           </Field>
         ))}
+      {replacesId && (
+        <Field label={t.whereIsReplaced} error={form.field('replaced').error}>
+          <Segmented
+            label={t.whereIsReplaced}
+            options={replacedLensStates.map((value) => ({ value, label: t.replacedIs[value] }))}
+            {...form.field('replaced')}
+          />
+        </Field>
+      )}
       <TextField label={t.reason} hint={t.privateHint} kind="paragraph" {...form.field('reason')} />
     </WriteSheet>
   );

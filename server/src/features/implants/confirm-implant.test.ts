@@ -140,7 +140,7 @@ test('a serial that two lenses share is ambiguous', async () => {
 
 async function recordedAfter(scannedAt) {
   const clinic = await buildClinic(server);
-  const { surgery, lens, confirmation } = await clinic.prepareImplant();
+  const { surgery, lens, confirmation } = await clinic.prepareImplant({ startsAt: '2024-03-05T09:00:00Z' });
   const { deliveryNoteId } = await clinic.nurse.call('confirmImplant', { ...confirmation, scannedAt });
   const checkOn = ({ id }) => clinic.surgeon.call('checkScan', { code: lens.serial, surgeryId: id });
   return { clinic, deliveryNoteId, checkOn, ...(await checkOn(surgery)) };

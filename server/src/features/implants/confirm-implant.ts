@@ -3,11 +3,11 @@ import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, moveUnits, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { raiseDeliveryNote } from '../delivery-notes';
-import { orderRestock } from '../orders';
 import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
 import { lockToExplant } from './explant';
 import { copyOfLens, recordImplant } from './record-implant';
 import { amongLocked, resolveUnit } from './resolve-unit';
+import { restockLens } from './restock-lens';
 
 export async function confirmImplant(scope: ClientScope, input: Given<'confirmImplant'>): Answer<'confirmImplant'> {
   const { surgeryId, replacesImplantId, anotherLens } = input;
@@ -47,13 +47,8 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
     releaseHolds(scope, unused, surgery.id),
     changeSurgery(scope, surgery.id, { status: 'done' }),
   ]);
-  if (input.restock ?? scope.client.autoRestock) {
-    await orderRestock(scope, {
-      implantId,
-      productId: lens.item.product.id,
-      injectorProductId: injector?.item?.product.id,
-    });
-  }
+  if (input.restock ?? scope.client.autoRestock)
+    await restockLens(scope, implantId, lens.item, injector?.item?.product.id);
   const deliveryNoteId = await raiseDeliveryNote(scope, { clientId: scope.client.id, implantId, units: used });
   return accept({ ok: true, reason: null, deliveryNoteId });
 }

@@ -1,6 +1,5 @@
 import type { Surgery } from '@iol/contract';
-import type { OverridableReason, Unit } from '@iol/domain';
-import { min } from 'date-fns/min';
+import { timeOfImplant, type OverridableReason, type Unit } from '@iol/domain';
 import type { Insertable } from 'kysely';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
@@ -57,8 +56,7 @@ export async function recordImplant(
       surgeonName: surgery.surgeonName,
       scannedBy: scope.actor.id,
       scannedByName: scope.actor.name,
-      // A device's clock may run ahead.
-      implantedAt: min([scannedAt, scope.now]).toISOString(),
+      implantedAt: timeOfImplant({ scannedAt, startsAt: surgery.startsAt, now: scope.now }),
     })
     .returning('id')
     .executeTakeFirstOrThrow();

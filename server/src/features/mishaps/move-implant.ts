@@ -5,13 +5,14 @@ import { findProduct } from '../catalogue';
 import { keepTypedReason, lockImplant } from '../implants';
 import { changeSurgery, findSurgery, releaseUnits } from '../surgeries';
 import { reopenIfEmpty } from './undo';
+import { moveReplacement } from './undo-replacement';
 
 /** A done surgery may take it too: two patients' lenses may each have been booked on the other. */
 export async function moveImplant(scope: ClientScope, input: Given<'moveImplant'>): Answer<'moveImplant'> {
   const { id, surgeryId, toSurgeryId, overrideReason } = input;
   const locked = await lockImplant(scope, input, toSurgeryId);
   if (!locked.ok) return locked;
-  const { status, productId, clientId } = locked.value;
+  const { status, productId, clientId, replacesId } = locked.value;
   const to = await findSurgery(scope, toSurgeryId);
   if (!to) return refuse('not_found');
   if (status !== 'live') return refuse('implant_ended');
@@ -26,10 +27,11 @@ export async function moveImplant(scope: ClientScope, input: Given<'moveImplant'
     await keepTypedReason(scope, { implantId: id, kind: 'override', text: overrideReason });
   }
 
+  const stillReplaces = replacesId && (await moveReplacement(scope, replacesId, to));
   await releaseUnits(scope, to, to.plan);
   await scope.db
     .updateTable('implant')
-    .set({ surgeryId: to.id, surgeonName: to.surgeonName, overrides, replacesId: null })
+    .set({ surgeryId: to.id, surgeonName: to.surgeonName, overrides, replacesId: stillReplaces ? replacesId : null })
     .where('id', '=', id)
     .execute();
   await scope.db

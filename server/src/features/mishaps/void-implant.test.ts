@@ -2,6 +2,7 @@ import { buildAdministrator, buildClinic } from '../../../../test/support/clinic
 import { confirmedImplant, restocksOf, usagesOf } from '../../../../test/support/implants';
 import { invoiceOf, lineOf, publish, tryToPublish } from '../../../../test/support/invoices';
 import { serverForFile } from '../../../../test/support/server';
+import { newBox, ship } from '../../../../test/support/shipments';
 
 const server = serverForFile();
 const sealed = { reason: 'Se escaneó antes de tiempo', lens: 'sealed' };
@@ -66,4 +67,27 @@ test('of simultaneous voids and explants, one wins', async () => {
   );
 
   expect(refusals.filter(Boolean)).toEqual(Array(5).fill('implant_ended'));
+});
+
+test('an opened lens that proves to be sealed loses its restock after all', async () => {
+  const clinic = await buildClinic(server);
+  const { implant, surgery } = await confirmedImplant(clinic, { restock: true });
+  await clinic.nurse.call('voidImplant', { ...implant, ...sealed, lens: 'opened', injector: 'sealed' });
+
+  await clinic.nurse.call('voidWaste', { id: (await usagesOf(clinic, surgery)).wastes[0].id });
+
+  expect(await restocksOf(clinic)).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('a lens that is voided and implanted again keeps the restock that has shipped, and gets no second', async () => {
+  const [clinic, supplier] = [await buildClinic(server), await buildAdministrator(server)];
+  const { implant, confirmation } = await confirmedImplant(clinic, { restock: true });
+  const [{ id }] = await restocksOf(clinic);
+  await ship(supplier, clinic, [newBox(clinic)], { orderId: id });
+  await clinic.nurse.call('voidImplant', { ...implant, ...sealed });
+
+  const { deliveryNoteId } = await clinic.nurse.call('confirmImplant', { ...confirmation, restock: true });
+
+  expect(await restocksOf(clinic)).toMatchObject([{ id, status: 'shipped' }]);
+  expect((await clinic.nurse.call('getDeliveryNote', { id: deliveryNoteId })).restock).toMatchObject({ id });
 });

@@ -1,24 +1,37 @@
+import type { Unit } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { keepTypedReason, lockImplant } from '../implants';
+import { keepTypedReason, lockImplant, type LockedImplant } from '../implants';
+import { undoReplacement } from './undo-replacement';
 import { reopenIfEmpty, voidNoteOf, withdrawRestock } from './undo';
+import { wasSpoiled } from './was-spoiled';
 import { recordWaste } from './waste-unit';
+
+/** The restock follows its lens, so that voiding the waste withdraws it. */
+async function wasteVoided(scope: ClientScope, { id, surgeryId }: LockedImplant, unit: Unit): Promise<void> {
+  const wasteId = await recordWaste(scope, surgeryId, unit, 'implant_voided');
+  if (unit.product.kind === 'lens')
+    await scope.db.updateTable('lensOrder').set({ wasteId }).where('implantId', '=', id).execute();
+}
 
 export async function voidImplant(
   scope: ClientScope,
-  { id, surgeryId, reason, lens, injector = lens }: Given<'voidImplant'>,
+  { id, surgeryId, reason, lens, injector = lens, replaced = 'in_the_eye' }: Given<'voidImplant'>,
 ): Answer<'voidImplant'> {
   const locked = await lockImplant(scope, { id, surgeryId });
   if (!locked.ok) return locked;
-  const { status, lensItemId, injectorItemId, reportStatus } = locked.value;
+  const { status, lensItemId, injectorItemId, reportStatus, replacesId } = locked.value;
   if (status !== 'live') return refuse('implant_ended');
+
+  if (replacesId && replaced === 'in_the_eye') await undoReplacement(scope, replacesId);
 
   const packs = { lens, injector };
   const unitIds = [lensItemId, injectorItemId].filter((unitId) => unitId !== null);
   for (const unit of await lockUnits(scope, unitIds)) {
-    if (packs[unit.product.kind] === 'opened') await recordWaste(scope, surgeryId, unit, 'implant_voided');
-    else await moveUnits(scope, [unit], { event: 'voided', to: 'in_stock' });
+    const isUsable = packs[unit.product.kind] === 'sealed' && !(reportStatus && (await wasSpoiled(scope, unit)));
+    if (isUsable) await moveUnits(scope, [unit], { event: 'voided', to: 'in_stock' });
+    else await wasteVoided(scope, locked.value, unit);
   }
 
   await scope.db

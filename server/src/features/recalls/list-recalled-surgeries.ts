@@ -16,7 +16,7 @@ export async function listRecalledSurgeries(
       'status', case implant.status when 'live' then 'implanted' else 'explanted' end,
       'lotUnknown', lot_unknown, 'reported', reported) order by implanted_at, device.place) as devices
     from implant
-    cross join unnest(array[coalesce(lens_item_id, implant.id), injector_item_id]) with ordinality device (id, place)
+    cross join unnest(array[lens_item_id, implant.id, injector_item_id]) with ordinality device (id, place)
     join ${reachOf(id, client.id)} reach on reach.id = device.id
     where implant.client_id = ${client.id} and implant.status <> 'void'
     group by surgery_id)`;

@@ -2,7 +2,7 @@ import type { ReachedClient } from '@iol/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope } from '../../scope';
 
-/** A table of what a recall covers: units in every status, and reported implants that have no unit. */
+/** A table of what a recall covers: units in every status, and reported implants whose label it covers and no unit's record. */
 export function reachOf(recallId: string | Expression<unknown>, clientId?: string): RawBuilder<unknown> {
   // Across clients, one pass over a list is cheaper than a look-up for each of a model's units.
   const mayBeListed = (field: 'lot' | 'serial'): RawBuilder<boolean> => {
@@ -20,7 +20,9 @@ export function reachOf(recallId: string | Expression<unknown>, clientId?: strin
     select status, warehouse_id, false as reported, ${covered('stock_item')}
     union all
     select (case status when 'live' then 'implanted' else 'explanted' end)::unit_status, null, true, ${covered('implant')}
-      and report_status is not null and lens_item_id is null and status <> 'void')`;
+      and report_status is not null and status <> 'void' and not exists (
+        select from stock_item unit, recalls_covering(unit.product_id, unit.lot, unit.serial, unit.expiry) of_unit
+        where unit.id = device.lens_item_id and of_unit.id = covering.id))`;
 }
 
 export async function readReachedClients({ db }: Scope, recallId: string): Promise<ReachedClient[]> {

@@ -137,3 +137,46 @@ test('a lot that the supplier fills in later reaches the implant', async () => {
 
   expect(await waiting()).toMatchObject([{ lens: { lot: 'L77' } }]);
 });
+
+test.each([
+  ['damaged_pack', 'wasted'],
+  ['not_needed', 'in_stock'],
+])('a box on its way back as %s, then reported and voided as sealed, is %s', async (reason, status) => {
+  const lens = await clinic.stock();
+  await clinic.nurse.call('requestReturn', { lines: [{ stockItemId: lens.id, reason }] });
+  const { id, surgery } = await reportedImplant(clinic, lens.serial);
+
+  await clinic.nurse.call('voidImplant', { id, surgeryId: surgery.id, reason: 'No se usó', lens: 'sealed' });
+
+  expect(await clinic.statusOf(lens)).toBe(status);
+});
+
+test.each([[['LABEL']], [['BOOKS']], [['LABEL', 'BOOKS']]])(
+  'a recall of %j finds, once, the patient whose label contradicted the record',
+  async (lots) => {
+    const lens = await clinic.stock(undefined, { lot: 'BOOKS' });
+    const { surgery } = await reportedImplant(clinic, writeElementString({ ...lens, lot: 'LABEL' }));
+
+    const recall = await supplier.call('openRecall', { reference: 'FSCA-9', gtins: [lens.gtin], lots });
+
+    expect((await clinic.nurse.call('listRecalledSurgeries', recall)).items).toMatchObject([
+      { id: surgery.id, devices: [{ serial: lens.serial }] },
+    ]);
+  },
+);
+
+test('a report and the receipt of its lens, at once, leave it implanted and its order delivered', async () => {
+  const box = newBox(clinic);
+  const order = await orderLens(clinic, { surgeryId: (await clinic.schedule()).id });
+  await ship(supplier, clinic, [box], { orderId: order.id });
+  const { item } = await clinic.nurse.call('identifyScan', { code: box.serial });
+  const report = { surgeryId: (await clinic.schedule()).id, lens: { code: box.serial }, reason: 'Urgencia' };
+
+  await Promise.all([
+    clinic.nurse.call('reportImplant', report),
+    clinic.manager.refusal('receiveUnit', { id: item.id }),
+  ]);
+
+  expect(await clinic.statusOf(item)).toBe('implanted');
+  expect(await clinic.orders()).toMatchObject([{ status: 'delivered' }]);
+});

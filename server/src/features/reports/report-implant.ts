@@ -2,8 +2,7 @@ import { findFailedCheck, type ProductKind, type Scanned, type Unit } from '@iol
 import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { identifyAsGiven, keepTypedReason, lockToExplant, recordImplant } from '../implants';
-import { orderRestock } from '../orders';
+import { identifyAsGiven, keepTypedReason, lockToExplant, recordImplant, restockLens } from '../implants';
 import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
 import { mailReport } from './mail-report';
 import { markReported, wasNeverImplanted } from './mark-reported';
@@ -37,7 +36,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   const scans = { lens: asLocked(seenLens, locked), injector: seenInjector ? asLocked(seenInjector, locked) : null };
 
   const copy = await readReportedLens(scope, input.lens.code, scans.lens.item);
-  if (await isOnSurgery(scope, surgeryId, input.lens.code, copy)) return refuse('already_on_surgery');
+  if (await isOnSurgery(scope, input, copy)) return refuse('already_on_surgery');
   const theatre = { today: scope.today, surgery, anotherLens: input.anotherLens };
   const failed = findFailedCheck({ ...scans, overrides: overrideReason ? input.overrides : [] }, theatre);
   if (!failed) return refuse('nothing_to_report');
@@ -70,11 +69,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   await keepTypedReason(scope, { implantId, kind: 'report', text: input.reason });
 
   if (lens && (input.restock ?? scope.client.autoRestock))
-    await orderRestock(scope, {
-      implantId,
-      productId: lens.product.id,
-      injectorProductId: restockedInjector(lens, injector),
-    });
+    await restockLens(scope, implantId, lens, restockedInjector(lens, injector));
   await mailReport(scope, implantId, failed);
   return accept({ id: implantId });
 }

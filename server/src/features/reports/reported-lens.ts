@@ -1,4 +1,5 @@
 import { glimpse, type Unit } from '@iol/domain';
+import type { Given } from '../../http/handler';
 import type { ClientScope } from '../../scope';
 import { copyOfLens, type LensCopy } from '../implants';
 
@@ -24,22 +25,23 @@ export async function readReportedLens(scope: ClientScope, code: string, item: U
   return { lensItemId: null, productId: product?.id ?? null, gtin, serial, lot, expiry };
 }
 
-/** Whether a colleague has already put this lens on this surgery. */
+/** Whether a colleague has already put this lens on this surgery. With no serial, its lot has to say. */
 export async function isOnSurgery(
   { db }: ClientScope,
-  surgeryId: string,
-  code: string,
+  { surgeryId, anotherLens, lens: { code } }: Given<'reportImplant'>,
   lens: LensCopy,
 ): Promise<boolean> {
   const implants = await db
     .selectFrom('implant')
     .leftJoin('reportedScan', 'implantId', 'implant.id')
-    .select(['gtin', 'serial', 'lensCode'])
+    .select(['gtin', 'serial', 'lot', 'lensCode'])
     .where('surgeryId', '=', surgeryId)
     .where('status', '<>', 'void')
     .execute();
   return implants.some(
-    ({ gtin, serial, lensCode }) =>
-      lensCode === storable(code) || (serial && serial === lens.serial && gtin === lens.gtin),
+    ({ gtin, serial, lot, lensCode }) =>
+      lensCode === storable(code) ||
+      (gtin === lens.gtin &&
+        (serial && lens.serial ? serial === lens.serial : lot && lot === lens.lot && !anotherLens)),
   );
 }

@@ -17,8 +17,13 @@ async function bringToClient(scope: Scope, unit: Unit, clientId: string): Promis
 }
 
 /** The supplier may fill in what the box's code left out, but not change what the clinic's register says of it. */
-const contradictsLabel = (unit: Unit, { gtin, serial }: LockedImplant): boolean =>
-  (gtin ?? unit.gtin) !== unit.gtin || (serial ?? unit.serial)?.toUpperCase() !== unit.serial?.toUpperCase();
+function contradictsLabel(unit: Unit, label: LockedImplant): boolean {
+  // A box may bear a serial though its stock was entered by lot.
+  const key = unit.serial === null ? 'lot' : 'serial';
+  return (
+    (label.gtin ?? unit.gtin) !== unit.gtin || (label[key] ?? unit[key])?.toUpperCase() !== unit[key]?.toUpperCase()
+  );
+}
 
 /** Gives the implant a locked unit that the clinic's scan could not identify. */
 async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKind, unit: Unit): Promise<Outcome<null>> {
@@ -32,9 +37,14 @@ async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKin
   await markReported(scope, [unit]);
   if (kind === 'lens' && implant.status === 'explanted')
     await moveUnits(scope, [{ id: unit.id, status: 'implanted' }], { event: 'explanted', to: 'explanted' });
+  const label = {
+    serial: unit.serial ?? implant.serial,
+    lot: implant.lot ?? unit.lot,
+    expiry: implant.expiry ?? unit.expiry,
+  };
   await scope.db
     .updateTable('implant')
-    .set(kind === 'lens' ? { ...copyOfLens(unit), lot: implant.lot ?? unit.lot } : { injectorItemId: unit.id })
+    .set(kind === 'lens' ? { ...copyOfLens(unit), ...label } : { injectorItemId: unit.id })
     .where('id', '=', implant.id)
     .execute();
   return accept(null);

@@ -1,0 +1,57 @@
+import { writeElementString } from '@iol/domain';
+import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
+import { reportedImplant } from '../../../../test/support/implants';
+import { serverForFile } from '../../../../test/support/server';
+
+const server = serverForFile();
+let clinic, twins, code;
+
+beforeEach(async () => {
+  clinic = await buildClinic(server);
+  twins = await Promise.all([1, 2].map(() => clinic.stock(undefined, { serial: null, lot: 'L9' })));
+  code = writeElementString(twins[0]);
+});
+
+async function implantOn(surgeryId) {
+  const { item } = await clinic.nurse.call('checkScan', { code, surgeryId });
+  const injectorItemId = (await clinic.stock(clinic.injectorProduct)).id;
+  return clinic.nurse.call('confirmImplant', { surgeryId, lensItemId: item.id, injectorItemId });
+}
+
+test('a lens that a colleague has booked reads as recorded, and its twin cannot be reported in its place', async () => {
+  const surgeryId = (await clinic.schedule()).id;
+  const { deliveryNoteId } = await implantOn(surgeryId);
+
+  expect(await clinic.surgeon.call('checkScan', { code, surgeryId })).toMatchObject({ recorded: { deliveryNoteId } });
+  expect(await clinic.surgeon.refusal('reportImplant', { surgeryId, lens: { code }, reason: 'En cola' })).toBe(
+    'already_on_surgery',
+  );
+  expect(await clinic.surgeon.call('checkScan', { code, surgeryId, anotherLens: true })).toMatchObject({
+    ok: true,
+    recorded: null,
+  });
+});
+
+test('when the whole lot is reserved, each surgery scans its own box', async () => {
+  const surgeries = [await clinic.schedule(), await clinic.schedule()];
+  for (const { id } of surgeries)
+    await clinic.nurse.call('takeFromShelf', { surgeryId: id, productId: clinic.lensProduct.id, planRole: 'backup' });
+
+  for (const { id } of surgeries)
+    expect(await clinic.nurse.call('checkScan', { code, surgeryId: id })).toMatchObject({
+      ok: true,
+      item: { heldFor: id },
+    });
+});
+
+test('a reported serial is settled with a unit of its lot, and stays in the register', async () => {
+  const supplier = await buildAdministrator(server);
+  const ofOtherLot = await clinic.stock(undefined, { serial: null, lot: 'L1' });
+  const { id } = await reportedImplant(clinic, writeElementString({ ...twins[0], serial: 'S77' }));
+  const settleWith = (unit) => supplier.refusal('settleReport', { id, withNote: true, lensItemId: unit.id });
+
+  expect(await settleWith(ofOtherLot)).toBe('report_unit_differs');
+  expect(await settleWith(twins[0])).toBeUndefined();
+
+  expect((await clinic.nurse.call('getRegisterEntry', { id })).lens).toMatchObject({ serial: 'S77', lot: 'L9' });
+});
