@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { usePorts } from '../ports';
 import type { AppState } from './store';
-import { unsent, unsentPrefix } from './unsent';
+import { unsent, unsentPrefix, type UnsentRecord } from './unsent';
 import { useClient, useMe } from './use-session';
 
 export interface UnsentShelf<Work> {
@@ -11,9 +11,13 @@ export interface UnsentShelf<Work> {
   /** Adds the work, or replaces the one with its id. Resolves once it would survive a restart. */
   keep(work: Work): Promise<void>;
   drop(ids: string[]): Promise<void>;
+  /** Takes up what another tab has done to that work, and says whether it had done anything. */
+  catchUp(id: string): Promise<boolean>;
 }
 
 let lastOrder = 0;
+// Work that the device has not managed to store is missing there, though no other tab has dropped it.
+const unstored = new Set<string>();
 
 /** One kind of this user's unsent work for this client. It outlives restarts and signing out. */
 export function useUnsent<Work extends { id: string }>(kind: string): UnsentShelf<Work> {
@@ -36,12 +40,23 @@ export function useUnsent<Work extends { id: string }>(kind: string): UnsentShel
           order: store.getState().unsent[key]?.order ?? (lastOrder = Math.max(Date.now(), lastOrder + 1)),
         };
         store.dispatch(unsent.actions.kept([key, record]));
-        return cache.write(key, record);
+        unstored.add(key);
+        return cache.write(key, record).then(() => void unstored.delete(key));
       },
       drop(ids: string[]) {
         const keys = ids.map((id) => prefix + id);
         store.dispatch(unsent.actions.dropped(keys));
         return cache.erase(keys);
+      },
+      async catchUp(id: string) {
+        const key = prefix + id;
+        if (unstored.has(key)) return false;
+        const known = store.getState().unsent[key];
+        const stored = (await cache.read<UnsentRecord>(key))[key];
+        if (known !== store.getState().unsent[key]) return true;
+        if (JSON.stringify(stored) === JSON.stringify(known)) return false;
+        store.dispatch(stored ? unsent.actions.kept([key, stored]) : unsent.actions.dropped([key]));
+        return true;
       },
     }),
     [cache, store, prefix],

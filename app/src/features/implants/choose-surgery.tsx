@@ -1,3 +1,4 @@
+import type { Surgery } from '@iol/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -14,7 +15,7 @@ export function ChooseSurgery({
   onChoose,
 }: {
   mayPreselect: boolean;
-  onChoose(id: string): void;
+  onChoose(surgery: Surgery): unknown;
 }): ReactNode {
   const t = useStrings(strings);
   const says = useStrings(mishapStrings);
@@ -29,7 +30,7 @@ export function ChooseSurgery({
   // Only when exactly one is open today, by a list read just now. Never by the clock, and never from the lens.
   const [cachedAt] = useState(surgeries.updatedAt);
   const isFresh = surgeries.updatedAt !== cachedAt;
-  const onlyOne = mayPreselect && isFresh && !pickedDay && open.length === 1 ? open[0]?.id : undefined;
+  const onlyOne = mayPreselect && isFresh && !pickedDay && open.length === 1 ? open[0] : undefined;
   useEffect(() => void (onlyOne && onChoose(onlyOne)), [onlyOne, onChoose]);
 
   const create = (): void => navigation.navigate('NewSurgery', { day, then: 'scan' });
@@ -51,9 +52,7 @@ export function ChooseSurgery({
           open.length === 0 ? (
             <EmptyState icon={CalendarDays} title={t.noOpenSurgeries} hint={t.noOpenSurgeriesHint} />
           ) : (
-            open.map((surgery) => (
-              <SurgeryRow key={surgery.id} surgery={surgery} onPress={() => onChoose(surgery.id)} />
-            ))
+            open.map((surgery) => <SurgeryRow key={surgery.id} surgery={surgery} onPress={() => onChoose(surgery)} />)
           )
         }
       </Loaded>

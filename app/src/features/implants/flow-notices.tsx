@@ -16,7 +16,7 @@ export function FlowNotices({ flow, isUnsaved }: ScanFlowControls): ReactNode {
   if (!lens) return null;
 
   const then = lens.scan.surgery;
-  const now = flow.hasWaited && !flow.failure && lens.check?.surgery;
+  const now = !flow.failure && lens.check?.surgery;
   return (
     <>
       {isUnsaved && <Notice tone="red" message={t.unsaved} />}
@@ -24,7 +24,9 @@ export function FlowNotices({ flow, isUnsaved }: ScanFlowControls): ReactNode {
         <Notice tone="red" message={t.notConfirmed(words.reason[notConfirmed.reason])} />
       )}
       <FailureNotice failure={notConfirmed?.failure} />
-      {now && <Notice tone="neutral" icon={Clock} message={t.scannedAt(formatInstant(lens.scan.at, timeZone))} />}
+      {now && flow.hasWaited && (
+        <Notice tone="neutral" icon={Clock} message={t.scannedAt(formatInstant(lens.scan.at, timeZone))} />
+      )}
       {now && (now.patientRef !== then.patientRef || now.eye !== then.eye) && (
         <Notice tone="red" message={t.scannedFor(`${then.patientRef} · ${words.eye[then.eye]}`)} />
       )}

@@ -6,6 +6,7 @@ import {
   injector,
   lens,
   now,
+  profile,
   surgery,
   verdict,
   weakerLens,
@@ -204,5 +205,110 @@ describe('with no connection', () => {
     await app.show(lens);
 
     expect(await see(/^No se ha podido guardar el escaneo/)).toBeOnTheScreen();
+  });
+});
+
+describe('when the usual path fails', () => {
+  async function report(app) {
+    await type('¿Qué ha pasado?', 'Ya estaba en el ojo');
+    await tap('Notificar implante');
+    return app.server.requestsTo('reportImplant')[0].input;
+  }
+
+  test('a queued scan moves to the surgery that it was for, and is checked against that one', async () => {
+    const right = { ...surgery, id: surgery.id.replace(/20$/, '22'), patientRef: 'P-2042' };
+    const app = await openSignedIn({ listSurgeries: { items: [surgery, right] }, listCatalogue: catalogue });
+    await app.setConnected(false);
+    await tap(/P-2041/);
+    await see('Escribir serie');
+    await app.show(lens);
+
+    await tap('Este escaneo es de otra cirugía');
+    await tap(/P-2042/);
+    app.server.answer({ getSurgery: right, checkScan: verdict(lens, { surgery: right }) });
+    await app.setConnected(true);
+
+    await see('Lente correcta');
+    expect(app.server.requestsTo('checkScan')).toMatchObject([{ input: { code: lens.code, surgeryId: right.id } }]);
+  });
+
+  test('a lens whose injector cannot be scanned is reported', async () => {
+    const app = await openScan({ reportImplant: silence });
+    await app.show(lens);
+
+    await tap('Implantada sin escanear el inyector');
+
+    expect(await report(app)).toMatchObject({ lens: { code: lens.code } });
+  });
+
+  test('a refused lens is reported with its injector', async () => {
+    const identifyScan = { reason: null, item: injector, candidates: [] };
+    const app = await openScan({
+      checkScan: verdict(lens, { reason: 'expired' }),
+      identifyScan,
+      reportImplant: silence,
+    });
+    await app.show(lens);
+    await tap('Ya está implantada: notificar');
+
+    await tap('Añadir el inyector usado');
+    await app.show(injector);
+
+    await see('Inyector Uno');
+    expect(await report(app)).toMatchObject({ lens: { code: lens.code }, injector: { code: injector.code } });
+  });
+
+  test('a change of eye behind a verdict is named', async () => {
+    const app = await openScan({ checkScan: verdict(lens, { surgery: { ...surgery, eye: 'OS' } }) });
+
+    await app.show(lens);
+
+    expect(await see(/^La cirugía ha cambiado/)).toBeOnTheScreen();
+  });
+});
+
+describe('with a change of lens in the outbox', () => {
+  const id = surgery.id.replace(/20$/, '40');
+  const key = `unsent/${profile().id}/${profile().memberships[0].clientId}/draft/${id}`;
+  const orderOf = ({ product }) => {
+    const input = { surgeryId: surgery.id, productId: product.id, planRole: 'primary', qty: 1 };
+    return { order: 1, work: { kind: 'order', id, edition: product.id, product, input } };
+  };
+
+  async function openOffline() {
+    const app = await openSignedIn({
+      listSurgeries: { items: [surgery] },
+      listCatalogue: catalogue,
+      requestLens: { id },
+    });
+    await see('Escanear lente');
+    await app.setConnected(false);
+    await app.cache.write(key, orderOf(weakerLens));
+    app.restart();
+    await see('Escanear lente');
+    return app;
+  }
+
+  test('the lens that it replaces is red', async () => {
+    const app = await openOffline();
+    await tap('Escanear lente');
+    await see('Escribir serie');
+
+    await app.show(lens);
+
+    expect(await see('El tipo de lente difiere del pedido')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['corrected', (cache) => cache.write(key, orderOf(lens)), [lens.product.id]],
+    ['discarded', (cache) => cache.erase([key]), []],
+  ])('one that another tab has %s is not sent as it was', async (_, change, ordered) => {
+    const app = await openOffline();
+    await change(app.cache);
+
+    await app.setConnected(true);
+    await pass(1000);
+
+    expect([...new Set(app.server.requestsTo('requestLens').map(({ input }) => input.productId))]).toEqual(ordered);
   });
 });

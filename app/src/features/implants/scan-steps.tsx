@@ -14,7 +14,7 @@ import { mishapStrings } from './mishap-strings';
 import { QueuedFooter } from './queued-scan';
 import { stepOf } from './read-flow';
 import { RefusalFooter } from './refusal-footer';
-import { acceptedLens, type Addition } from './scan-flow';
+import { acceptedLens, type Addition, type KeptScan } from './scan-flow';
 import { ScanResults } from './scan-results';
 import { strings } from './strings';
 import { useKeptScans } from './use-kept-flow';
@@ -27,9 +27,11 @@ interface Props {
   scanId?: string;
   addition?: Addition;
   onChangeSurgery(): void;
+  /** The scan was made on the wrong surgery, and its box may be gone. */
+  onMisplaced(kept: KeptScan): void;
 }
 
-export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery }: Props): ReactNode {
+export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery, onMisplaced }: Props): ReactNode {
   const t = useStrings(strings);
   const says = useStrings(mishapStrings);
   const words = useWords();
@@ -42,6 +44,7 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery 
   const step = stepOf(flow);
   const currentId = flow.lens?.scan.id;
   const kept = useKeptScans().all.filter(({ lens }) => lens.surgery.id === surgeryId);
+  const current = kept.find(({ id }) => id === currentId);
   const isSending = Boolean(flow.sent) && !flow.isInDoubt;
 
   // Saved data may be out of date, so its refusal stops the user only until they choose to go on.
@@ -84,9 +87,12 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery 
       {surgery.data && !flow.sent && (
         <Scanner
           prompt={lens ? t.promptInjector : t.promptLens}
-          hidden={step !== 'lens' && step !== 'injector' && !queuesInjector}
-          onScan={(scan) => controls.check(scan, addition)}
+          hidden={mishaps.isReporting || (step !== 'lens' && step !== 'injector' && !queuesInjector)}
+          onScan={(scan) => mishaps.isReporting || controls.check(scan, addition)}
         />
+      )}
+      {step === 'injector' && !flow.injector && (
+        <Button look="plain" label={says.noInjector} disabled={flow.isChecking} onPress={mishaps.report} />
       )}
       {!flow.sent && step !== 'queued' && step !== 'recorded' && (
         <Button look="plain" label={words.unitStatus.wasted} disabled={flow.isChecking} onPress={mishaps.waste} />
@@ -94,8 +100,11 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery 
       {(!flow.lens || flow.lens.check?.reason === 'surgery_closed') && (
         <Button look="plain" label={says.seeSurgery} onPress={() => navigation.popTo('Surgery', { id: surgeryId })} />
       )}
-      {currentId && kept.some(({ id }) => id === currentId) && step !== 'recorded' && !isSending && (
-        <DiscardScan key={currentId} onDiscard={() => controls.discard(currentId)} />
+      {current && step !== 'recorded' && flow.hasWaited && !flow.sent && (
+        <Button look="plain" label={says.misplaced} disabled={flow.isChecking} onPress={() => onMisplaced(current)} />
+      )}
+      {current && step !== 'recorded' && !isSending && (
+        <DiscardScan key={current.id} onDiscard={() => controls.discard(current.id)} />
       )}
       {!isSending && <KeptScanList scans={kept.filter(({ id }) => id !== currentId)} onOpen={controls.resume} />}
       {mishaps.sheet}

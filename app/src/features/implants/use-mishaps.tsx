@@ -12,6 +12,7 @@ import type { ScanFlowControls } from './use-scan-flow';
 interface Mishaps {
   report(): void;
   waste(): void;
+  isReporting: boolean;
   sheet: ReactNode;
 }
 
@@ -53,6 +54,7 @@ export function useMishaps(
         scans={reportOf(asking.flow, lens)}
         subject={{ title, label }}
         mayRestock={Boolean(lens.check?.item && isOnShelf(lens.check.item))}
+        lacksInjector={!asking.flow.injector && !offline.glimpseOf(lens).product?.preloaded}
         onReported={onReported}
         onClose={close}
       />
@@ -60,6 +62,7 @@ export function useMishaps(
   }
 
   return {
+    isReporting: asking?.about === 'report',
     sheet: sheet(),
     report() {
       void send({ type: 'saidImplanted' });

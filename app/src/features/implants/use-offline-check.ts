@@ -9,6 +9,7 @@ import {
   type Reason,
 } from '@iol/domain';
 import { useRead, useToday } from '../../api';
+import { draftedPlan, useOutbox } from '../outbox';
 import type { ScanFlow, Slot } from './scan-flow';
 
 export interface OfflineVerdict extends Glimpse {
@@ -26,7 +27,8 @@ export interface OfflineCheck {
 export function useOfflineCheck(surgery: Surgery | undefined): OfflineCheck {
   const today = useToday();
   const catalogue = useRead('listCatalogue', {}).data?.items ?? [];
-  const plan = surgery?.plan ?? [];
+  const { unsent } = useOutbox();
+  const plan = surgery ? draftedPlan(surgery, unsent) : [];
 
   function glimpseOf({ scan, check }: Slot): Glimpse {
     const products = [...plan.map(({ product }) => product), ...catalogue];
@@ -44,7 +46,9 @@ export function useOfflineCheck(surgery: Surgery | undefined): OfflineCheck {
     glimpseOf,
     verdictsOf(flow) {
       if (!flow.lens) return {};
-      const lens = verdictOf(flow.lens, (seen) => refuseLensOffline(seen, surgery ?? null, today));
+      const lens = verdictOf(flow.lens, (seen) =>
+        refuseLensOffline(seen, surgery ? { ...surgery, plan } : null, today),
+      );
       return {
         lens,
         injector: flow.injector && verdictOf(flow.injector, (seen) => refuseInjectorOffline(seen, lens, today)),

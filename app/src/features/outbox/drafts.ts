@@ -1,5 +1,5 @@
 import type { Failure, ValidInput } from '@iol/contract';
-import type { Product } from '@iol/domain';
+import type { PlannedLens, Product } from '@iol/domain';
 
 interface DraftBase {
   /** Made on the device. It becomes the record's id, and is the `Idempotency-Key` that creates it. */
@@ -35,6 +35,15 @@ export const draftedPrimary = (surgeryId: string, drafts: Draft[]): OrderDraft |
   ordersFor(surgeryId, drafts)
     .filter(({ input, failure }) => !failure && !input.planLineId && input.planRole !== 'backup')
     .at(-1);
+
+/** The plan that the surgery will have once its waiting orders are sent. */
+export function draftedPlan(surgery: { id: string; plan: PlannedLens[] }, drafts: Draft[]): PlannedLens[] {
+  const primary = draftedPrimary(surgery.id, drafts);
+  const added = ordersFor(surgery.id, drafts)
+    .filter((draft) => draft === primary || (!draft.failure && draft.input.planRole === 'backup'))
+    .map(({ input, product }) => ({ role: input.planRole ?? 'primary', product }));
+  return [...surgery.plan.filter(({ role }) => !primary || role === 'backup'), ...added];
+}
 
 export const waitsForSurgery = (draft: Draft, unsent: Draft[]): boolean =>
   draft.kind === 'order' && unsent.some(({ id }) => id === draft.input.surgeryId);

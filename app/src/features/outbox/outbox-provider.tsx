@@ -15,7 +15,7 @@ import { OutboxContext } from './use-outbox';
 
 /** Sends the waiting drafts, one at a time and in order, whenever the server is in reach. */
 export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
-  const { all: unsent, keep, drop } = useUnsent<Draft>('draft');
+  const { all: unsent, keep, drop, catchUp } = useUnsent<Draft>('draft');
   const [sent, setSent] = useState<Draft[]>([]);
   const dispatch = useAppDispatch();
   const deliver = useDeliver();
@@ -35,8 +35,13 @@ export function OutboxProvider({ children }: PropsWithChildren): ReactNode {
     await drop([draft.id]);
   }
 
+  // Sending a draft that another tab has corrected would put the mistake back.
+  async function sendIfCurrent(draft: Draft): Promise<void> {
+    if (!(await catchUp(draft.id))) await send(draft);
+  }
+
   const sendUnattended = useEffectEvent((draft: Draft) =>
-    send(draft).catch(async (error) => {
+    sendIfCurrent(draft).catch(async (error) => {
       const failure = failureOf(error);
       const mayPassLater = isUnreachable(failure) || failure.code === 'unauthenticated';
       if (!mayPassLater && isKept(draft)) await keep({ ...draft, failure });
