@@ -22,12 +22,16 @@ return case when p.id is not null then json_build_object(
   'id', p.id, 'gtin', p.gtin, 'kind', p.kind, 'model', p.model, 'dioptre', p.dioptre::text,
   'cylinder', p.cylinder::text, 'preloaded', p.preloaded, 'injectorIds', p.injector_ids) end;
 
+create function upper_if_few(list text[]) returns text[] language sql immutable
+return case when cardinality(list) <= 100 then array(select upper(unnest(list))) end;
+
 create table recall (
   id uuid primary key default gen_random_uuid(),
   reference text not null,
   instruction text,
   product_ids uuid[] not null,
   lots text[], -- Null means any, as it does for the serials and the dates.
+  few_lots text[] generated always as (upper_if_few(lots)) stored, -- Quicker to read whole than to look up.
   serials text[],
   expiry_from date,
   expiry_to date,
@@ -73,6 +77,7 @@ begin atomic
   where product_id = any (r.product_ids)
     and (r.expiry_from is null or expiry is null or expiry >= r.expiry_from)
     and (r.expiry_to is null or expiry is null or expiry <= r.expiry_to)
-    and (r.lots is null or lot is null or recall_lists(r.id, 'lot', lot collate "default"))
+    and (r.lots is null or lot is null
+      or coalesce(upper(lot collate "default") = any (r.few_lots), recall_lists(r.id, 'lot', lot collate "default")))
     and (r.serials is null or serial is null or recall_lists(r.id, 'serial', serial collate "default"));
 end;

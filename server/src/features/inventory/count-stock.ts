@@ -12,29 +12,25 @@ export interface ProductCount extends Optics, Required<StockCounts> {
 
 /** The counts of each product in each warehouse, by the rule of `markOf`. */
 export function stockCountsOf(clientId: Expression<string>, today: Day | Expression<Day>): RawBuilder<unknown> {
-  const soon = sql`${today}::date + ${sql.lit(EXPIRING_SOON_DAYS)}`;
-  const tally = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select product_id, warehouse_id, count(*)::int as held,
-      count(*) filter (where status = 'pending_return')::int as pending,
-      count(*) filter (where expiry < ${today} and status <> 'pending_return')::int as expired,
-      count(*) filter (where expiry <= ${soon} and expiry >= ${today} and status <> 'pending_return')::int as expiring
-    from stock_item unit
-    where client_id = ${clientId} and status in ('in_stock', 'reserved', 'pending_return') and ${condition}
-    group by product_id, warehouse_id)`;
-
-  // Recalled units are counted apart and taken off, so that the rest never leave the index.
-  const underRecall = sql`product_id = any(array(select unnest(product_ids) from recall where lifted_at is null))
-    and ${isRecalled('unit')}`;
-
+  // The product is asked first, since few are under a recall. The order is the index's, and keeps each mark to one reckoning.
   return sql`(
     select warehouse_id as "warehouseId", product_id as "productId",
-      total.held - total.pending - total.expired - coalesce(recalled.held - recalled.pending - recalled.expired, 0) as count,
-      total.expiring - coalesce(recalled.expiring, 0) as expiring,
-      total.expired - coalesce(recalled.expired, 0) as expired,
-      coalesce(recalled.held - recalled.pending, 0) as recalled,
-      total.pending as "pendingReturn"
-    from ${tally(sql`true`)} total
-    left join ${tally(underRecall)} recalled using (product_id, warehouse_id))`;
+      count(*) filter (where mark is null or mark = 'expiring')::int as count,
+      count(*) filter (where mark = 'expiring')::int as expiring,
+      count(*) filter (where mark = 'expired')::int as expired,
+      count(*) filter (where mark = 'recalled')::int as recalled,
+      count(*) filter (where mark = 'pending')::int as "pendingReturn"
+    from (
+      select product_id, warehouse_id, case
+        when status = 'pending_return' then 'pending'
+        when product_id in (select unnest(product_ids) from recall where lifted_at is null) and ${isRecalled('unit')} then 'recalled'
+        when expiry < ${today} then 'expired'
+        when expiry <= ${today}::date + ${sql.lit(EXPIRING_SOON_DAYS)} then 'expiring' end as mark
+      from stock_item unit
+      where client_id = ${clientId} and status in ('in_stock', 'reserved', 'pending_return')
+      order by product_id, warehouse_id
+    ) marked
+    group by product_id, warehouse_id)`;
 }
 
 /** In the tree's order. */

@@ -38,7 +38,9 @@ const openOrders = sql<SurgeryOrder[]>`(
   ) order by o.number), '[]')
   from lens_order o where o.surgery_id = surgery.id and o.status = any(${openOrderStatuses}))`;
 
-const hasImplant = sql<boolean>`(select count(*) > 0 from implant where surgery_id = surgery.id and implant.status <> 'void')`;
+// In the `where`, the status would draw the planner to a partial index, which it would read whole.
+const hasImplant = sql<boolean>`(
+  select count(*) filter (where implant.status <> 'void') > 0 from implant where surgery_id = surgery.id)`;
 
 function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
   return db
