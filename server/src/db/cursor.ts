@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { sql, type Compilable, type OperationNodeSource } from 'kysely';
 import type { Db } from './database';
 
-// Small enough that working through one batch keeps other requests waiting for a few milliseconds only.
-const BATCH_ROWS = 500;
+// Small enough that working through one batch keeps other requests waiting for about a millisecond.
+const BATCH_ROWS = 100;
 
 /** Reads a query of any length from one snapshot, inside a transaction. No batch is empty. */
 export async function* readInBatches<Row>(db: Db, query: Compilable<Row> & OperationNodeSource): AsyncGenerator<Row[]> {

@@ -25,6 +25,14 @@ const DEADLOCK = '40P01';
 const ALREADY_FAILED = '25P02';
 const MAX_ATTEMPTS = 3;
 
+/** Statements that are started together leave in one packet: each write to the socket costs about as much as a look-up. */
+function send(client: pg.PoolClient, statement: string | pg.QueryConfig): Promise<pg.QueryResult> {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query(statement);
+}
+
 async function begin<Result>(client: pg.PoolClient, work: Work<Result>): Promise<Result> {
   let open = true;
   let cause: pg.DatabaseError | undefined;
@@ -35,9 +43,9 @@ async function begin<Result>(client: pg.PoolClient, work: Work<Result>): Promise
   }
   // A statement that came late would run outside the transaction, with the owner's rights.
   const db = kyselyOver((statement) =>
-    open ? client.query(statement).catch(throwCause) : Promise.reject(new Error('The transaction is over')),
+    open ? send(client, statement).catch(throwCause) : Promise.reject(new Error('The transaction is over')),
   );
-  const [, result] = await Promise.all([client.query('begin'), work(db)]).finally(() => (open = false));
+  const [, result] = await Promise.all([send(client, 'begin'), work(db)]).finally(() => (open = false));
   return result;
 }
 
@@ -51,7 +59,7 @@ export function openDatabase(url: string, size: number, log: Logger): Database {
       const result = await begin(client, work);
       const ending = shouldCommit(result) ? 'COMMIT' : 'ROLLBACK';
       // PostgreSQL answers a commit with ROLLBACK when a statement's error was swallowed.
-      if ((await client.query(ending)).command !== ending) throw new Error('The transaction had already failed');
+      if ((await send(client, ending)).command !== ending) throw new Error('The transaction had already failed');
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));

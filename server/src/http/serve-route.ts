@@ -71,8 +71,9 @@ async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequ
 }
 
 function runAs(caller: Caller, runtime: Runtime, route: ServedRoute, reply: FastifyReply): Promise<Outcome<unknown>> {
+  const access = route.access as Exclude<Access, 'public'>;
   async function work(db: Db): Promise<Outcome<unknown>> {
-    const scope = await enterScope(runtime, db, route.access as Exclude<Access, 'public'>, caller);
+    const scope = await enterScope(runtime, db, { name: route.name, access }, caller);
     if (!scope.ok) return scope;
     reply.request.language = scope.value.language;
 
