@@ -8,6 +8,7 @@ export * from './field-errors';
 export * from './fields';
 export * from './monitoring';
 export * from './refusals';
+export * from './report-buffer';
 export * from './route';
 export * from './routes';
 export * from './routes/account';

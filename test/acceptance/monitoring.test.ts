@@ -105,6 +105,28 @@ test("the server reports a fault without the request or PostgreSQL's row, and no
   expect(bugsnag.reports).toEqual([]);
 });
 
+test('while the service is down reports wait, and then arrive as they were made', async () => {
+  const clinic = await buildClinic(server);
+  const page = await open(clinic.nurse, { path: '/settings' });
+  bugsnag.isDown = true;
+
+  server.runtime.ports.monitor.report(new Error('On the server'), { userId: clinic.nurse.id, clientId: clinic.id });
+  await page.evaluate(() => dispatchEvent(new ErrorEvent('error', { error: new Error('In the browser') })));
+  const firstOf = (reports, key) => eventually(() => reports.find(({ apiKey }) => apiKey === key)?.events[0]);
+  const keys = [settings.BUGSNAG_SERVER_KEY, settings.BUGSNAG_BROWSER_KEY];
+  for (const key of keys) await firstOf(bugsnag.turnedAway, key);
+  await tap(page, 'Cerrar sesión');
+  await expect(page).toShow('Enviar código');
+  bugsnag.isDown = false;
+
+  for (const key of keys) {
+    const { exceptions, unhandled, device } = await firstOf(bugsnag.turnedAway, key);
+    const who = { user: { id: clinic.nurse.id }, metaData: { client: { id: clinic.id } } };
+    expect(await firstOf(bugsnag.reports, key)).toMatchObject({ exceptions, unhandled, device, ...who });
+  }
+  expect(bugsnag.reports).toHaveLength(2);
+});
+
 test('a rejection that nobody handles is reported, and still ends the server', async () => {
   const program = `
     import { jsonLog } from './server/src/adapters/json-log';

@@ -1,5 +1,6 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import Bugsnag from '@bugsnag/node';
-import { quietBugsnagConfig, type BugsnagSettings } from '@iol/contract';
+import { bufferReports, quietBugsnagConfig, type BugsnagSettings } from '@iol/contract';
 import type { Logger } from 'pino';
 import type { Monitor } from '../ports';
 
@@ -19,9 +20,10 @@ export function serverMonitor(settings: BugsnagSettings | null, log: Logger): Mo
     // Node ends the process on one of these, and the SDK by itself would let it run on.
     onUnhandledRejection: crash,
   });
+  const send = bufferReports(client, (ms) => pause(ms, undefined, { ref: false }));
   return {
     report: (error, { userId, clientId } = {}) =>
-      client.notify(error as Error, (event) => {
+      send(error as Error, (event) => {
         event.setUser(userId);
         if (clientId) event.addMetadata('client', { id: clientId });
       }),

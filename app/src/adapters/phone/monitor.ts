@@ -7,5 +7,5 @@ import { bugsnagMonitor } from '../bugsnag-monitor';
 export function phoneMonitor(hasKey: boolean): Monitor {
   if (!hasKey) return bugsnagMonitor(() => undefined);
   const client = Bugsnag.start({ onError: scrubReport, onBreadcrumb: isOurBreadcrumb });
-  return bugsnagMonitor((act) => act(client));
+  return bugsnagMonitor((act) => act({ client, send: (error, describe) => client.notify(error, describe) }));
 }
