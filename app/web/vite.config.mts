@@ -1,4 +1,4 @@
-import { defineConfig, mergeConfig } from 'vite';
+import { defineConfig, mergeConfig, type Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { precompress } from '../../precompress.mts';
 import { reactNativeWeb } from './react-native-web.mts';
@@ -25,13 +25,27 @@ const reloadsOffline = VitePWA({
   },
 });
 
+// A `require` cannot be tree-shaken, and recyclerlistview requires react-native-web. Kept apart from our imports of
+// the same index, it leaves the parts that only it brings out of the first download.
+const requiredApart: Plugin = {
+  name: 'react-native-web-required-apart',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native-web$/ },
+    async handler(source, importer) {
+      const index = importer?.includes('/recyclerlistview/') && (await this.resolve(source, importer));
+      return index ? { ...index, id: `${index.id}?required` } : null;
+    },
+  },
+};
+
 // The manifest names the icon, so it gets no hash.
 const assetFileNames = ({ names }: { names: string[] }): string =>
   names.includes('icon.svg') ? 'icon.svg' : 'assets/[name]-[hash][extname]';
 
 export default defineConfig(({ mode }) =>
   mergeConfig(reactNativeWeb(mode), {
-    plugins: [reloadsOffline, precompress()],
+    plugins: [requiredApart, reloadsOffline, precompress()],
     build: {
       outDir: '../dist/web',
       emptyOutDir: true,

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 function memoryCache() {
@@ -43,6 +44,7 @@ export function standInPhone({ camera = { kind: 'ready' }, languageTag = 'es-ES'
       },
       monitor: { identify: jest.fn(), report: jest.fn(), noteScan: jest.fn() },
       links: { prefixes: ['iol://'] },
+      Stack: createNativeStackNavigator(),
     },
   };
 }

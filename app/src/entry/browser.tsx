@@ -4,6 +4,7 @@ import { browserHaptics, browserLocale, browserNetwork } from '../adapters/brows
 import { downloadedDocuments } from '../adapters/browser/documents';
 import { indexedCache } from '../adapters/browser/indexed-cache';
 import { onKeyboardScan } from '../adapters/browser/keyboard-scanner';
+import { pageStack } from '../adapters/browser/page-stack';
 import { browserPasskeys } from '../adapters/browser/passkeys';
 import { browserMonitor } from '../adapters/browser/monitor';
 import { createCamera, openWebcam, type OpenStream } from '../adapters/browser/webcam';
@@ -22,6 +23,7 @@ export function browserPorts(openStream: OpenStream = openWebcam): Ports {
     network: browserNetwork,
     monitor: browserMonitor(createHttpBackend({ routes: systemRoutes, serverUrl: location.origin })),
     links: { prefixes: [location.origin] },
+    Stack: pageStack,
   };
 }
 

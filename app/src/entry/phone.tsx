@@ -1,5 +1,6 @@
 import '../adapters/phone/random-values';
 import { appRoutes, createHttpBackend } from '@iol/contract';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { phoneScanner } from '../adapters/phone/camera';
@@ -31,6 +32,7 @@ function phonePorts({ serverUrl, isMonitored }: BuildSettings): Ports {
     locale: phoneLocale,
     network: phoneNetwork(serverUrl),
     links: linksFollowedOnce(Linking, serverUrl),
+    Stack: createNativeStackNavigator(),
   };
 }
 

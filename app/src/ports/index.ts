@@ -8,7 +8,14 @@ import type {
   Reporter,
 } from '@iol/contract';
 import type { Language, ProductKind, Reason, VerdictColour } from '@iol/domain';
-import { createContext, use, type ComponentType } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentType,
+  type FunctionComponent,
+  type JSXElementConstructor,
+  type ReactNode,
+} from 'react';
 
 export interface SeenCode {
   text: string;
@@ -95,6 +102,16 @@ export interface Links {
   subscribe?(listener: (url: string) => void): () => void;
 }
 
+/** A stack navigator of React Navigation. */
+export interface ScreenStack {
+  Navigator: JSXElementConstructor<{
+    initialRouteName?: string;
+    screenOptions: { headerShown: false };
+    children: ReactNode;
+  }>;
+  Screen: ComponentType<{ name: string; component: FunctionComponent<{ route: { params?: object } }> }>;
+}
+
 export interface Ports {
   backend: Backend;
   scanner: Scanner;
@@ -106,6 +123,7 @@ export interface Ports {
   network: Network;
   monitor: Monitor;
   links: Links;
+  Stack: ScreenStack;
 }
 
 export const PortsContext = createContext<Ports | null>(null);

@@ -1,25 +1,19 @@
 import { describeFailure } from '@iol/contract';
 import { checkAccess } from '@iol/domain';
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Lock from 'lucide-react-native/icons/lock';
-import { lazy, Suspense, type ComponentType, type FunctionComponent, type ReactNode } from 'react';
+import type { FunctionComponent, ReactNode } from 'react';
 import { useClient } from '../api';
 import { useLanguage } from '../i18n';
-import type { Links } from '../ports';
-import { EmptyState, Screen, Spinner, type ScreenDefinition } from '../ui';
+import { usePorts, type Links } from '../ports';
+import { EmptyState, Screen, type ScreenDefinition } from '../ui';
 import { Recoverable } from './error-screen';
 import { features } from './features';
-
-export const Stack = createNativeStackNavigator();
+import { onDemand } from './on-demand';
 
 /** A URL or a deep link reaches any screen, so each one checks its own permission. */
 function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ route: { params?: object } }> {
-  const onDemand = (): ComponentType => lazy(async () => ({ default: await load() }));
-  let Content = onDemand();
-  // `lazy` remembers a failed download, so trying again needs a new one.
-  const forget = (): void => void (Content = onDemand());
-  const Latest = (params: object): ReactNode => <Content {...params} />;
+  const Content = onDemand(load);
 
   return function GuardedScreen({ route }) {
     const client = useClient();
@@ -36,12 +30,9 @@ function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ ro
     return (
       <Recoverable
         key={JSON.stringify(route.params)}
-        onCrash={forget}
         frame={(apology) => <Screen title={client.clientName}>{apology}</Screen>}
       >
-        <Suspense fallback={<Spinner />}>
-          <Latest {...route.params} />
-        </Suspense>
+        <Content {...route.params} />
       </Recoverable>
     );
   };
@@ -57,6 +48,7 @@ export function linkingFor({ basePath, ...links }: Links): LinkingOptions<ParamL
 }
 
 export function ClientNavigator(): ReactNode {
+  const { Stack } = usePorts();
   return features.reduce(
     (inner, { Provider }) => (Provider ? <Provider>{inner}</Provider> : inner),
     <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>

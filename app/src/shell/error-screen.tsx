@@ -21,19 +21,15 @@ function Apology({ onRetry }: { onRetry(): void }): ReactNode {
 interface Props {
   /** Puts a header around the apology, where there is a screen to go back to. */
   frame?(apology: ReactNode): ReactNode;
-  onCrash?(): void;
   children: ReactNode;
 }
 
 /** Reports a crash while drawing, and offers to draw afresh. The session and unsent work live outside it. */
-export function Recoverable({ frame = (apology) => apology, onCrash, children }: Props): ReactNode {
+export function Recoverable({ frame = (apology) => apology, children }: Props): ReactNode {
   const { monitor } = usePorts();
   return (
     <ErrorBoundary
-      onError={(error) => {
-        monitor.report(error, 'crash');
-        onCrash?.();
-      }}
+      onError={(error) => monitor.report(error, 'crash')}
       fallbackRender={({ resetErrorBoundary }) => frame(<Apology onRetry={() => resetErrorBoundary()} />)}
     >
       {children}

@@ -6,18 +6,21 @@ import { ChooseClientScreen, SignInScreen } from '../features/sign-in';
 import { useLanguage, useWords } from '../i18n';
 import { usePorts } from '../ports';
 import { useColours } from '../ui';
-import { ClientNavigator, linkingFor, Stack } from './client-navigator';
+import { ClientNavigator, linkingFor } from './client-navigator';
 
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
+function Entrance(): ReactNode {
+  return useSession(({ me }) => me !== null) ? <ChooseClientScreen /> : <SignInScreen />;
+}
+
 export function Root(): ReactNode {
-  const { links, locale } = usePorts();
+  const { links, locale, Stack } = usePorts();
   const { appName } = useWords();
   const language = useLanguage();
   const dark = useColorScheme() === 'dark';
   const { page } = useColours();
   const isRestored = useSession((session) => session.isRestored);
-  const isSignedIn = useSession(({ me }) => me !== null);
   const clientId = useSession((session) => session.clientId);
   const [hasFollowedLink, setFollowedLink] = useState(false);
 
@@ -45,7 +48,7 @@ export function Root(): ReactNode {
         <ClientNavigator />
       ) : (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Entrance">{() => (isSignedIn ? <ChooseClientScreen /> : <SignInScreen />)}</Stack.Screen>
+          <Stack.Screen name="Entrance" component={Entrance} />
         </Stack.Navigator>
       )}
     </NavigationContainer>

@@ -3,20 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { signIn, useAppDispatch, useAttempt, useSession, useWrite } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import {
-  Button,
-  Card,
-  FailureNotice,
-  IconTile,
-  LanguageSwitch,
-  Notice,
-  Screen,
-  Text,
-  TextField,
-  useForm,
-} from '../../ui';
+import { Button, Card, FailureNotice, IconTile, LanguageSwitch, Notice, Screen, Text, TextField } from '../../ui';
 import { PasskeyButton } from './passkey-button';
 import { strings } from './strings';
+import { useSoleField } from './use-sole-field';
+
+const fields = signInRoutes.verifyCode.input.shape;
 
 function Frame({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactNode {
   const t = useStrings(strings);
@@ -37,14 +29,14 @@ function Frame({ footer, children }: { footer: ReactNode; children: ReactNode })
 function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
   const t = useStrings(strings);
   const wasRefused = useSession((session) => session.wasRefused);
-  const form = useForm(signInRoutes.sendCode.input, { email });
+  const form = useSoleField(fields.email, email);
   const sendCode = useWrite('sendCode');
-  const send = form.submit(async (input) => (await sendCode.run(input)).ok && onSent(input.email));
+  const send = form.submit(async (typed) => (await sendCode.run({ email: typed })).ok && onSent(typed));
 
   return (
     <Frame footer={<Button label={t.sendCode} busy={sendCode.isPending} onPress={send} />}>
       <PasskeyButton />
-      <TextField label={t.email} hint={t.emailHint} kind="email" onSubmit={send} {...form.field('email')} />
+      <TextField label={t.email} hint={t.emailHint} kind="email" onSubmit={send} {...form.field} />
       <FailureNotice failure={sendCode.failure ?? (wasRefused ? { code: 'unauthenticated' } : undefined)} />
     </Frame>
   );
@@ -53,16 +45,16 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
 function CodeStep({ email, onStartOver }: { email: string; onStartOver(): void }): ReactNode {
   const t = useStrings(strings);
   const dispatch = useAppDispatch();
-  const form = useForm(signInRoutes.verifyCode.input, { email, code: '' });
+  const form = useSoleField(fields.code);
   const verify = useAttempt((code: string) =>
     dispatch(signIn((backend, request) => backend.call('verifyCode', { ...request, email, code }))),
   );
-  const enter = form.submit(({ code }) => verify.run(code));
+  const enter = form.submit(verify.run);
 
   return (
     <Frame footer={<Button label={t.enter} busy={verify.isPending} onPress={enter} />}>
       <Notice message={t.codeSent(email)} />
-      <TextField label={t.code} kind="oneTimeCode" autoFocus onSubmit={enter} {...form.field('code')} />
+      <TextField label={t.code} kind="oneTimeCode" autoFocus onSubmit={enter} {...form.field} />
       <FailureNotice failure={verify.failure} />
       <Button look="plain" label={t.startOver} onPress={onStartOver} />
     </Frame>
