@@ -1,7 +1,36 @@
 import type { SeenCode } from '../../ports';
 
-// Leaves the processor some rest between frames.
-const PAUSE_MS = 40;
+// A camera gives no more than 30 new frames a second.
+const FRAME_MS = 33;
+
+interface Decoder {
+  worker: Worker;
+  failure: Promise<never>;
+}
+
+// It outlives the camera, which closes at each verdict, so that the next box meets compiled code.
+let decoder: Decoder | undefined;
+
+function startDecoder(): Decoder {
+  const worker = new Worker(new URL('./decode-worker.ts', import.meta.url), { type: 'module' });
+  const failure = new Promise<never>((_, reject) => {
+    worker.onerror = () => {
+      worker.terminate();
+      decoder = undefined;
+      reject(new Error('The decoder failed'));
+    };
+  });
+  return { worker, failure };
+}
+
+/** Each frame is answered on its own channel, so that a closed camera's last label never reaches the next camera. */
+function decode(worker: Worker, frame: ImageBitmap): Promise<SeenCode[]> {
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage(frame, [frame, port2]);
+  return new Promise<SeenCode[]>((resolve) => {
+    port1.onmessage = ({ data }: MessageEvent<SeenCode[]>) => resolve(data);
+  }).finally(() => port1.close());
+}
 
 /** Decodes the video's frames off the main thread until the signal aborts. Rejects if the decoder cannot run. */
 export async function decodeFrames(
@@ -9,20 +38,16 @@ export async function decodeFrames(
   signal: AbortSignal,
   onFrame: (codes: SeenCode[]) => void,
 ): Promise<void> {
-  const worker = new Worker(new URL('./decode-worker.ts', import.meta.url), { type: 'module' });
-  const failure = new Promise<never>((_, reject) => (worker.onerror = () => reject(new Error('The decoder failed'))));
+  const { worker, failure } = (decoder ??= startDecoder());
 
   async function loop(): Promise<void> {
     while (!signal.aborted) {
-      const frame = await createImageBitmap(video);
-      const codes = await new Promise<SeenCode[]>((resolve) => {
-        worker.onmessage = ({ data }: MessageEvent<SeenCode[]>) => resolve(data);
-        worker.postMessage(frame, [frame]);
-      });
+      const nextFrame = new Promise((due) => setTimeout(due, FRAME_MS));
+      const codes = await decode(worker, await createImageBitmap(video));
       if (!signal.aborted) onFrame(codes);
-      await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+      await nextFrame;
     }
   }
 
-  await Promise.race([loop(), failure]).finally(() => worker.terminate());
+  await Promise.race([loop(), failure]);
 }

@@ -34,5 +34,6 @@ async function decode(frame: ImageBitmap): Promise<SeenCode[]> {
 
 addEventListener(
   'message',
-  ({ data }: MessageEvent<ImageBitmap>) => void decode(data).then((codes) => postMessage(codes), reportError),
+  ({ data, ports: [reply] }: MessageEvent<ImageBitmap>) =>
+    void decode(data).then((codes) => reply?.postMessage(codes), reportError),
 );
