@@ -45,9 +45,12 @@ function persistence({ cache, backend, monitor }: Ports): Middleware {
         payload: unknown;
       };
       const { endpointName, originalArgs: arg, queryCacheKey } = meta.arg;
-      // A read by POST is a search or a scan, which is of no use later.
+      // A read by POST is a search or a scan, which is of no use later, unless it asks for the whole list.
       const isGet = (appRoutes as Record<string, Route>)[arg.name]?.method === 'GET';
-      if (!isGet || arg.userId !== store.getState().session.me?.id) return;
+      const isSearch = !isGet && Object.values(arg.input).some(Boolean);
+      // Copying a large answer can wait until the screen has it.
+      await store.delay(0);
+      if (isSearch || arg.userId !== store.getState().session.me?.id) return;
       const saved: SavedRead = { endpointName, arg, value: payload, savedAt: Date.now() };
       await cache.write(readsPrefix(arg.userId) + queryCacheKey, saved);
     },

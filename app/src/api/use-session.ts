@@ -1,6 +1,6 @@
 import type { Me, Membership } from '@iol/contract';
 import { checkAccess, dayIn, type Day, type Permission } from '@iol/domain';
-import { createContext, use, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Session } from './session';
 import type { AppDispatch, AppState } from './store';
@@ -41,5 +41,7 @@ export const useIsAllowed = (permission: Permission): boolean => checkAccess(per
 /** In the client's time zone, whatever the device's. */
 export function useToday(): Day {
   const { timeZone } = useClient();
-  return useSession(() => dayIn(new Date(), timeZone));
+  // The selector runs for every row at every action, so it must not be the one to ask Intl.
+  const minute = useSession(() => new Date().setUTCSeconds(0, 0));
+  return useMemo(() => dayIn(new Date(minute), timeZone), [minute, timeZone]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import {
   DataProvider,
@@ -42,6 +42,14 @@ const renderItemContainer = (props: ViewProps, slot: object, children?: ReactNod
     {children}
   </MeasuredRow>
 );
+
+/** Measuring one row moves those below it, which need not be drawn again for that. */
+const RowContent = memo(({ draw, item, index }: { draw: Props<never>['children']; item: unknown; index: number }) =>
+  draw(item as never, index),
+);
+
+// The library draws 1,000 points ahead in a browser, which is three times the rows of a screen.
+const DRAW_AHEAD = 300;
 
 /** In a browser the last scroll event comes late. From a screen hidden meanwhile it reads zero, and would blank the list. */
 function Scroller({ onScroll, ...props }: ScrollViewProps): ReactNode {
@@ -93,10 +101,13 @@ export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, chil
           dataProvider={data}
           layoutProvider={layout}
           externalScrollView={Scroller as unknown as RecyclerListViewProps['externalScrollView']}
+          renderAheadOffset={DRAW_AHEAD}
           extendedState={children}
           renderItemContainer={renderItemContainer}
           rowRenderer={(_, item: Item, index) => (
-            <View style={[{ width }, styleAt(index)]}>{children(item, index)}</View>
+            <View style={[{ width }, styleAt(index)]}>
+              <RowContent draw={children} item={item} index={index} />
+            </View>
           )}
           // The list tells of its end only once, and a busy read would not listen.
           onEndReached={read?.isFetching ? undefined : read?.loadMore}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typography, useColours, type Colours } from './theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themed, typography, type Colours } from './theme';
 
 interface Props extends Pick<TextProps, 'children' | 'role' | 'numberOfLines' | 'selectable' | 'aria-live'> {
   variant?: keyof typeof typography;
@@ -17,12 +17,18 @@ export function Text({
   centred,
   ...rest
 }: Props): ReactNode {
-  const style = { color: useColours()[colour], textAlign: centred ? 'center' : undefined, flexShrink: 1 } as const;
+  const inks = useInks();
   return (
     <NativeText
       {...rest}
       maxFontSizeMultiplier={variant === 'power' ? MAX_POWER_SCALE : 2}
-      style={[typography[variant], style]}
+      style={[styles.text, styles[variant], inks[colour], centred && styles.centred]}
     />
   );
 }
+
+// In a browser a sheet is compiled once, and an inline style at every drawing.
+const styles = StyleSheet.create({ ...typography, text: { flexShrink: 1 }, centred: { textAlign: 'center' } });
+const useInks = themed((colours) =>
+  Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])),
+);

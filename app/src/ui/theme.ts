@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   ink: '#10262E',
@@ -75,7 +75,7 @@ export const useColours = (): Colours => (useColorScheme() === 'dark' ? dark : l
 export function themed<const Styles extends Record<string, ViewStyle | TextStyle>>(
   make: (colours: Colours) => Styles,
 ): () => Styles {
-  const styles = { light: make(light), dark: make(dark) };
+  const styles = { light: StyleSheet.create(make(light)), dark: StyleSheet.create(make(dark)) };
   return function useStyles() {
     return useColours() === dark ? styles.dark : styles.light;
   };

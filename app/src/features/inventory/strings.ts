@@ -13,6 +13,7 @@ export const strings = translations({
     category: { lens: 'Lentes', injector: 'Inyectores' },
     empty: 'Almacén vacío',
     emptyHint: 'Las unidades aparecerán aquí cuando se reciban.',
+    notSaved: 'Sin conexión solo se ven las series y los lotes que ya había abierto. Estos aparecerán al conectar.',
     usable: (count: number) => counted(count, 'unidad utilizable', 'unidades utilizables'),
     units: (count: number) => counted(count, 'unidad', 'unidades'),
     marked: {
@@ -42,6 +43,8 @@ export const strings = translations({
     category: { lens: 'Lentes', injector: 'Injetores' },
     empty: 'Armazém vazio',
     emptyHint: 'As unidades aparecem aqui quando forem recebidas.',
+    notSaved:
+      'Sem ligação só se veem as séries e os lotes que já tinha aberto. Estes aparecem quando a ligação voltar.',
     usable: (count) => counted(count, 'unidade utilizável', 'unidades utilizáveis'),
     units: (count) => counted(count, 'unidade', 'unidades'),
     marked: {

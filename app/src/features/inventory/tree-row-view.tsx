@@ -57,17 +57,18 @@ export function TreeRowView({ row, onToggle, onOpen }: Props): ReactNode {
     if (!continuedBy?.failure) continuedBy?.loadMore();
   }, [continuedBy]);
 
+  const isNotSaved = row.type === 'unloaded' && row.read?.failure?.code === 'offline';
+  const isWaiting = row.type === 'unloaded' && !isNotSaved;
   // A row with no chevron lines up with its parent's text.
   const paddingLeft = row.depth * space.m + (row.type === 'node' ? 0 : space.s + space.hair);
   return (
-    <View style={row.type !== 'unloaded' && { paddingLeft }}>
+    <View style={!isWaiting && { paddingLeft }}>
       {row.type === 'node' && <NodeRow {...row} onPress={() => onToggle(row.node.key, !row.isOpen)} />}
       {row.type === 'entry' && <EntryRow entry={row.entry} onOpen={onOpen} />}
-      {row.type === 'unloaded' &&
-        (row.read ? <Loaded read={{ ...row.read, data: undefined }}>{() => null}</Loaded> : <Spinner />)}
-      {row.type === 'empty' && (
+      {isWaiting && (row.read ? <Loaded read={{ ...row.read, data: undefined }}>{() => null}</Loaded> : <Spinner />)}
+      {(row.type === 'empty' || isNotSaved) && (
         <View style={[styles.row, styles.leaf]}>
-          <Text variant="caption">{t.empty}</Text>
+          <Text variant="caption">{isNotSaved ? t.notSaved : t.empty}</Text>
         </View>
       )}
     </View>
