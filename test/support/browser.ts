@@ -4,16 +4,10 @@ import { writeElementString } from '@iol/domain';
 import { serveWeb } from '../../server/src/http/serve-web';
 import { fileCamera } from './camera';
 import { launchChromium } from './chromium';
-import { takeSignInCode } from './mail';
+import { button, signIn, tap } from './gestures';
 import { serverForFile } from './server';
 
-/** Signs in through the screens, with the code from the mail. */
-export async function signIn(page, server, { email }) {
-  await page.getByLabel(/Correo electrónico|Endereço de e-mail/).fill(email);
-  await tap(page, 'Enviar código');
-  await page.getByLabel(/Código de acc?ess?o/).fill(await takeSignInCode(server, email));
-  await tap(page, /^Entrar$/);
-}
+export { button, signIn, tap };
 
 /** The production build in Chromium, with a real server behind it and a camera that the test aims. */
 export function browserForFile({ settings, server } = {}) {
@@ -65,9 +59,6 @@ export function browserForFile({ settings, server } = {}) {
     });
   return product;
 }
-
-export const button = (page, name) => page.getByRole('button', { name });
-export const tap = (page, name) => button(page, name).click();
 
 /** Opens a picker field and chooses in its sheet. */
 export async function pick(page, field, option) {

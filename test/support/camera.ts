@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Labelled } from '@iol/domain';
 import { PNG } from 'pngjs';
 import { drawLabel } from '../../dev/stand-ins/draw-label';
 
 const [WIDTH, HEIGHT] = [800, 480];
 
-function videoOf(png) {
+function videoOf(png?: Buffer) {
   const frame = Buffer.alloc(WIDTH * HEIGHT * 1.5, 128).fill(220, 0, WIDTH * HEIGHT);
-  const { width = 0, height = 0, data } = png ? PNG.sync.read(png) : {};
+  const { width, height, data } = png ? PNG.sync.read(png) : new PNG();
   const corner = ((HEIGHT - height) >> 1) * WIDTH + ((WIDTH - width) >> 1);
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) frame[corner + y * WIDTH + x] = data[(y * width + x) * 4 + 1];
+    for (let x = 0; x < width; x++) frame[corner + y * WIDTH + x] = data.readUInt8((y * width + x) * 4 + 1);
   }
   return Buffer.concat([Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F15:1 Ip A1:1 C420jpeg\nFRAME\n`), frame]);
 }
@@ -21,11 +22,11 @@ function videoOf(png) {
 export function fileCamera() {
   const path = join(tmpdir(), `iol-camera-${randomUUID()}.y4m`);
   writeFileSync(path, videoOf());
-  const showPicture = (png) => writeFileSync(path, videoOf(png), { flag: 'r+' });
+  const showPicture = (png?: Buffer) => writeFileSync(path, videoOf(png), { flag: 'r+' });
   return {
     flags: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${path}`],
     showPicture,
-    show: async (unit) => showPicture(await drawLabel(unit)),
+    show: async (unit: Labelled) => showPicture(await drawLabel(unit)),
     showNothing: () => showPicture(),
     remove: () => rmSync(path),
   };

@@ -10,7 +10,7 @@ function chromiumOnPath() {
 }
 
 /** The Chromium at `CHROMIUM_PATH` or on the path, or else an installed Chrome. */
-export function launchChromium(args = []) {
+export function launchChromium(args: string[] = []) {
   const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();
   return chromium.launch({
     executablePath,

@@ -1,7 +1,12 @@
+import type { MailCatcher } from '../../dev/stand-ins/mail-catcher';
 import { eventually } from './eventually';
 
+export interface Mailed {
+  inbox: MailCatcher;
+}
+
 /** Waits for a mail to that address whose subject or text matches, and takes it out of the inbox. */
-export async function takeMail({ inbox }, to, pattern = /./) {
+export async function takeMail({ inbox }: Mailed, to: string, pattern = /./) {
   const mail = await eventually(() =>
     inbox.mails.findLast((each) => each.to === to && pattern.test(`${each.subject}\n${each.text}`)),
   );
@@ -9,7 +14,7 @@ export async function takeMail({ inbox }, to, pattern = /./) {
   return mail;
 }
 
-export async function takeSignInCode(server, to) {
+export async function takeSignInCode(server: Mailed, to: string) {
   const code = /^\d{8}$/m;
-  return code.exec((await takeMail(server, to, code)).text)[0];
+  return String(code.exec((await takeMail(server, to, code)).text));
 }
