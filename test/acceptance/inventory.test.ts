@@ -42,7 +42,7 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   await tap(page, 'SN7K2');
   for (const event of ['Recepción', 'Asignación a una cirugía']) await expect(page).toShow(event);
   await screenshot(page, 'inventory-unit');
-  await tap(page, 'Volver');
+  await tap(page, /^Volver/);
   await tap(page, 'Borrar la búsqueda');
 
   await tap(page, 'Escanear un código');
@@ -53,7 +53,7 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   await expect(page).toShow('Retirada del mercado');
 
   await page.context().setOffline(true);
-  await tap(page, 'Volver');
+  await tap(page, /^Volver/);
   await expect(page).toShow('Sin conexión, última actualización');
   await expect(button(page, 'SN8D1')).toShow('Caduca pronto');
   await screenshot(page, 'inventory-offline');
