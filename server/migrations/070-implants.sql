@@ -44,7 +44,9 @@ create index on implant (explant_surgery_id) where explant_surgery_id is not nul
 create index on implant (client_id, implanted_at);
 create index on implant (product_id);
 create index reports on implant (report_status, implanted_at, id) where report_status is not null;
-create unique index one_implant_a_lens on implant (lens_item_id) where status <> 'void';
+-- Under row security the planner may take `status <> 'void'` to match nothing, and read such an index whole.
+-- Naming the lens keeps this one to the queries that give a lens.
+create unique index one_implant_a_lens on implant (lens_item_id) where status <> 'void' and lens_item_id is not null;
 create index on implant (lens_item_id) where ended_at is not null;
 call tenant_table(
   'implant',

@@ -16,6 +16,12 @@ const isIn: Record<NoteBillingState, RawBuilder<boolean>> = {
 const cases = Object.entries(isIn).map(([state, condition]) => sql`when ${condition} then ${sql.lit(state)}`);
 const stateOfNote = sql<NoteBillingState>`case ${sql.join(cases, sql` `)} end`;
 
+/** A whole number has an index. Anything else is looked for in every note. */
+const isMatch = (search: string): RawBuilder<boolean> =>
+  /^DN-\d{4}-\d{5,}$/i.test(search)
+    ? sql`number = ${search.toUpperCase()}`
+    : sql`(strpos(number, ${search.toUpperCase()}) > 0 or strpos(lower(purchase_order), lower(${search})) > 0)`;
+
 export async function listBillingNotes(
   { db }: Scope,
   { clientId, state, search, after }: Given<'listBillingNotes'>,
@@ -46,8 +52,7 @@ export async function listBillingNotes(
     .orderBy('sequence', 'desc');
   if (clientId) notes = notes.where('clientId', '=', clientId);
   if (state) notes = notes.where(isIn[state]);
-  if (search)
-    notes = notes.where(sql<boolean>`strpos(lower(concat(number, ' ', purchase_order)), lower(${search})) > 0`);
+  if (search) notes = notes.where(isMatch(search));
   if (after)
     notes = notes.where(
       sql<boolean>`(year, sequence) < (select year, sequence from delivery_note where id = ${after})`,
