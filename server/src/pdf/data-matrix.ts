@@ -1,4 +1,5 @@
-import { raw } from 'bwip-js/node';
+// As an ES module, its named export `raw` is a kind of barcode and not this function.
+import bwip from 'bwip-js/node';
 import { GAP } from './blocks';
 import { layOutRow, makeRoom, type Pdf } from './cells';
 
@@ -8,7 +9,7 @@ const SIDE = 72;
 export function drawDataMatrix(pdf: Pdf, elementString: string, caption: string): void {
   // The library's GS1 mode would take a bracket inside a serial for the start of another field.
   const text = `\u001d${elementString}`.replaceAll('^', '^^').replaceAll('\u001d', '^FNC1');
-  const [symbol] = raw({ bcid: 'datamatrix', text, parsefnc: true });
+  const [symbol] = bwip.raw({ bcid: 'datamatrix', text, parsefnc: true });
   const { pixs: modules, pixx: across } = symbol as { pixs: number[]; pixx: number };
 
   makeRoom(pdf, SIDE);
