@@ -21,7 +21,11 @@ const confirmAt = ({ clinic, id }, surgeryId) =>
     overrides: ['reserved_elsewhere'],
     overrideReason: reason,
   });
-const confirmed = () => ({ status: 'implanted', hasOpenReport: false });
+const confirmed = () => ({ status: 'implanted', hasOpenReport: false, wasSpoiled: false });
+const isSpoiled = (lens) =>
+  !lens.saleable ||
+  isIn('damaged', 'wasted')(lens) ||
+  (lens.status === 'pending_return' && lens.reason === 'damaged_pack');
 
 export const theatreCommands = {
   reserve: {
@@ -59,7 +63,7 @@ export const theatreCommands = {
       const surgeryId = await newSurgery(lens.clinic);
       return lens.clinic.nurse.send('reportImplant', { surgeryId, lens: { code: writeUdi(lens) }, reason });
     },
-    gives: () => ({ status: 'implanted', hasOpenReport: true }),
+    gives: (lens) => ({ status: 'implanted', hasOpenReport: true, wasSpoiled: isSpoiled(lens) }),
   },
   ...forEach('settle the report, with a note', [true, false], (withNote) => ({
     may: ({ hasOpenReport }) => hasOpenReport,
@@ -74,7 +78,10 @@ export const theatreCommands = {
   ...forEach('void', ['sealed', 'opened'], (pack) => ({
     may: isIn('implanted'),
     send: onImplant('voidImplant', () => ({ reason, lens: pack })),
-    gives: () => ({ status: pack === 'sealed' ? 'in_stock' : 'wasted', hasOpenReport: false }),
+    gives: ({ wasSpoiled }) => ({
+      status: pack === 'sealed' && !wasSpoiled ? 'in_stock' : 'wasted',
+      hasOpenReport: false,
+    }),
   })),
   explant: {
     may: isIn('implanted'),
