@@ -1,6 +1,7 @@
 import type { StockCounts } from '@iol/contract';
 import { EXPIRING_SOON_DAYS, type Day, type Optics, type ProductKind } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import { isRecalled } from '../../db/fragments';
 import type { ClientScope } from '../../scope';
 
@@ -33,14 +34,15 @@ export function stockCountsOf(clientId: Expression<string>, today: Day | Express
     group by product_id, warehouse_id)`;
 }
 
-/** In the tree's order. */
-export async function countStock({ db, client, today }: ClientScope): Promise<ProductCount[]> {
-  // Behind a sub-select the client does not sway the planner, which then keeps one plan for all.
-  const { rows } = await sql<ProductCount>`
+// Behind a sub-select the client does not sway the planner, which then keeps one plan for all.
+const readCounts = compiledOnce(
+  (_, { clientId, today }: { clientId: string; today: Day }) => sql<ProductCount>`
     select counted.*, kind, model, dioptre, nullif(cylinder, 0) as cylinder
-    from ${stockCountsOf(sql`(select ${client.id}::uuid)`, today)} counted
+    from ${stockCountsOf(sql`(select ${clientId}::uuid)`, today)} counted
     join product on product.id = "productId"
-    order by kind, model, dioptre, cylinder nulls first, gtin
-  `.execute(db.withoutPlugins());
-  return rows;
-}
+    order by kind, model, dioptre, cylinder nulls first, gtin`,
+);
+
+/** In the tree's order. */
+export const countStock = ({ db, client, today }: ClientScope): Promise<ProductCount[]> =>
+  readCounts(db.withoutPlugins(), { clientId: client.id, today });

@@ -9,14 +9,19 @@ import {
   type UnitStatus,
 } from '@iol/domain';
 import { sql } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import { anyOf } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { selectUnits } from '../../ledger';
 import { accept, type ClientScope } from '../../scope';
 
-async function unitsBySerial(scope: ClientScope, label: Label): Promise<Unit[]> {
+const readBySerial = compiledOnce((db, { clientId, serials }: { clientId: string; serials: string[] }) =>
+  selectUnits({ db, client: { id: clientId } }).where('unit.serial', '=', anyOf(serials)),
+);
+
+async function unitsBySerial({ db, client }: ClientScope, label: Label): Promise<Unit[]> {
   const serials = possibleSerials(label);
-  return serials.length === 0 ? [] : selectUnits(scope).where('unit.serial', '=', anyOf(serials)).execute();
+  return serials.length === 0 ? [] : readBySerial(db, { clientId: client.id, serials });
 }
 
 /** For readings with no serial: the boxes to offer, and one unit for each lot of those that have no serial. */

@@ -10,13 +10,17 @@ import {
   type SurgeryToCheck,
 } from '@iol/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
+import type { Db } from '../../db/database';
 import { isRecalled, productOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type ClientScope } from '../../scope';
 
 type SurgeryRow = SurgeryHeading & Pick<Surgery, 'status' | 'version' | 'planConfirmed'>;
-type SurgeryQuery = SelectQueryBuilder<DB, 'surgery' | 'surgeryPatient', SurgeryRow>;
+type FullRow = Omit<Surgery, 'plan' | 'readiness'> & { plan: Omit<PlanLine, 'onOrder'>[] };
+type SurgeryQuery<Row> = SelectQueryBuilder<DB, 'surgery' | 'surgeryPatient', Row>;
+type Key = Record<'clientId' | 'id', string>;
 
 const plannedLenses = sql<PlannedLens[]>`(
   select coalesce(json_agg(json_build_object('role', line.role, 'product', ${productOf('line.productId')})), '[]')
@@ -42,37 +46,45 @@ const openOrders = sql<SurgeryOrder[]>`(
 const hasImplant = sql<boolean>`(
   select count(*) filter (where implant.status <> 'void') > 0 from implant where surgery_id = surgery.id)`;
 
-function selectSurgeries({ db, client }: ClientScope): SurgeryQuery {
+const surgeonName = sql<string | null>`surgeon_name_of(surgery.id)`;
+
+function selectSurgeries(db: Db, clientId: string): SurgeryQuery<SurgeryRow> {
   return db
     .selectFrom('surgery')
     .innerJoin('surgeryPatient', 'surgeryPatient.surgeryId', 'surgery.id')
     .select(['id', 'startsAt', 'room', 'patientRef', 'eye', 'status', 'version', 'planConfirmed'])
-    .where('surgery.clientId', '=', client.id);
+    .where('surgery.clientId', '=', clientId);
 }
 
-async function readInFull({ client }: ClientScope, query: SurgeryQuery): Promise<Surgery[]> {
-  const surgeonName = sql<string | null>`surgeon_name_of(surgery.id)`;
-  const rows = await query
+function selectInFull(db: Db, clientId: string): SurgeryQuery<FullRow> {
+  return selectSurgeries(db, clientId)
     .select(['notes', 'surgeonId', surgeonName.as('surgeonName'), planWithUnits.as('plan')])
-    .select([openOrders.as('openOrders'), hasImplant.as('hasImplant')])
-    .execute();
-  return rows.map((row) => {
-    const plan = row.plan.map((line) => ({
-      ...line,
-      onOrder: ordersOfLines(row.openOrders, [line]).length > 0,
-    }));
-    return { ...row, plan, readiness: readinessOf(plan, dayIn(row.startsAt, client.timeZone)) };
-  });
+    .select([openOrders.as('openOrders'), hasImplant.as('hasImplant')]);
 }
 
-export async function findSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
-  const [surgery] = await readInFull(scope, selectSurgeries(scope).where('id', '=', id));
-  return surgery;
+function withReadiness(row: FullRow, timeZone: string): Surgery {
+  const plan = row.plan.map((line) => ({ ...line, onOrder: ordersOfLines(row.openOrders, [line]).length > 0 }));
+  return { ...row, plan, readiness: readinessOf(plan, dayIn(row.startsAt, timeZone)) };
 }
+
+const readInFull = compiledOnce((db, { clientId, id }: Key) => selectInFull(db, clientId).where('id', '=', id));
+
+export async function findSurgery({ db, client }: ClientScope, id: string): Promise<Surgery | undefined> {
+  const [row] = await readInFull(db, { clientId: client.id, id });
+  return row && withReadiness(row, client.timeZone);
+}
+
+const readToCheck = compiledOnce((db, { clientId, id }: Key) =>
+  selectSurgeries(db, clientId).select(plannedLenses.as('plan')).where('id', '=', id),
+);
 
 /** Only what a verdict needs, because the nurse is waiting for it. */
-export function findSurgeryToCheck(scope: ClientScope, id: string): Promise<(SurgeryRow & SurgeryToCheck) | undefined> {
-  return selectSurgeries(scope).select(plannedLenses.as('plan')).where('id', '=', id).executeTakeFirst();
+export async function findSurgeryToCheck(
+  { db, client }: ClientScope,
+  id: string,
+): Promise<(SurgeryRow & SurgeryToCheck) | undefined> {
+  const [row] = await readToCheck(db, { clientId: client.id, id });
+  return row;
 }
 
 export async function getSurgery(scope: ClientScope, { id }: Given<'getSurgery'>): Answer<'getSurgery'> {
@@ -81,10 +93,11 @@ export async function getSurgery(scope: ClientScope, { id }: Given<'getSurgery'>
 
 export async function listSurgeries(scope: ClientScope, { from, to }: Given<'listSurgeries'>): Answer<'listSurgeries'> {
   const startOf = (day: string): string => instantAt(day, '00:00', scope.client.timeZone).toISOString();
-  const query = selectSurgeries(scope)
+  const rows = await selectInFull(scope.db, scope.client.id)
     .where('startsAt', '>=', startOf(from))
     .where('startsAt', '<', startOf(plusDays(to, 1)))
     .orderBy('startsAt')
-    .orderBy('room');
-  return accept({ items: await readInFull(scope, query) });
+    .orderBy('room')
+    .execute();
+  return accept({ items: rows.map((row) => withReadiness(row, scope.client.timeZone)) });
 }
