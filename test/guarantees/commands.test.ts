@@ -48,6 +48,7 @@ function choose(lens, { pick, blindly }) {
 
 const followingFrom = (status) => ({
   isNew: false,
+  justTravelled: false,
   isHeld: status === 'reserved',
   hasOpenLoss: ['missing', 'damaged', 'wasted'].includes(status),
 });

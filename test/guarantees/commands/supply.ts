@@ -7,7 +7,12 @@ import { becomes, firstRow, forEach, isIn, isOnShelf } from './model';
 
 const isLost = isIn('missing', 'damaged');
 
-const endShipment = (status, send) => ({ needs: 'shipment', may: isIn('in_transit'), send, gives: becomes(status) });
+const endShipment = (status, send) => ({
+  needs: 'shipment',
+  may: isIn('in_transit'),
+  send,
+  gives: () => ({ status, justTravelled: true }),
+});
 
 const arrivals = {
   'import as opening stock': {
@@ -106,7 +111,7 @@ const visits = {
     gives: ({ clinic }) => ({ clinic: clinic.other }),
   },
   ...forEach('settle the loss', ['billed', 'written_off'], (settlement) => ({
-    may: (lens) => lens.hasOpenLoss,
+    may: (lens) => lens.hasOpenLoss && !(lens.justTravelled && settlement === 'billed'),
     async send({ id }, world) {
       const loss = await firstRow(world, sql`select id from loss where stock_item_id = ${id} order by event_id desc`);
       return world.supplier.send('settleLosses', { lossIds: [loss.id], settlement });
@@ -116,7 +121,7 @@ const visits = {
   collect: {
     may: isIn('damaged', 'wasted', 'explanted'),
     send: ({ id }, { supplier }) => supplier.send('collectUnits', { stockItemIds: [id] }),
-    gives: ({ hasOpenLoss }) => ({ status: 'returned', saleable: false, hasOpenLoss }),
+    gives: ({ hasOpenLoss, justTravelled }) => ({ status: 'returned', saleable: false, hasOpenLoss, justTravelled }),
   },
   'correct the label': {
     may: () => true,
