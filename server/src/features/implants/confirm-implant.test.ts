@@ -164,3 +164,13 @@ test('a scan dated in the future is recorded as now', async () => {
   expect(Date.parse(recorded.implantedAt)).toBeGreaterThanOrEqual(before);
   expect(Date.parse(recorded.implantedAt)).toBeLessThanOrEqual(Date.parse(checkedAt));
 });
+
+test("a cartridge's lot stands for the serial that it lacks", async () => {
+  const clinic = await buildClinic(server);
+  const { surgery, lens } = await clinic.prepareImplant();
+  const cartridge = await clinic.stock(clinic.injectorProduct, { serial: null, lot: 'FAB9' });
+
+  await clinic.nurse.call('confirmImplant', { surgeryId: surgery.id, lensSerial: lens.serial, injectorSerial: 'FAB9' });
+
+  expect(await clinic.statusOf(cartridge)).toBe('implanted');
+});

@@ -21,7 +21,9 @@ export async function resolveUnit(
 
   const { reason, item, candidates } = await identify(scope, serial);
   if (item && !reason) return { id: item.id };
-  const [only, ...others] = candidates.filter((unit) => unit.serial === serial && unit.product.kind === kind);
+  const [only, ...others] = candidates.filter(
+    (unit) => (unit.serial ?? unit.lot) === serial && unit.product.kind === kind,
+  );
   return only && others.length === 0 ? { id: only.id } : { reason };
 }
 

@@ -73,3 +73,11 @@ test('dates left empty in the address mean the recent invoices', async () => {
 
   expect(await response.json()).toMatchObject({ count: 1 });
 });
+
+test('an invoice that was credited in full does not fall overdue', async () => {
+  const late = { issuedAt: plusDays(clinic.today(), -9), dueAt: plusDays(clinic.today(), -2), total: '100' };
+  await given({ ...late, number: 'WHOLE' }, { ...late, number: 'PART' });
+  await given({ type: 'credit', corrects: 'WHOLE', total: '100' }, { type: 'credit', corrects: 'PART', total: '40' });
+
+  expect(await numbers({ status: 'overdue' })).toEqual(['PART']);
+});

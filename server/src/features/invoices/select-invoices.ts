@@ -7,6 +7,9 @@ import type { Scope } from '../../scope';
 const isReplaced = sql<boolean>`exists (
   select from invoice later where later.client_id = invoice.client_id and later.replaces = invoice.number)`;
 
+const isFullyCredited = sql<boolean>`invoice.total + (select coalesce(sum(credit.total), 0) from invoice credit
+  where credit.client_id = invoice.client_id and credit.corrects = invoice.number and credit.type = 'credit') <= 0`;
+
 /** A member sees one client's invoices, and the supplier everyone's. */
 export const isVisibleIn = ({ client }: Scope): RawBuilder<boolean> =>
   client ? sql`invoice.client_id = ${client.id}` : sql`true`;
@@ -17,7 +20,8 @@ export function selectInvoices(scope: Scope): SelectQueryBuilder<DB, 'invoice', 
     ? scope.today
     : sql`(select (${scope.now}::timestamptz at time zone time_zone)::date from client where id = invoice.client_id)`;
   const status = sql<InvoiceStatus>`case
-    when status = 'open' and type = 'invoice' and due_at < ${today} then 'overdue' else status end`;
+    when status = 'open' and type = 'invoice' and due_at < ${today} and not ${isFullyCredited}
+    then 'overdue' else status end`;
   return scope.db
     .selectFrom('invoice')
     .select(['invoice.id', 'issuerNumber as number', 'type', 'issuedAt', 'dueAt', 'total', 'currency'])
