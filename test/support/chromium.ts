@@ -2,6 +2,25 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 
+const unwantedFeatures = [
+  // Even headless, each window would build its address bar's pop-ups and a spare process: over a second a test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last such list, so these repeat what Playwright turns off for steadiness and quiet.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function chromiumOnPath() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return ['chromium', 'chromium-browser']
@@ -15,6 +34,6 @@ export function launchChromium(args: string[] = []) {
   return chromium.launch({
     executablePath,
     channel: executablePath ? undefined : 'chrome',
-    args: ['--disable-gpu', '--disable-quic', ...args],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${unwantedFeatures}`, ...args],
   });
 }
