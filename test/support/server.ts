@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer as createSocketServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createDatabase, dropDatabase } from '../../dev/database/cluster';
+import { createDatabase, dropDatabase, inCluster } from '../../dev/database/cluster';
 import { startMailCatcher } from '../../dev/stand-ins/mail-catcher';
 import { movableClock } from '../../dev/stand-ins/movable-clock';
 import { jsonLog } from '../../server/src/adapters/json-log';
@@ -11,12 +11,12 @@ import { createServer } from '../../server/src/entry/create-server';
 import { realPorts } from '../../server/src/entry/real-ports';
 import { readSettings } from '../../server/src/settings';
 
+/** From this worker's own thousand, below the ports that the system hands out, so that nothing takes it meanwhile. */
 export function freePort() {
-  return new Promise((resolve) => {
-    const probe = createSocketServer().listen(0, '127.0.0.1', () => {
-      const { port } = probe.address();
-      probe.close(() => resolve(port));
-    });
+  const port = 20_000 + process.env.JEST_WORKER_ID * 1000 + randomInt(1000);
+  return new Promise((resolve, reject) => {
+    const probe = createSocketServer().listen(port, '127.0.0.1', () => probe.close(() => resolve(port)));
+    probe.on('error', (error) => (error.code === 'EADDRINUSE' ? resolve(freePort()) : reject(error)));
   });
 }
 
@@ -34,6 +34,8 @@ export async function surround(server, template) {
     FILES_DIR: await mkdtemp(join(tmpdir(), 'iol-files-')),
     SUPPLIER_NAME: 'Lentes de Prueba S.L.',
   };
+  // No test cuts the power, so a commit need not wait for the disk.
+  await inCluster(`alter database ${databaseName} set synchronous_commit = off`);
   return async () => {
     await server.inbox.close();
     await dropDatabase(databaseName);
