@@ -1,8 +1,8 @@
-import { browserForFile, screenshot, signIn, tap } from '../support/browser';
+import { browserForFile, firstVisitTo, screenshot, signIn, tap } from '../support/browser';
 import { buildClinic } from '../support/clinic';
 import { eventually } from '../support/eventually';
 
-const { server, open } = browserForFile();
+const { server, open } = browserForFile({ enter: firstVisitTo });
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const profileTakes = (user, locale) => eventually(async () => (await user.call('getMe')).locale === locale);

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { exampleGtin } from '../../dev/seed/records';
 import { choose, fill, follow, submit } from '../support/back-office';
-import { browserForFile, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { browserForFile, firstVisitTo, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { builtServerForFile } from '../support/built-server';
 import { takeMail } from '../support/mail';
 import { pdfText } from '../support/pdf';
 
-const { server, camera, open, openBackOffice } = browserForFile({ server: builtServerForFile() });
+const { server, camera, open, openBackOffice } = browserForFile({ server: builtServerForFile(), enter: firstVisitTo });
 
 const administrator = { email: 'berta@proveedor.example' };
 const surgeon = { email: 'iria@riasaltas.example' };

@@ -1,8 +1,8 @@
-import { browserForFile, screenshot, tap } from '../support/browser';
+import { browserForFile, firstVisitTo, screenshot, tap } from '../support/browser';
 import { callerWith } from '../support/caller';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 
-const { server, openBackOffice } = browserForFile();
+const { server, openBackOffice } = browserForFile({ enter: firstVisitTo });
 
 test('a token made in the back office works until it is revoked', async () => {
   const page = await openBackOffice(await buildAdministrator(server));

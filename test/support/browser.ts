@@ -5,14 +5,26 @@ import { serveWeb } from '../../server/src/http/serve-web';
 import { fileCamera } from './camera';
 import { launchChromium } from './chromium';
 import { button, signIn, tap } from './gestures';
+import { returnTo } from './returning-user';
 import { serverForFile } from './server';
 
 export { button, signIn, tap };
 
-/** The production build in Chromium, with a real server behind it and a camera that the test aims. */
-export function browserForFile({ settings, server } = {}) {
+/** Opens the path in a browser that has never been there, and signs in. */
+export async function firstVisitTo(page, path, { server, user }) {
+  await page.goto(path);
+  await signIn(page, server, user);
+  await page.getByLabel(/Código de acc?ess?o/).waitFor({ state: 'detached' });
+}
+
+/**
+ * The production build in Chromium, with a real server behind it and a camera that the test aims.
+ * Tests that are about signing in pass `enter: firstVisitTo`.
+ */
+export function browserForFile({ settings, server, enter = returnTo } = {}) {
   let browser;
-  const product = { camera: fileCamera(), errors: [] };
+  // No taller than the labels need, since the decoder searches every frame.
+  const product = { camera: fileCamera(272), errors: [] };
   beforeAll(async () => (browser = await launchChromium(product.camera.flags)));
   afterAll(async () => {
     await browser.close();
@@ -43,11 +55,8 @@ export function browserForFile({ settings, server } = {}) {
     context.setDefaultTimeout(20_000);
     context.on('weberror', (fault) => product.errors.push(fault.error().stack));
     const page = await context.newPage();
-    await page.goto(path);
-    if (user) {
-      await signIn(page, product.server, user);
-      await page.getByLabel(/Código de acc?ess?o/).waitFor({ state: 'detached' });
-    }
+    const visit = { server: product.server, user, locale: device.locale ?? usual.locale };
+    await (user ? enter(page, path, visit) : page.goto(path));
     return page;
   };
   product.openBackOffice = (user, { path = '', ...device } = {}) =>
