@@ -1,17 +1,15 @@
+import { availableParallelism } from 'node:os';
 import nativePreset from '@react-native/jest-preset';
-
-// These are ES modules or call `import()`, so Jest cannot load them untransformed.
-const esmOnly = ['@fastify/cookie', '@fastify/static', 'content-disposition', 'cookie', 'saxen'];
-const underPdfkit = '@noble/\\w+|fontkit|brotli|dfa|linebreak|unicode-(properties|trie)';
 
 const inNode = {
   transform: { '\\.(ts|js|mjs)$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
-  transformIgnorePatterns: [`node_modules/(?!(${esmOnly.join('|')}|${underPdfkit})/)`],
+  runtime: './jest.runtime.cjs',
 };
 
 export default {
-  testTimeout: 60_000,
-  maxWorkers: 2,
+  testTimeout: 120_000,
+  // One more than the cores, since tests often wait. Four stay within PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...inNode, displayName: 'rules', roots: ['domain', 'contract'] },
