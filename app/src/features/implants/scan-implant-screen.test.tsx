@@ -284,6 +284,7 @@ describe('with a change of lens in the outbox', () => {
     await see('Escanear lente');
     await app.setConnected(false);
     await app.cache.write(key, orderOf(weakerLens));
+    await pass(0);
     app.restart();
     await see('Escanear lente');
     return app;
