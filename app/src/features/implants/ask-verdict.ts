@@ -14,7 +14,7 @@ function isLens(check: ScanCheck): boolean {
 const isSameBox = (check: ScanCheck, lens: Unit): boolean =>
   isLens(check) && check.reason !== 'label_mismatch' && unitsOf(check).every(({ id }) => id === lens.id);
 
-async function asLens(ask: CheckScan, scan: Scan): Promise<Checked> {
+export async function asLens(ask: CheckScan, scan: Scan): Promise<Checked> {
   return {
     scan,
     check: await ask({ ...scan.input, surgeryId: scan.surgery.id, anotherLens: scan.addition?.anotherLens }),

@@ -267,6 +267,21 @@ describe('when the usual path fails', () => {
   });
 });
 
+test('a green on screen turns red by itself when a colleague changes the plan', async () => {
+  let change = {};
+  const app = await openScan({ checkScan: () => verdict(lens, change) });
+  await app.show(lens);
+  await pass(5000);
+  await see('Lente correcta');
+
+  change = differs;
+  await pass(5000);
+
+  await see('El tipo de lente difiere del pedido');
+  expect(screen.queryByText('Lente correcta')).toBeNull();
+  expect(signalsOf(app)).toEqual(['green', 'red']);
+});
+
 describe('with a change of lens in the outbox', () => {
   const id = surgery.id.replace(/20$/, '40');
   const key = `unsent/${profile().id}/${profile().memberships[0].clientId}/draft/${id}`;

@@ -9,6 +9,7 @@ import type { Addition, Checked, FlowEvent, KeptScan, Scan, ScanInput } from './
 import { useKeptFlow, useKeptScans, type KeptFlow } from './use-kept-flow';
 import { useOfflineCheck, type OfflineCheck } from './use-offline-check';
 import { useTurns } from './use-turns';
+import { useVerdictWatch } from './use-verdict-watch';
 
 export interface ScanFlowControls extends Pick<KeptFlow, 'flow' | 'isUnsaved' | 'send' | 'latest'> {
   offline: OfflineCheck;
@@ -98,6 +99,8 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
   );
   const revision = useSession((session) => session.revision);
   useEffect(() => review(), [revision, isOnline]);
+  const restart = (): void => inTurn(() => send({ type: 'restarted' }));
+  useVerdictWatch(ask, flow, { onChanged: () => inTurn(() => recheck()), onAbandoned: restart });
 
   return {
     flow,
@@ -121,7 +124,7 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
     pick: (place, itemId) => inTurn(() => recheck({ type: 'picked', place, itemId })),
     recheck: () => inTurn(() => recheck()),
     resume: (kept) => inTurn(() => recheck({ type: 'resumed', kept })),
-    restart: () => inTurn(() => send({ type: 'restarted' })),
+    restart,
     dropInjector: () => inTurn(() => send({ type: 'injectorWasted' })),
     discard: (id) =>
       inTurn(() => Promise.all([latest().lens?.scan.id === id && send({ type: 'restarted' }), drop([id])])),
