@@ -34,6 +34,8 @@ export default {
       displayName: 'app',
       roots: ['app/src'],
       transform: {
+        // Large and free of Flow, so they can skip Babel, which is far slower.
+        'node_modules/(@reduxjs|immer|react-redux)/|/Renderer/implementations/': '@swc/jest',
         '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: './app/babel.config.js' }],
         ...nativePreset.transform,
       },
