@@ -7,11 +7,11 @@ const strings = translations({
   es: {
     subject: 'Unidades del depósito que se van a facturar',
     billed: (client: string) => `Se ha emitido a ${client} un albarán de consumo por cada unidad de esta lista:`,
-    ifFound: 'Si una unidad aparece, avise a su delegado/a comercial: al volver al stock se anula su albarán.',
+    ifFound: 'Si una unidad aparece, avise a su delegado/a comercial: al volver al depósito se anula su albarán.',
   },
   pt: {
     subject: 'Unidades em consignação que vão ser faturadas',
-    billed: (client) => `Foi emitido a ${client} um registo de consumo por cada unidade desta lista:`,
+    billed: (client) => `Foi emitido em nome de ${client} um registo de consumo por cada unidade desta lista:`,
     ifFound: 'Se uma unidade aparecer, avise o/a delegado/a comercial: ao voltar ao stock, o registo é anulado.',
   },
 });
@@ -36,6 +36,7 @@ export async function mailBilledLosses(scope: Scope, lossIds: string[]): Promise
       language,
       ({ kind, number }) => `${words[language].unitStatus[kind]} · ${number}`,
     );
-    return { subject: t.subject, text: [t.billed(clientName), list, t.ifFound].join('\n\n') };
+    const link = `${scope.settings.PUBLIC_URL}/delivery-notes`;
+    return { subject: t.subject, text: [t.billed(clientName), list, t.ifFound, link].join('\n\n') };
   });
 }

@@ -7,13 +7,15 @@ const strings = translations({
   es: {
     subject: (client: string, number: number) => `${client}: nuevo pedido n.º ${number}`,
     subjectOfMany: (client: string, count: number) => `${client}: ${count} pedidos nuevos`,
+    asks: (client: string) => `${client} ha pedido:`,
     due: (day: string) => `Entrega solicitada: ${day}`,
     noAddress: 'El pedido espera a que el centro añada una dirección de entrega.',
   },
   pt: {
     subject: (client, number) => `${client}: nova encomenda n.º ${number}`,
     subjectOfMany: (client, count) => `${client}: ${count} novas encomendas`,
-    due: (day) => `Entrega pedida: ${day}`,
+    asks: (client) => `${client} encomendou:`,
+    due: (day) => `Entrega pretendida: ${day}`,
     noAddress: 'A encomenda aguarda que a instituição adicione uma morada de entrega.',
   },
 });
@@ -30,7 +32,11 @@ export async function mailNewOrders(scope: ClientScope, orders: News[]): Promise
   await mailSpecialist(scope, scope.client.id, ({ language, clientName }) => {
     const t = strings[language];
     const delivery = order.address ? t.due(formatDay(order.deliveryDate)) : t.noAddress;
-    const text = [goods.join('\n'), delivery, `${scope.settings.PUBLIC_URL}/admin/orders`].join('\n\n');
+    const text = [
+      [t.asks(clientName), ...goods].join('\n- '),
+      delivery,
+      `${scope.settings.PUBLIC_URL}/admin/orders`,
+    ].join('\n\n');
     return {
       subject: another ? t.subjectOfMany(clientName, orders.length) : t.subject(clientName, order.number),
       text,

@@ -12,16 +12,16 @@ const strings = translations({
     subject: { lifted: 'levantada', narrowed: 'ya no le afecta' },
     lifted: (client: string) => `El proveedor ha levantado esta retirada, que afectaba a ${client}.`,
     narrowed: (client: string) => `El proveedor ha modificado esta retirada, que ya no afecta a ${client}.`,
-    usable: 'Sus unidades ya no están bloqueadas por ella. Las devoluciones solicitadas siguen su curso.',
+    usable: 'Sus unidades ya no están bloqueadas por esta retirada. Las devoluciones solicitadas siguen su curso.',
   },
   pt: {
     urgent: 'Aviso de segurança',
     affects: (client) => `Esta recolha afeta ${client}. As suas unidades afetadas, à data de hoje:`,
-    act: 'Não as use: separe-as e devolva-as. Na aplicação vê quais são e em que cirurgias foi usada alguma:',
+    act: 'Não as use: separe-as e devolva-as. Na aplicação, pode ver quais são e em que cirurgias foi usada alguma:',
     subject: { lifted: 'levantada', narrowed: 'já não se aplica' },
     lifted: (client) => `O fornecedor levantou esta recolha, que afetava ${client}.`,
     narrowed: (client) => `O fornecedor alterou esta recolha, que já não afeta ${client}.`,
-    usable: 'As suas unidades já não estão bloqueadas por ela. As devoluções pedidas mantêm-se.',
+    usable: 'As suas unidades já não estão bloqueadas por esta recolha. As devoluções pedidas mantêm-se.',
   },
 });
 

@@ -57,7 +57,7 @@ export async function reportDifferences(
     );
     return {
       subject,
-      text: [subject, list.join('\n'), `${scope.settings.PUBLIC_URL}/admin/shipments/differences`].join('\n\n'),
+      text: [[subject, ...list].join('\n- '), `${scope.settings.PUBLIC_URL}/admin/shipments/differences`].join('\n\n'),
     };
   });
 }

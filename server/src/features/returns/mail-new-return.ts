@@ -13,7 +13,7 @@ export async function mailNewReturn(scope: ClientScope, id: string, units: UnitT
   const request = scope.db.selectFrom('returnRequest').select('number').where('id', '=', id);
   const { number } = await request.executeTakeFirstOrThrow();
   await mailSpecialist(scope, scope.client.id, ({ language, clientName }) => ({
-    subject: `${returnWords[language].numbered(number)} · ${clientName}`,
+    subject: `${clientName}: ${returnWords[language].numbered(number)}`,
     text: [
       strings[language].asks(clientName, unitWords[language].units(units.length)),
       listUnitsInText(units, language, ({ reason }) => returnWords[language].reason[reason]),

@@ -6,21 +6,21 @@ const strings = translations({
   es: {
     shipped: (document: string, units: string, client: string) => ({
       subject: `Envío ${document} en camino`,
-      text: `Ha salido hacia ${client} el envío ${document}, con ${units}.`,
+      text: `Ha salido hacia ${client} el envío ${document}, con ${units}. Cuando llegue, registre su recepción en la aplicación:`,
     }),
     cancelled: (document: string, units: string, client: string) => ({
       subject: `Envío ${document} cancelado`,
-      text: `Se ha cancelado lo que quedaba por llegar a ${client} del envío ${document}: ${units}.`,
+      text: `Se ha cancelado la parte del envío ${document} que ${client} aún no había recibido: ${units}.`,
     }),
   },
   pt: {
     shipped: (document, units, client) => ({
       subject: `Envio ${document} a caminho`,
-      text: `Saiu para ${client} o envio ${document}, com ${units}.`,
+      text: `O envio ${document}, com ${units}, já seguiu para ${client}. Quando chegar, registe a receção na aplicação:`,
     }),
     cancelled: (document, units, client) => ({
       subject: `Envio ${document} cancelado`,
-      text: `Foi cancelado o que faltava chegar a ${client} do envio ${document}: ${units}.`,
+      text: `Foi cancelada a parte do envio ${document} que ${client} ainda não tinha recebido: ${units}.`,
     }),
   },
 });
@@ -40,7 +40,7 @@ export function mailShipments(scope: Scope, news: 'shipped' | 'cancelled', shipm
   return mailMembers(scope, [...byClient.keys()], ['manager'], ({ clientId, clientName, language }) =>
     (byClient.get(clientId) ?? []).map(({ name, units }) => {
       const { subject, text } = strings[language][news](name, shippingWords[language].units(units), clientName);
-      return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}` };
+      return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}/shipments` };
     }),
   );
 }

@@ -9,15 +9,15 @@ const strings = translations({
     howToEnter: (email: string) =>
       `Entre con su correo, ${email}. No necesita contraseña: recibirá un código al iniciar sesión.`,
     newMembers: (client: string) => `Nuevos accesos a ${client}`,
-    given: (supplier: string, client: string) => `${supplier} ha dado estos accesos a ${client}:`,
+    given: (supplier: string, client: string) => `${supplier} ha dado a estas personas acceso a ${client}:`,
     ifUnknown: 'Si no reconoce a alguna de estas personas, avise a su proveedor.',
   },
   pt: {
-    invitation: (supplier, app) => `Convite de ${supplier} para a ${app}`,
+    invitation: (supplier, app) => `Convite de ${supplier} para a aplicação ${app}`,
     howToEnter: (email) =>
       `Entre com o seu e-mail, ${email}. Não precisa de palavra-passe: receberá um código ao iniciar sessão.`,
     newMembers: (client) => `Novos acessos a ${client}`,
-    given: (supplier, client) => `${supplier} concedeu estes acessos a ${client}:`,
+    given: (supplier, client) => `${supplier} concedeu a estas pessoas acesso a ${client}:`,
     ifUnknown: 'Se não reconhecer alguma destas pessoas, avise o seu fornecedor.',
   },
 });
