@@ -12,6 +12,7 @@ import { exportRoutes } from './routes/exports';
 import { changeLogRoutes } from './routes/change-log';
 import { reportSettlementRoutes } from './routes/report-settlement';
 import { recallRoutes } from './routes/recalls';
+import { clientCountRoutes } from './routes/client-counts';
 
 /** What the back office and the supplier's ERP call. */
 export const supplierRoutes = {
@@ -29,4 +30,5 @@ export const supplierRoutes = {
   ...changeLogRoutes,
   ...reportSettlementRoutes,
   ...recallRoutes,
+  ...clientCountRoutes,
 };

@@ -18,6 +18,7 @@ create table stock_count (
 );
 create unique index one_open_count_a_warehouse on stock_count (warehouse_id) where status = 'open';
 create index on stock_count (client_id, started_at, id);
+create index on stock_count (started_at, id);
 call tenant_table('stock_count', 'select, insert, update (status, closed_at, closed_by_name, report)', 'select');
 
 create table count_scan (

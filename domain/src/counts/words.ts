@@ -10,6 +10,8 @@ export const countWords = translations({
     counts: 'Recuentos',
     report: 'Informe de recuento',
     warehouse: 'Almacén',
+    unit: 'Unidad',
+    adjustment: 'Ajuste',
     models: 'Modelos',
     allModels: 'Todos los modelos',
     started: 'Inicio',
@@ -37,6 +39,8 @@ export const countWords = translations({
     counts: 'Contagens',
     report: 'Relatório de contagem',
     warehouse: 'Armazém',
+    unit: 'Unidade',
+    adjustment: 'Acerto',
     models: 'Modelos',
     allModels: 'Todos os modelos',
     started: 'Início',
@@ -97,7 +101,8 @@ export function nameDifference(difference: CountDifference, language: Language):
 export function detailDifference(difference: CountDifference, language: Language): string {
   const { kind, status, otherWarehouse } = difference;
   const statusWord = status && (kind === 'unexpected' || status === 'reserved') && words[language].unitStatus[status];
-  return [nameBox(difference, language), statusWord, otherWarehouse].filter(Boolean).join(' · ');
+  const box = (difference.serial ?? difference.lot) && nameBox(difference, language);
+  return [box, statusWord, otherWarehouse].filter(Boolean).join(' · ');
 }
 
 export function describeAdjustment(difference: ReportedDifference, language: Language): string {

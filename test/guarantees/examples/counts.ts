@@ -20,4 +20,6 @@ export const countExamples = {
   abandonCount: open,
   getCountReport: closed,
   getCountPdf: closed,
+  getClientCount: closed,
+  getClientCountPdf: closed,
 };

@@ -67,6 +67,6 @@ export async function closeCount(scope: ClientScope, { id, adjustments }: Given<
     .set({ status: 'closed', closedAt: scope.now, closedByName: scope.actor.name, report })
     .where('id', '=', id)
     .execute();
-  await mailOpenQuestions(scope, count.value.warehouseName, differences);
+  await mailOpenQuestions(scope, count.value, differences);
   return accept({});
 }

@@ -1,3 +1,4 @@
+import type { CountReport } from '@iol/contract';
 import {
   byDifferenceKind,
   countWords,
@@ -12,29 +13,28 @@ import {
 } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { drawPdf, type Column } from '../../pdf';
-import { accept, type ClientScope } from '../../scope';
+import { accept, type ClientScope, type Scope } from '../../scope';
 import { getCountReport } from './read-counts';
 
 const strings = translations({
   es: {
     client: 'Centro',
-    unit: 'Unidad',
-    adjustment: 'Ajuste',
     footer: 'Las unidades implantadas, recibidas o traspasadas durante el recuento no son diferencias.',
   },
   pt: {
     client: 'Instituição',
-    unit: 'Unidade',
-    adjustment: 'Acerto',
     footer: 'As unidades implantadas, recebidas ou transferidas durante a contagem não são diferenças.',
   },
 });
 
-export async function getCountPdf(scope: ClientScope, { id }: Given<'getCountPdf'>): Answer<'getCountPdf'> {
-  const report = await getCountReport(scope, { id });
-  if (!report.ok) return report;
-  const { language, client, settings } = scope;
-  const { differences, closedAt } = report.value;
+export type CountedClient = Pick<ClientScope['client'], 'id' | 'name' | 'timeZone'>;
+
+export async function drawCountReport(
+  { language, settings }: Scope,
+  client: CountedClient,
+  report: CountReport,
+): Answer<'getCountPdf'> {
+  const { differences, closedAt } = report;
   const t = { ...countWords[language], ...strings[language] };
 
   const columns: Column<ReportedDifference>[] = [
@@ -45,7 +45,7 @@ export async function getCountPdf(scope: ClientScope, { id }: Given<'getCountPdf
   const body = await drawPdf(
     { language, issuer: settings.SUPPLIER_NAME, title: t.report, footer: t.footer },
     (page) => {
-      page.facts([{ label: t.client, value: client.name }, ...describeCount(report.value, client.timeZone, language)]);
+      page.facts([{ label: t.client, value: client.name }, ...describeCount(report, client.timeZone, language)]);
       if (differences.length === 0) page.heading(t.noDifferences);
       for (const { kind, qty, lines } of byDifferenceKind(differences)) {
         page.heading(`${t.kind[kind]} (${qty})`);
@@ -54,4 +54,9 @@ export async function getCountPdf(scope: ClientScope, { id }: Given<'getCountPdf
     },
   );
   return accept({ fileName: `${t.count} ${dayIn(closedAt, client.timeZone)}.pdf`, body });
+}
+
+export async function getCountPdf(scope: ClientScope, { id }: Given<'getCountPdf'>): Answer<'getCountPdf'> {
+  const report = await getCountReport(scope, { id });
+  return report.ok ? drawCountReport(scope, scope.client, report.value) : report;
 }

@@ -2,6 +2,7 @@ import { abandonCount } from './abandon-count';
 import { closeCount } from './close-count';
 import { getCountPdf } from './get-count-pdf';
 import { getCountSheet } from './get-count-sheet';
+import { getClientCount, getClientCountPdf, listClientCounts } from './read-client-counts';
 import { getCountReport, listCounts } from './read-counts';
 import { getCountReview } from './review';
 import { listCountScans, saveCountScans } from './scans';
@@ -10,10 +11,13 @@ import { startCount } from './start-count';
 export const countHandlers = {
   abandonCount,
   closeCount,
+  getClientCount,
+  getClientCountPdf,
   getCountPdf,
   getCountReport,
   getCountReview,
   getCountSheet,
+  listClientCounts,
   listCounts,
   listCountScans,
   saveCountScans,

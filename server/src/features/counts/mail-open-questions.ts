@@ -1,3 +1,4 @@
+import type { CountHeading } from '@iol/contract';
 import {
   byDifferenceKind,
   countWords,
@@ -32,7 +33,7 @@ function listLine(difference: CountDifference, language: Language): string {
 
 export async function mailOpenQuestions(
   scope: ClientScope,
-  warehouseName: string,
+  { id, warehouseName }: CountHeading,
   differences: CountDifference[],
 ): Promise<void> {
   const groups = byDifferenceKind(differences.filter(needsSupplier));
@@ -44,6 +45,7 @@ export async function mailOpenQuestions(
       ...groups.map(({ kind, lines }) =>
         [countWords[language].kind[kind], ...lines.map((line) => listLine(line, language))].join('\n'),
       ),
+      `${scope.settings.PUBLIC_URL}/admin/counts/${id}`,
     ].join('\n\n'),
   }));
 }
