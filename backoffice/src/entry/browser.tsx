@@ -1,6 +1,6 @@
 import '@mantine/core/styles.css';
 import '@mantine/dates/styles.css';
-import '@mantine/notifications/styles.css';
+import '../ui/base.css';
 import { createHttpBackend, routes } from '@iol/contract';
 import { createRoot } from 'react-dom/client';
 import { BackOffice } from '../shell/back-office';

@@ -1,7 +1,6 @@
 import type { Backend } from '@iol/contract';
 import { MantineProvider } from '@mantine/core';
 import { DatesProvider } from '@mantine/dates';
-import { Notifications } from '@mantine/notifications';
 import 'dayjs/locale/es';
 import 'dayjs/locale/pt';
 import { useEffect, type ReactNode } from 'react';
@@ -23,7 +22,6 @@ function Root(): ReactNode {
 export function BackOffice({ backend }: { backend: Backend }): ReactNode {
   return (
     <MantineProvider theme={theme} cssVariablesResolver={pageColours} defaultColorScheme="auto">
-      <Notifications />
       <BrowserRouter basename="/admin">
         <FeaturesContext value={features}>
           <SessionProvider backend={backend}>

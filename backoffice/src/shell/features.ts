@@ -1,37 +1,28 @@
+import { billing } from '../features/billing';
+import { changeLog } from '../features/change-log';
+import { clients } from '../features/clients';
+import { counts } from '../features/counts';
+import { exportFiles } from '../features/export-files';
+import { imports } from '../features/imports';
+import { losses } from '../features/losses';
+import { passkeys } from '../features/passkeys';
+import { products } from '../features/products';
+import { recalls } from '../features/recalls';
+import { reports } from '../features/reports';
+import { returnDecisions } from '../features/return-decisions';
+import { shipping } from '../features/shipping';
+import { stock } from '../features/stock';
 import { tokens } from '../features/tokens';
+import { users } from '../features/users';
 import { waiting } from '../features/waiting';
 import type { Feature } from '../ui';
-import { shipping } from '../features/shipping';
-import { returnDecisions } from '../features/return-decisions';
-import { losses } from '../features/losses';
-import { billing } from '../features/billing';
-import { stock } from '../features/stock';
-import { clients } from '../features/clients';
-import { users } from '../features/users';
-import { products } from '../features/products';
-import { imports } from '../features/imports';
-import { exportFiles } from '../features/export-files';
-import { changeLog } from '../features/change-log';
-import { reports } from '../features/reports';
-import { recalls } from '../features/recalls';
-import { passkeys } from '../features/passkeys';
 
-export const features: Feature[] = [
-  // The menu lists the pages in this order.
-  waiting,
-  shipping,
-  returnDecisions,
-  losses,
-  billing,
-  stock,
-  recalls,
-  clients,
-  users,
-  products,
-  imports,
-  exportFiles,
-  changeLog,
-  tokens,
-  reports,
-  passkeys,
-];
+/** The menu's groups and their pages, in the order of the supplier's day. */
+export const featureGroups = {
+  work: [waiting, shipping, returnDecisions, reports, losses, billing],
+  stock: [stock, counts, recalls],
+  setUp: [clients, products, users, tokens, passkeys],
+  data: [imports, exportFiles, changeLog],
+} satisfies Record<string, Feature[]>;
+
+export const features = Object.values(featureGroups).flat();

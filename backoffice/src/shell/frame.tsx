@@ -1,12 +1,13 @@
-import { AppShell, Burger, Button, Group, NavLink, Text } from '@mantine/core';
+import { AppShell, Burger, Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { lazy, Suspense, type ReactNode } from 'react';
-import { Link, Route, Routes, useLocation } from 'react-router';
+import { Route, Routes } from 'react-router';
 import { useRead, useSession, useWrite } from '../api';
 import { useCommonStrings, useWords } from '../i18n';
 import { FailureAlert, LanguageSwitch, Loaded } from '../ui';
 import { features } from './features';
 import { Recoverable } from './recoverable';
+import { SideMenu } from './side-menu';
 
 const pages = features
   .flatMap((feature) => feature.pages)
@@ -29,17 +30,17 @@ function Pages(): ReactNode {
 
 export function Frame(): ReactNode {
   const t = useCommonStrings();
-  const { language, forget } = useSession();
+  const { forget } = useSession();
   const me = useRead('getMe', {});
   const signOut = useWrite('signOut');
-  const section = `/${useLocation().pathname.split('/')[1]}`;
   const [isMenuOpen, { toggle, close }] = useDisclosure();
 
   return (
     <AppShell
+      transitionDuration={0}
       header={{ height: 56 }}
       navbar={{ width: 230, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
-      padding="lg"
+      padding={{ base: 'sm', sm: 'lg' }}
     >
       <AppShell.Header>
         <Group h="100%" px="md" wrap="nowrap">
@@ -56,26 +57,20 @@ export function Frame(): ReactNode {
           <LanguageSwitch />
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar p="xs" aria-label={t.menu} style={{ overflowY: 'auto' }}>
-        <AppShell.Section grow>
-          {me.data?.isAdministrator &&
-            pages.map(
-              ({ path, menu }) =>
-                menu && (
-                  <NavLink
-                    key={path}
-                    component={Link}
-                    to={path}
-                    bdrs="md"
-                    active={path === section}
-                    label={menu.title(language)}
-                    leftSection={<menu.icon size={18} />}
-                    onClick={close}
-                  />
-                ),
-            )}
-        </AppShell.Section>
-        <Button variant="subtle" flex="none" loading={signOut.isPending} onClick={() => signOut.run({}, forget)}>
+      <AppShell.Navbar
+        p="xs"
+        visibleFrom={isMenuOpen ? undefined : 'sm'}
+        aria-label={t.menu}
+        style={{ overflowY: 'auto' }}
+      >
+        <AppShell.Section grow>{me.data?.isAdministrator && <SideMenu onChoose={close} />}</AppShell.Section>
+        <Button
+          variant="subtle"
+          size="compact-sm"
+          flex="none"
+          loading={signOut.isPending}
+          onClick={() => signOut.run({}, forget)}
+        >
           {t.signOut}
         </Button>
       </AppShell.Navbar>

@@ -1,8 +1,11 @@
 import { Select, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useCommonStrings } from '../i18n';
+import { useFilterLook } from './use-filter-look';
 
-interface Props<Value extends string> extends Pick<SelectProps, 'error' | 'description' | 'placeholder'> {
+interface Props<Value extends string> extends Pick<
+  SelectProps,
+  'error' | 'description' | 'placeholder' | 'searchable'
+> {
   label: string;
   /** Each value's words, in the order shown. */
   options: Record<Value, string>;
@@ -20,11 +23,11 @@ export function Choice<Value extends string>({
   onChange,
   ...field
 }: Props<Value>): ReactNode {
-  const clearButtonProps = { 'aria-label': useCommonStrings().clear };
+  const asFilter = { ...useFilterLook(label), w: 190 };
   return (
     <Select
       {...field}
-      {...(filter ? { w: 220, placeholder: label, 'aria-label': label, clearable: true, clearButtonProps } : { label })}
+      {...(filter ? asFilter : { label })}
       allowDeselect={false}
       data={Object.entries<string>(options).map(([option, words]) => ({ value: option, label: words }))}
       value={value ?? null}

@@ -2,6 +2,7 @@ import { Select, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useRead } from '../api';
 import { useCommonStrings } from '../i18n';
+import { useFilterLook } from './use-filter-look';
 
 interface Props extends Pick<SelectProps, 'label' | 'error' | 'disabled'> {
   value?: string;
@@ -10,19 +11,12 @@ interface Props extends Pick<SelectProps, 'label' | 'error' | 'disabled'> {
 
 /** A form's field when it has a label, and otherwise a list's filter. */
 export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
-  const t = useCommonStrings();
+  const asFilter = { ...useFilterLook(useCommonStrings().client), w: 240 };
   const clients = useRead('listClients', {}).data?.items ?? [];
-  const asFilter = !field.label && {
-    w: 280,
-    placeholder: t.client,
-    'aria-label': t.client,
-    clearable: true,
-    clearButtonProps: { 'aria-label': t.clear },
-  };
   return (
     <Select
       {...field}
-      {...asFilter}
+      {...(!field.label && asFilter)}
       searchable
       limit={50}
       data={clients.map(({ id, code, name }) => ({ value: id, label: `${name} (${code})` }))}

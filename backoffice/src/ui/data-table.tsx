@@ -4,12 +4,15 @@ import type { Read } from '../api';
 import { useCommonStrings } from '../i18n';
 import { Loaded } from './loaded';
 
+/** On a narrow screen the table scrolls, rather than break at every word. */
+const MIN_COLUMN_WIDTH = 130;
+
 interface Props<Row> {
   read: Read<{ items: Row[] }>;
   columns: { title: string; cell(row: Row): ReactNode; numeric?: boolean }[];
   actions?(row: Row): ReactNode;
-  /** Says what to do next. */
-  empty: string;
+  /** Says what to do next. Absent where there is always a row. */
+  empty?: string;
 }
 
 export function DataTable<Row extends { id: string }>({ read, columns, actions, empty }: Props<Row>): ReactNode {
@@ -33,8 +36,8 @@ export function DataTable<Row extends { id: string }>({ read, columns, actions, 
   return (
     <Loaded read={read}>
       {({ items }) => (
-        <Paper withBorder style={{ overflowX: 'auto' }}>
-          <Table highlightOnHover horizontalSpacing="sm" tabularNums>
+        <Paper withBorder tabIndex={0} className="mantine-focus-auto" style={{ overflowX: 'auto' }}>
+          <Table miw={columns.length * MIN_COLUMN_WIDTH} highlightOnHover horizontalSpacing="sm" tabularNums>
             <Table.Thead>
               <Table.Tr>
                 {columns.map(({ title, numeric }) => (

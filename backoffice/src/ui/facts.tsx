@@ -6,8 +6,8 @@ export function Facts({ facts }: { facts: [label: string, value: ReactNode][] })
   return (
     <Paper withBorder p="md">
       <SimpleGrid component="dl" m={0} cols={{ base: 1, xs: 2, lg: 4 }}>
-        {facts.map(([label, value]) => (
-          <div key={label}>
+        {facts.map(([label, value], index) => (
+          <div key={index}>
             <Text component="dt" size="xs" c="dimmed">
               {label}
             </Text>

@@ -1,6 +1,6 @@
 import type { Failure } from '@iol/contract';
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useCommonStrings } from '../i18n';
 import { FailureAlert } from './loaded';
 
@@ -27,6 +27,9 @@ export function FormDialog({
   children,
 }: Props): ReactNode {
   const t = useCommonStrings();
+  // Mantine gives the focus back only for a dialog that stays drawn while closed.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
   return (
     <Modal
       opened

@@ -1,4 +1,5 @@
 export { ActionButton } from './action-button';
+export { Aside, RecordLink, Signed } from './cells';
 export { Choice } from './choice';
 export { ClientSelect } from './client-select';
 export { DataTable } from './data-table';
@@ -6,7 +7,7 @@ export { DialogButton } from './dialog-button';
 export { Facts } from './facts';
 export { FeaturesContext, type Feature, type Waiting } from './feature';
 export { FormDialog } from './form-dialog';
-export { formatMoment } from './format-moment';
+export { formatMoment, ownTimeZone } from './format-moment';
 export { LanguageSwitch } from './language-switch';
 export { FailureAlert, Loaded } from './loaded';
 export { Page } from './page';

@@ -1,4 +1,4 @@
-import { Group, Stack, Text, Title } from '@mantine/core';
+import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWords } from '../i18n';
@@ -11,18 +11,20 @@ interface Props {
   children: ReactNode;
 }
 
+const takeFocus = (title: HTMLElement | null): void => title?.focus();
+
 export function Page({ title, description, actions, filters, children }: Props): ReactNode {
   useDocumentTitle(`${title} · ${useWords().appName}`);
   return (
     <Stack maw={1400}>
       <Group justify="space-between" align="flex-start">
-        <div>
-          <Title order={1} size="h2">
+        <Box flex="1 1 20rem" style={{ overflowWrap: 'anywhere' }}>
+          <Title ref={takeFocus} tabIndex={-1} order={1} size="h2">
             {title}
           </Title>
           {description && <Text c="dimmed">{description}</Text>}
-        </div>
-        <Group gap="xs">{actions}</Group>
+        </Box>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {filters && (
         <Group gap="xs" align="flex-end">

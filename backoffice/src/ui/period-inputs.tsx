@@ -20,7 +20,7 @@ export function PeriodInputs({ value, onChange }: { value: Period; onChange(chan
     <DatePickerInput
       key={end}
       {...limits[end]}
-      w={140}
+      w={135}
       clearable
       weekendDays={[]}
       aria-label={t[end]}

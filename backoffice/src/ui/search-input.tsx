@@ -16,7 +16,8 @@ export function SearchInput({
   return (
     <TextInput
       type="search"
-      w={300}
+      w={260}
+      maw="100%"
       defaultValue={initial}
       maxLength={48}
       aria-label={label}

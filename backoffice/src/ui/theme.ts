@@ -32,7 +32,10 @@ export const theme = createTheme({
       '#030A0D',
     ],
   },
-  components: { Badge: { defaultProps: { variant: 'light', tt: 'none', fw: 600, miw: 'max-content' } } },
+  components: {
+    Badge: { defaultProps: { variant: 'light', tt: 'none', fw: 600, miw: 'max-content' } },
+    Checkbox: { defaultProps: { radius: 'sm' } },
+  },
 });
 
 export const pageColours: CSSVariablesResolver = () => ({
@@ -51,6 +54,10 @@ export const pageColours: CSSVariablesResolver = () => ({
     '--page': '#0A161B',
     '--mantine-color-placeholder': '#9DB1B8',
     '--mantine-color-error': '#FF8A7E',
+    '--mantine-color-brand-light': '#12404B',
+    '--mantine-color-brand-light-hover': '#174E5B',
+    '--mantine-color-red-light': '#3D1E1E',
+    '--mantine-color-red-light-color': '#FF8A7E',
     '--mantine-color-red-filled': '#B42318',
   },
 });

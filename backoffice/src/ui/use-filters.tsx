@@ -1,4 +1,4 @@
-import { Select } from '@mantine/core';
+import { Box, SegmentedControl } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 import { useCommonStrings } from '../i18n';
@@ -6,7 +6,7 @@ import { ClientSelect } from './client-select';
 import { SearchInput } from './search-input';
 
 interface Filters<View> {
-  input: { view: View | undefined; clientId?: string; search?: string };
+  input: { view: View; clientId?: string; search?: string };
   controls: ReactNode;
 }
 
@@ -16,20 +16,23 @@ export function useFilters<View extends string>(titles: Record<View, string>, se
   const [params, setParams] = useSearchParams();
   const [clientId, setClientId] = useState<string>();
   const [search, setSearch] = useState<string>();
-  const views = Object.keys(titles) as View[];
+  const views = Object.keys(titles) as [View, ...View[]];
   const view = views.find((each) => each === params.get('view')) ?? views[0];
 
   const controls = (
     <>
+      <Box w="100%">
+        <SegmentedControl<string>
+          aria-label={common.status}
+          withItemsBorders={false}
+          style={{ flexWrap: 'wrap' }}
+          data={views.map((value) => ({ value, label: titles[value] }))}
+          value={view}
+          onChange={(chosen) => setParams({ view: chosen }, { replace: true })}
+        />
+      </Box>
       {searchLabel && <SearchInput label={searchLabel} onSearch={setSearch} />}
       <ClientSelect value={clientId} onChange={setClientId} />
-      <Select<string>
-        aria-label={common.status}
-        allowDeselect={false}
-        data={views.map((value) => ({ value, label: titles[value] }))}
-        value={view}
-        onChange={(chosen) => setParams({ view: chosen ?? '' }, { replace: true })}
-      />
     </>
   );
   return { input: { view, clientId, search }, controls };

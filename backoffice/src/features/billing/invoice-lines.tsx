@@ -3,7 +3,7 @@ import { formatDecimal, formatMoney, formatRate, invoiceWords } from '@iol/domai
 import { Button, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useLanguage, useStrings } from '../../i18n';
-import { ActionButton, DataTable } from '../../ui';
+import { ActionButton, DataTable, rowsAtHand } from '../../ui';
 import { LinkNotesDialog } from './link-notes-dialog';
 import { strings } from './strings';
 
@@ -35,8 +35,7 @@ export function InvoiceLines({ invoice }: { invoice: Output<'getIssuedInvoice'> 
   return (
     <>
       <DataTable
-        read={{ data: { items }, failure: undefined, isFetching: false, refresh: () => undefined }}
-        empty=""
+        read={rowsAtHand(items)}
         columns={[
           { title: t.lineDescription, cell: describe },
           { title: t.qty, numeric: true, cell: ({ qty }) => formatDecimal(qty, language) },

@@ -1,10 +1,9 @@
 import type { InvoiceHeading } from '@iol/contract';
 import { invoiceWords } from '@iol/domain';
-import { Anchor, Badge } from '@mantine/core';
+import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { useStrings } from '../../i18n';
-import { ActionButton } from '../../ui';
+import { ActionButton, RecordLink } from '../../ui';
 import { strings } from './strings';
 
 const colours = { open: 'yellow', overdue: 'red', paid: 'green' };
@@ -17,13 +16,7 @@ export function InvoiceBadge({ status, isReplaced }: InvoiceHeading): ReactNode 
 }
 
 export function InvoiceLink({ id, number }: { id: string | null; number: string }): ReactNode {
-  return id ? (
-    <Anchor component={Link} to={`/invoices/${id}`} inherit fw={600}>
-      {number}
-    </Anchor>
-  ) : (
-    number
-  );
+  return id ? <RecordLink to={`/invoices/${id}`}>{number}</RecordLink> : number;
 }
 
 export function PaymentButton({ id, status, isReplaced }: InvoiceHeading): ReactNode {

@@ -1,12 +1,12 @@
 import type { Output } from '@iol/contract';
 import { describeTotals, formatDay, invoiceWords } from '@iol/domain';
-import { Button, Group, Paper, Text } from '@mantine/core';
+import { Button, Group, Paper } from '@mantine/core';
 import { Download, Paperclip } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useDocument, useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { FailureAlert, Loaded, Page } from '../../ui';
+import { Facts, FailureAlert, Loaded, Page } from '../../ui';
 import { AttachPdfDialog, WithdrawDialog } from './invoice-dialogs';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-marks';
@@ -14,29 +14,28 @@ import { strings } from './strings';
 
 type Props = { invoice: Output<'getIssuedInvoice'> };
 
-function Facts({ invoice }: Props): ReactNode {
+function InvoiceFacts({ invoice }: Props): ReactNode {
   const [t, words, common] = [useStrings(strings), useStrings(invoiceWords), useCommonStrings()];
-  const facts = [
-    { label: words.issuedAt, value: formatDay(invoice.issuedAt) },
-    { label: words.dueAt, value: invoice.dueAt ? formatDay(invoice.dueAt) : '—' },
-    { label: t.pdf, value: invoice.hasOriginalPdf ? t.original : t.copy },
-    ...invoice.related.map((other) => ({ label: words.relation[other.relation], value: <InvoiceLink {...other} /> })),
-    { label: common.status, value: <InvoiceBadge {...invoice} /> },
-  ];
+  const status = (
+    <Group gap="xs">
+      <InvoiceBadge {...invoice} />
+      <PaymentButton {...invoice} />
+    </Group>
+  );
+  const related = invoice.related.map((other): [string, ReactNode] => [
+    words.relation[other.relation],
+    <InvoiceLink key={other.number} {...other} />,
+  ]);
   return (
-    <Paper withBorder p="md">
-      <Group gap="xl">
-        {facts.map(({ label, value }, index) => (
-          <div key={index}>
-            <Text size="sm" c="dimmed">
-              {label}
-            </Text>
-            {value}
-          </div>
-        ))}
-        <PaymentButton {...invoice} />
-      </Group>
-    </Paper>
+    <Facts
+      facts={[
+        [words.issuedAt, formatDay(invoice.issuedAt)],
+        [words.dueAt, invoice.dueAt && formatDay(invoice.dueAt)],
+        [t.pdf, invoice.hasOriginalPdf ? t.original : t.copy],
+        [common.status, status],
+        ...related,
+      ]}
+    />
   );
 }
 
@@ -75,7 +74,7 @@ function InvoiceView({ invoice }: Props): ReactNode {
   return (
     <Page title={`${words.type[type]} ${number}`} description={clientName} actions={actions}>
       <FailureAlert failure={pdf.failure} />
-      <Facts invoice={invoice} />
+      <InvoiceFacts invoice={invoice} />
       <InvoiceLines invoice={invoice} />
       <Totals invoice={invoice} />
       {dialog === 'attach' && <AttachPdfDialog id={id} title={attachLabel} onClose={() => setDialog(undefined)} />}

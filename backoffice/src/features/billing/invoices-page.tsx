@@ -1,12 +1,12 @@
-import { formatDay, formatMoney, invoiceTypes, invoiceWords, type InvoiceType } from '@iol/domain';
-import { Button, Select, Text } from '@mantine/core';
+import { formatDay, formatMoney, invoiceWords, type InvoiceType } from '@iol/domain';
+import { Button } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';
-import { Plus, Upload } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { Upload } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { DataTable, Page, PeriodInputs, useFilters } from '../../ui';
+import { Aside, Choice, DataTable, DialogButton, Page, PeriodInputs, useFilters } from '../../ui';
 import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-marks';
 import { PublishDialog } from './publish-dialog';
 import { strings } from './strings';
@@ -29,19 +29,11 @@ export function InvoicesPage(): ReactNode {
     number: search,
     status: view === 'all' ? undefined : view,
   });
-  const [isPublishing, setPublishing] = useState(false);
 
   const filters = (
     <>
       {controls}
-      <Select<InvoiceType>
-        clearable
-        aria-label={t.type}
-        placeholder={t.allTypes}
-        clearButtonProps={{ 'aria-label': common.clear }}
-        data={invoiceTypes.map((value) => ({ value, label: words.type[value] }))}
-        onChange={(type) => setFilter({ type: type ?? undefined })}
-      />
+      <Choice filter label={t.type} options={words.type} value={filter.type} onChange={(type) => setFilter({ type })} />
       <PeriodInputs value={filter} onChange={setFilter} />
     </>
   );
@@ -50,9 +42,9 @@ export function InvoicesPage(): ReactNode {
       <Button component={Link} to="/imports?kind=invoices" variant="light" leftSection={<Upload size={18} />}>
         {t.importFile}
       </Button>
-      <Button leftSection={<Plus size={18} />} onClick={() => setPublishing(true)}>
-        {t.publish}
-      </Button>
+      <DialogButton main label={t.publish}>
+        {(close) => <PublishDialog notes={[]} onClose={close} />}
+      </DialogButton>
     </>
   );
 
@@ -67,11 +59,7 @@ export function InvoicesPage(): ReactNode {
             cell: (invoice) => (
               <>
                 <InvoiceLink {...invoice} />
-                {invoice.type === 'credit' && (
-                  <Text size="xs" c="dimmed">
-                    {words.type.credit}
-                  </Text>
-                )}
+                {invoice.type === 'credit' && <Aside>{words.type.credit}</Aside>}
               </>
             ),
           },
@@ -84,7 +72,6 @@ export function InvoicesPage(): ReactNode {
         ]}
         actions={(invoice) => invoice.status !== 'paid' && <PaymentButton {...invoice} />}
       />
-      {isPublishing && <PublishDialog notes={[]} onClose={() => setPublishing(false)} />}
     </Page>
   );
 }

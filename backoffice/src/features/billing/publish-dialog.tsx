@@ -1,11 +1,10 @@
 import { issuedInvoiceShape, type BillingNote, type Input } from '@iol/contract';
-import { invoiceTypes, invoiceWords, linesForNotes, numberWithYear } from '@iol/domain';
+import { invoiceWords, linesForNotes, numberWithYear } from '@iol/domain';
 import {
   Button,
   CloseButton,
   Fieldset,
   Group,
-  Select,
   SimpleGrid,
   Stack,
   Text,
@@ -19,7 +18,7 @@ import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { ClientSelect, FormDialog, useForm } from '../../ui';
+import { Aside, Choice, ClientSelect, FormDialog, useForm } from '../../ui';
 import { strings } from './strings';
 
 const blankLine = { description: '', qty: '1', unitPrice: '', taxRate: '' };
@@ -78,9 +77,7 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
           onClick={() => form.removeListItem('lines', index)}
         />
       </Group>
-      <Text size="xs" c="dimmed" mt={4}>
-        {deliveryNotes?.join(', ')}
-      </Text>
+      <Aside>{deliveryNotes?.join(', ')}</Aside>
     </div>
   ));
 
@@ -106,12 +103,7 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
             {...form.getInputProps(name)}
           />
         ))}
-        <Select
-          label={t.type}
-          allowDeselect={false}
-          data={invoiceTypes.map((value) => ({ value, label: words.type[value] }))}
-          {...form.getInputProps('type')}
-        />
+        <Choice label={t.type} options={words.type} {...form.getInputProps('type')} />
         <TextInput label={words.relation.corrects} placeholder={t.optional} {...text('corrects')} />
         <TextInput label={words.relation.replaces} placeholder={t.optional} {...text('replaces')} />
       </SimpleGrid>

@@ -6,6 +6,7 @@ import { actions } from './actions';
 import { describeValue, fieldLabels } from './details';
 import { strings } from './strings';
 import { subjectPrefixes } from './subjects';
+import { Aside } from '../../ui';
 
 const FIRST_NAMES = 3;
 
@@ -30,11 +31,7 @@ export function Author({ by, actorName }: LoggedChange): ReactNode {
   return (
     <>
       {by === 'command' ? t.command : actorName}
-      {by === 'token' && (
-        <Text size="xs" c="dimmed">
-          {t.token}
-        </Text>
-      )}
+      {by === 'token' && <Aside>{t.token}</Aside>}
     </>
   );
 }

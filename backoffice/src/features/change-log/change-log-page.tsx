@@ -1,10 +1,9 @@
 import type { Input } from '@iol/contract';
-import { Select } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { ClientSelect, DataTable, formatMoment, Page, PeriodInputs, SearchInput } from '../../ui';
+import { Choice, ClientSelect, DataTable, formatMoment, Page, PeriodInputs, SearchInput } from '../../ui';
 import { actions } from './actions';
 import { Act, Author, Details, Names } from './change-cells';
 import { strings } from './strings';
@@ -14,6 +13,7 @@ export function ChangeLogPage(): ReactNode {
   const t = strings[language];
   const common = useCommonStrings();
   const [filter, setFilter] = useSetState<Input<'listChanges'>>({});
+  const acts = Object.fromEntries(Object.entries(actions).map(([action, wording]) => [action, wording[language]]));
   return (
     <Page
       title={t.title}
@@ -22,15 +22,13 @@ export function ChangeLogPage(): ReactNode {
         <>
           <SearchInput label={t.search} onSearch={(search) => setFilter({ search })} />
           <ClientSelect value={filter.clientId} onChange={(clientId) => setFilter({ clientId })} />
-          <Select
-            w={280}
+          <Choice
+            filter
             searchable
-            clearable
-            aria-label={t.change}
-            placeholder={t.change}
-            clearButtonProps={{ 'aria-label': common.clear }}
-            data={Object.entries(actions).map(([value, wording]) => ({ value, label: wording[language] }))}
-            onChange={(action) => setFilter({ action: action ?? undefined })}
+            label={t.change}
+            options={acts}
+            value={filter.action}
+            onChange={(action) => setFilter({ action })}
           />
           <PeriodInputs value={filter} onChange={setFilter} />
         </>

@@ -45,7 +45,7 @@ export function ClientFields({ field, children }: Props & { children?: ReactNode
       <Checkbox.Group label={t.modules} {...field('modules')}>
         <SimpleGrid cols={{ base: 1, xs: 3 }} spacing="xs" mt={4}>
           {modules.map((module) => (
-            <Checkbox key={module} radius="sm" value={module} label={words.module[module]} />
+            <Checkbox key={module} value={module} label={words.module[module]} />
           ))}
         </SimpleGrid>
       </Checkbox.Group>

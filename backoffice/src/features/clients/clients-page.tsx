@@ -1,9 +1,7 @@
-import { Anchor } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { Link } from 'react-router';
 import { useRead } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { DataTable, DialogButton, Page, SearchInput } from '../../ui';
+import { DataTable, DialogButton, Page, RecordLink, SearchInput } from '../../ui';
 import { NewClientDialog } from './client-dialogs';
 import { ModuleList } from './module-list';
 import { strings } from './strings';
@@ -29,11 +27,7 @@ export function ClientsPage(): ReactNode {
         columns={[
           {
             title: t.name,
-            cell: ({ id, name }) => (
-              <Anchor component={Link} to={`/clients/${id}`} inherit fw={600}>
-                {name}
-              </Anchor>
-            ),
+            cell: ({ id, name }) => <RecordLink to={`/clients/${id}`}>{name}</RecordLink>,
           },
           { title: t.code, cell: ({ code }) => code },
           { title: t.taxId, cell: ({ taxId }) => taxId },

@@ -4,8 +4,8 @@ import { Badge, Button, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { DataTable } from '../../ui';
-import { Signed, UnitLink } from '../stock';
+import { Aside, DataTable, Signed } from '../../ui';
+import { UnitLink } from '../stock';
 import { ChoosingTable } from './choosing-table';
 import { SettleDialog, type Settling } from './settle-dialog';
 import { strings } from './strings';
@@ -19,9 +19,7 @@ function WhatHappened({ loss }: { loss: Loss }): ReactNode {
         {loss.inTransit && <Badge color="yellow">{t.inTransit}</Badge>}
         {loss.invoiceToCredit && <Badge color="yellow">{t.toCredit(loss.invoiceToCredit)}</Badge>}
       </Group>
-      <Text inherit c="dimmed" maw={260}>
-        {loss.note}
-      </Text>
+      <Aside>{loss.note}</Aside>
     </>
   );
 }

@@ -1,31 +1,18 @@
-import { lossStatuses } from '@iol/domain';
-import { SegmentedControl } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { ClientSelect, Page } from '../../ui';
+import { Page, useFilters } from '../../ui';
 import { CollectionTable } from './collection-table';
 import { LossTable } from './loss-table';
 import { strings } from './strings';
 
-const tabs = [...lossStatuses, 'collect'] as const;
-
 export function LossesPage(): ReactNode {
   const t = useStrings(strings);
-  const [tab, setTab] = useState<(typeof tabs)[number]>('waiting');
-  const [clientId, setClientId] = useState<string>();
-  const filters = (
-    <>
-      <SegmentedControl
-        aria-label={t.title}
-        data={tabs.map((value) => ({ value, label: t.tab[value] }))}
-        value={tab}
-        onChange={setTab}
-      />
-      <ClientSelect value={clientId} onChange={setClientId} />
-    </>
-  );
+  const {
+    input: { view: tab, clientId },
+    controls,
+  } = useFilters(t.tab);
   return (
-    <Page title={t.title} description={t.description} filters={filters}>
+    <Page title={t.title} description={t.description} filters={controls}>
       {tab === 'collect' ? (
         <CollectionTable clientId={clientId} />
       ) : (

@@ -26,7 +26,7 @@ export function ProductPicker({ gtins, error, onChange }: Props): ReactNode {
         const others = items.filter(({ model }) => !whole.includes(model));
         const singles = others.map(({ gtin }) => gtin).filter((gtin) => chosen.has(gtin));
         return (
-          <SimpleGrid cols={2}>
+          <SimpleGrid cols={{ base: 1, xs: 2 }}>
             <MultiSelect
               searchable
               label={t.models}

@@ -57,7 +57,7 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
       <Text size="sm" c="dimmed">
         {t.criteriaHint}
       </Text>
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput data-autofocus label={t.reference} {...form.getInputProps('reference')} />
         <Input.Wrapper labelElement="div" label={useStrings(unitWords).expiry}>
           <Group grow gap="xs">
@@ -70,7 +70,7 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
         error={form.errors.gtins}
         onChange={(gtins) => form.setFieldValue('gtins', gtins)}
       />
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         {codes('lots', words.lots)}
         {codes('serials', t.serials)}
       </SimpleGrid>

@@ -1,11 +1,11 @@
 import type { ReachedClient } from '@iol/contract';
 import { countRecalled, describeRecall, recallStages, recallWords } from '@iol/domain';
-import { Button, Group, Paper, ScrollArea, Text, Title } from '@mantine/core';
+import { Button, Group, Paper, ScrollArea, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { ActionButton, DataTable, Loaded, Page } from '../../ui';
+import { ActionButton, DataTable, Loaded, Page, rowsAtHand, Section } from '../../ui';
 import { ReachSummary } from './reach-summary';
 import { RecallBadge } from './recall-badge';
 import { RecallDialog } from './recall-dialog';
@@ -52,16 +52,15 @@ export function RecallPage(): ReactNode {
               >{`${words.instruction}: ${recall.instruction}`}</Text>
             )}
           </Paper>
-          <Title order={2} size="h4">
-            {t.byClient}
-          </Title>
-          <ScrollArea.Autosize mah={420} type="auto">
-            <DataTable
-              read={{ ...read, failure: undefined, data: { items: recall.clients } }}
-              empty={t.reachesNone}
-              columns={[{ title: common.client, cell: ({ name }) => name }, ...counts]}
-            />
-          </ScrollArea.Autosize>
+          <Section title={t.byClient}>
+            <ScrollArea.Autosize mah={420} type="auto">
+              <DataTable
+                read={rowsAtHand(recall.clients)}
+                empty={t.reachesNone}
+                columns={[{ title: common.client, cell: ({ name }) => name }, ...counts]}
+              />
+            </ScrollArea.Autosize>
+          </Section>
           <RecallUnits id={id} />
           {isAmending && <RecallDialog recall={recall} onClose={() => setAmending(false)} />}
         </Page>

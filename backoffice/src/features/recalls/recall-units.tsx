@@ -1,15 +1,12 @@
 import type { RecalledUnit } from '@iol/contract';
-import { describeProduct, formatDay, recallWords, unitStatuses, unitWords } from '@iol/domain';
-import { Anchor, Badge, Group, Select, Stack, Text, Title } from '@mantine/core';
+import { describeProduct, formatDay, recallWords, unitWords } from '@iol/domain';
+import { Badge, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ClientSelect, DataTable } from '../../ui';
+import { Choice, ClientSelect, DataTable, RecordLink, Section } from '../../ui';
 import { UnitLink } from '../stock';
 import { strings } from './strings';
-
-const filters = ['lot_unknown', ...unitStatuses] as const;
 
 function DeviceCell({ unit }: { unit: RecalledUnit }): ReactNode {
   const { reported } = useStrings(recallWords);
@@ -30,36 +27,24 @@ function LotCell({ unit }: { unit: RecalledUnit }): ReactNode {
   return (
     <Stack gap={2} align="flex-start">
       <Badge color="yellow">{words.lotUnknown}</Badge>
-      {!unit.reported && (
-        <Anchor inherit underline="always" component={Link} to={`/stock/${unit.id}`}>
-          {t.correctLot}
-        </Anchor>
-      )}
+      {!unit.reported && <RecordLink to={`/stock/${unit.id}`}>{t.correctLot}</RecordLink>}
     </Stack>
   );
 }
 
 export function RecallUnits({ id }: { id: string }): ReactNode {
   const [t, label, common] = [useStrings(strings), useStrings(unitWords), useCommonStrings()];
-  const names = { ...useWords().unitStatus, lot_unknown: useStrings(recallWords).lotUnknown };
+  const names = { lot_unknown: useStrings(recallWords).lotUnknown, ...useWords().unitStatus };
   const [clientId, setClientId] = useState<string>();
-  const [only, setOnly] = useState<(typeof filters)[number]>();
-  return (
+  const [only, setOnly] = useState<keyof typeof names>();
+  const filters = (
     <>
-      <Group gap="xs">
-        <Title order={2} size="h4" mr="auto">
-          {label.qty}
-        </Title>
-        <ClientSelect value={clientId} onChange={setClientId} />
-        <Select
-          clearable
-          aria-label={common.status}
-          placeholder={common.status}
-          clearButtonProps={{ 'aria-label': common.clear }}
-          data={filters.map((value) => ({ value, label: names[value] }))}
-          onChange={(value) => setOnly(filters.find((each) => each === value))}
-        />
-      </Group>
+      <ClientSelect value={clientId} onChange={setClientId} />
+      <Choice<keyof typeof names> filter label={common.status} options={names} value={only} onChange={setOnly} />
+    </>
+  );
+  return (
+    <Section title={label.qty} actions={filters}>
       <DataTable
         read={usePages('listRecallUnits', { id, clientId, only })}
         empty={t.noUnits}
@@ -72,6 +57,6 @@ export function RecallUnits({ id }: { id: string }): ReactNode {
           { title: label.qty, numeric: true, cell: ({ qty }) => qty },
         ]}
       />
-    </>
+    </Section>
   );
 }

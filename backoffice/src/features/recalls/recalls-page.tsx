@@ -1,10 +1,8 @@
 import { describeRecall, recallWords } from '@iol/domain';
-import { Anchor, Button } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import { Link } from 'react-router';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { DataTable, formatMoment, Page } from '../../ui';
+import { DataTable, DialogButton, formatMoment, Page, RecordLink } from '../../ui';
 import { RecallBadge } from './recall-badge';
 import { RecallDialog } from './recall-dialog';
 import { strings } from './strings';
@@ -12,12 +10,15 @@ import { strings } from './strings';
 export function RecallsPage(): ReactNode {
   const language = useLanguage();
   const [t, common] = [strings[language], useCommonStrings()];
-  const [isAdding, setAdding] = useState(false);
   return (
     <Page
       title={recallWords[language].title}
       description={t.description}
-      actions={<Button onClick={() => setAdding(true)}>{t.add}</Button>}
+      actions={
+        <DialogButton main label={t.add}>
+          {(close) => <RecallDialog onClose={close} />}
+        </DialogButton>
+      }
     >
       <DataTable
         read={usePages('listRecalls', {})}
@@ -25,18 +26,13 @@ export function RecallsPage(): ReactNode {
         columns={[
           {
             title: t.reference,
-            cell: ({ id, reference }) => (
-              <Anchor inherit fw={600} underline="always" component={Link} to={`/recalls/${id}`}>
-                {reference}
-              </Anchor>
-            ),
+            cell: ({ id, reference }) => <RecordLink to={`/recalls/${id}`}>{reference}</RecordLink>,
           },
           { title: t.criteria, cell: (recall) => describeRecall(recall, language) },
           { title: t.openedAt, cell: ({ openedAt }) => formatMoment(openedAt) },
           { title: common.status, cell: ({ liftedAt }) => <RecallBadge liftedAt={liftedAt} /> },
         ]}
       />
-      {isAdding && <RecallDialog onClose={() => setAdding(false)} />}
     </Page>
   );
 }

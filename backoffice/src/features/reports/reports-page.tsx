@@ -1,29 +1,22 @@
 import type { ReportedImplant } from '@iol/contract';
-import { reportStatuses, type ReportStatus } from '@iol/domain';
-import { Button, SegmentedControl } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ClientSelect, DataTable, Page } from '../../ui';
-import { Signed } from '../stock';
+import { DataTable, Page, Signed, useFilters } from '../../ui';
 import { FailedCheck, Outcome, ReportedLens } from './report-cells';
 import { SettleDialog } from './settle-dialog';
 import { strings } from './strings';
 
 export function ReportsPage(): ReactNode {
   const t = useStrings(strings);
-  const [status, setStatus] = useState<ReportStatus>('waiting');
-  const [clientId, setClientId] = useState<string>();
+  const {
+    input: { view: status, clientId },
+    controls,
+  } = useFilters(t.tab);
   const [settling, setSettling] = useState<ReportedImplant>();
   const read = usePages('listReports', { status, clientId });
 
-  const tabs = reportStatuses.map((value) => ({ value, label: t.tab[value] }));
-  const filters = (
-    <>
-      <SegmentedControl aria-label={t.title} data={tabs} value={status} onChange={setStatus} />
-      <ClientSelect value={clientId} onChange={setClientId} />
-    </>
-  );
   const columns: { title: string; cell(row: ReportedImplant): ReactNode }[] = [
     { title: useWords().productKind.lens, cell: (row) => <ReportedLens lens={row.lens} /> },
     { title: useCommonStrings().client, cell: (row) => row.clientName },
@@ -32,12 +25,12 @@ export function ReportsPage(): ReactNode {
   ];
   if (status === 'settled') columns.push({ title: t.outcome, cell: (row) => <Outcome implant={row} /> });
   const settle = (row: ReportedImplant): ReactNode => (
-    <Button variant="light" size="xs" onClick={() => setSettling(row)}>
+    <Button variant="light" size="compact-sm" onClick={() => setSettling(row)}>
       {t.settle}
     </Button>
   );
   return (
-    <Page title={t.title} description={t.description} filters={filters}>
+    <Page title={t.title} description={t.description} filters={controls}>
       <DataTable
         read={read}
         columns={columns}

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { DataTable, formatMoment, Page } from '../../ui';
+import { Aside, DataTable, formatMoment, Page } from '../../ui';
 import { DecisionDialog, type Decision } from './decision-dialog';
 import { ReturnBadge } from './return-badge';
 import { strings } from './strings';
@@ -24,9 +24,7 @@ function Box({ line }: { line: LineToDecide }): ReactNode {
 const outcomeOf = ({ outcome, supplierComment }: LineToDecide): ReactNode => (
   <>
     <ReturnBadge status={outcome} />
-    <Text inherit c="dimmed" maw={260}>
-      {supplierComment}
-    </Text>
+    <Aside>{supplierComment}</Aside>
   </>
 );
 
@@ -62,7 +60,7 @@ export function ReturnPage(): ReactNode {
     >
       <DataTable
         read={{ ...read, data: request && { items: request.lines } }}
-        empty=""
+
         columns={[
           { title: label.product, cell: (line) => <Box line={line} /> },
           { title: label.expiry, cell: ({ expiry }) => formatDay(expiry) },

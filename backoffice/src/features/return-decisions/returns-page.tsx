@@ -1,43 +1,26 @@
 import { countUnits, returnWords, unitWords } from '@iol/domain';
-import { Anchor, SegmentedControl } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
-import { Link } from 'react-router';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ClientSelect, DataTable, Page } from '../../ui';
-import { Signed } from '../stock';
+import { DataTable, Page, RecordLink, Signed, useFilters } from '../../ui';
 import { ReturnBadge } from './return-badge';
 import { strings } from './strings';
 
-const states = ['pending', 'closed'] as const;
-
 export function ReturnsPage(): ReactNode {
   const [t, common, { numbered, reason }] = [useStrings(strings), useCommonStrings(), useStrings(returnWords)];
-  const [state, setState] = useState<(typeof states)[number]>('pending');
-  const [clientId, setClientId] = useState<string>();
-  const options = states.map((value) => ({ value, label: t.state[value] }));
+  const {
+    input: { view: state, clientId },
+    controls,
+  } = useFilters(t.state);
   return (
-    <Page
-      title={useWords().module.returns}
-      description={t.description}
-      filters={
-        <>
-          <SegmentedControl aria-label={common.status} data={options} value={state} onChange={setState} />
-          <ClientSelect value={clientId} onChange={setClientId} />
-        </>
-      }
-    >
+    <Page title={useWords().module.returns} description={t.description} filters={controls}>
       <DataTable
         read={usePages('listClientReturns', { state, clientId })}
         empty={t.empty[state]}
         columns={[
           {
             title: t.aReturn,
-            cell: ({ id, number }) => (
-              <Anchor inherit fw={600} underline="always" component={Link} to={`/returns/${id}`}>
-                {numbered(number)}
-              </Anchor>
-            ),
+            cell: ({ id, number }) => <RecordLink to={`/returns/${id}`}>{numbered(number)}</RecordLink>,
           },
           { title: common.client, cell: ({ clientName }) => clientName },
           { title: t.requested, cell: (request) => <Signed at={request.createdAt} by={request.requestedByName} /> },

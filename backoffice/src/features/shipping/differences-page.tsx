@@ -3,8 +3,8 @@ import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { ActionButton, DataTable, formatMoment, Page, useFilters } from '../../ui';
-import { Aside, OutcomeBadge, ShipmentLink } from './parts';
+import { ActionButton, Aside, DataTable, Page, Signed, useFilters } from '../../ui';
+import { OutcomeBadge, ShipmentLink } from './parts';
 import { strings } from './strings';
 
 export function DifferencesPage(): ReactNode {
@@ -38,12 +38,7 @@ export function DifferencesPage(): ReactNode {
           },
           {
             title: t.reported,
-            cell: ({ reportedAt, reportedByName }) => (
-              <>
-                {formatMoment(reportedAt)}
-                <Aside>{reportedByName}</Aside>
-              </>
-            ),
+            cell: ({ reportedAt, reportedByName }) => <Signed at={reportedAt} by={reportedByName} />,
           },
         ]}
         actions={({ id, reviewedAt }) =>

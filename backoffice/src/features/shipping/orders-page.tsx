@@ -4,9 +4,9 @@ import { Badge, Button, Group } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, DataTable, Page, useFilters } from '../../ui';
+import { ActionButton, Aside, DataTable, Page, useFilters } from '../../ui';
 import { orderStrings } from './order-strings';
-import { Aside, DeliverButton } from './parts';
+import { DeliverButton } from './parts';
 import { ShipDialog } from './ship-dialog';
 import { strings } from './strings';
 
@@ -57,7 +57,7 @@ export function OrdersPage(): ReactNode {
   const { input, controls } = useFilters(t.views, t.search);
   const [shipping, setShipping] = useState<SupplierOrder>();
   return (
-    <Page title={t.orders} filters={controls}>
+    <Page title={t.orders} description={t.ordersHint} filters={controls}>
       <DataTable
         read={usePages('listSupplierOrders', input)}
         empty={t.empty}

@@ -1,10 +1,9 @@
 import type { Shipment } from '@iol/contract';
 import { shippingWords, statusOfShipment, type ReceivingDifferenceKind, type ShipmentOutcome } from '@iol/domain';
-import { Anchor, Badge, Text } from '@mantine/core';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Link } from 'react-router';
+import { Badge } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { ActionButton } from '../../ui';
+import { ActionButton, Aside, RecordLink } from '../../ui';
 import { strings } from './strings';
 
 const colours = {
@@ -16,20 +15,8 @@ const colours = {
   unexpected: 'yellow',
 };
 
-export function Aside({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Text size="xs" c="dimmed">
-      {children}
-    </Text>
-  );
-}
-
 export function ShipmentLink({ id, document }: Pick<Shipment, 'id' | 'document'>): ReactNode {
-  return (
-    <Anchor component={Link} to={`/shipments/${id}`} size="sm" fw={600}>
-      {document}
-    </Anchor>
-  );
+  return <RecordLink to={`/shipments/${id}`}>{document}</RecordLink>;
 }
 
 export function OutcomeBadge({ outcome }: { outcome: ShipmentOutcome | ReceivingDifferenceKind }): ReactNode {

@@ -4,9 +4,8 @@ import { Alert, Select, SimpleGrid, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useRead, useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { ClientSelect, FormDialog, Loaded, useForm } from '../../ui';
+import { Aside, ClientSelect, FormDialog, Loaded, useForm } from '../../ui';
 import { LabelsField, splitLabels, type TypedLabel } from './labels-field';
-import { Aside } from './parts';
 import { strings } from './strings';
 
 const { input, maxBodyBytes } = shippingRoutes.shipLabels;
@@ -77,7 +76,7 @@ function ShipForm({ order, onClose, warehousesOf }: Props & { warehousesOf(clien
           onChange={(id) => form.setValues(destination(id))}
         />
       )}
-      <SimpleGrid cols={2}>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput data-autofocus={order && true} label={t.dispatchDocument} {...form.getInputProps('document')} />
         {clientId && warehouses.length === 0 ? (
           <TextInput label={t.warehouse} description={t.newWarehouse} {...form.getInputProps('warehouse')} />

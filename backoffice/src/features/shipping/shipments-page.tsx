@@ -1,10 +1,9 @@
 import { Button } from '@mantine/core';
-import { Plus } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { DataTable, formatMoment, Page, useFilters } from '../../ui';
+import { DataTable, DialogButton, formatMoment, Page, useFilters } from '../../ui';
 import { ShipmentActions, ShipmentLink, ShipmentStatus } from './parts';
 import { ShipDialog } from './ship-dialog';
 import { strings } from './strings';
@@ -12,19 +11,18 @@ import { strings } from './strings';
 export function ShipmentsPage(): ReactNode {
   const t = { ...useCommonStrings(), ...useStrings(strings) };
   const { input, controls } = useFilters(t.views, t.document);
-  const [isShipping, setShipping] = useState(false);
   const actions = (
     <>
       <Button variant="light" component={Link} to="/shipments/differences">
         {t.waiting.differences}
       </Button>
-      <Button leftSection={<Plus size={18} />} onClick={() => setShipping(true)}>
-        {t.newShipment}
-      </Button>
+      <DialogButton main label={t.newShipment}>
+        {(close) => <ShipDialog onClose={close} />}
+      </DialogButton>
     </>
   );
   return (
-    <Page title={t.shipments} actions={actions} filters={controls}>
+    <Page title={t.shipments} description={t.shipmentsHint} actions={actions} filters={controls}>
       <DataTable
         read={usePages('listShipments', input)}
         empty={t.noShipments}
@@ -37,7 +35,6 @@ export function ShipmentsPage(): ReactNode {
         ]}
         actions={(shipment) => <ShipmentActions shipment={shipment} />}
       />
-      {isShipping && <ShipDialog onClose={() => setShipping(false)} />}
     </Page>
   );
 }

@@ -3,7 +3,9 @@ import { translations } from '@iol/domain';
 export const strings = translations({
   es: {
     orders: 'Pedidos',
+    ordersHint: 'Lo que sus clientes piden para una cirugía o para reponer su depósito.',
     shipments: 'Envíos',
+    shipmentsHint: 'Lo que ha salido hacia sus clientes. Entra en su depósito cuando se recibe.',
     waiting: {
       toConfirm: 'Pedidos por confirmar',
       toShip: 'Pedidos por enviar',
@@ -46,7 +48,9 @@ export const strings = translations({
   },
   pt: {
     orders: 'Encomendas',
+    ordersHint: 'O que os seus clientes encomendam para uma cirurgia ou para repor o stock.',
     shipments: 'Envios',
+    shipmentsHint: 'O que seguiu para os seus clientes. Entra no stock deles quando é recebido.',
     waiting: {
       toConfirm: 'Encomendas por confirmar',
       toShip: 'Encomendas por enviar',

@@ -24,4 +24,5 @@ export const stock: Feature = {
   ],
   waiting: [cardOf('expiring', CalendarClock), cardOf('expired', CalendarX)],
 };
-export { Signed, UnitLink } from './unit-cells';
+
+export { UnitLink } from './unit-cells';

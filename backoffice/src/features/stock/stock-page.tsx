@@ -1,11 +1,11 @@
 import { stockAlerts, stockRoutes } from '@iol/contract';
-import { formatDay, stockMarkWords, unitStatuses, unitWords } from '@iol/domain';
-import { Group, Select, Text, type ComboboxData } from '@mantine/core';
+import { formatDay, stockMarkWords, unitWords } from '@iol/domain';
+import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useLocation, useSearchParams } from 'react-router';
 import { usePages, useRead } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ClientSelect, DataTable, Page, SearchInput } from '../../ui';
+import { Aside, Choice, ClientSelect, DataTable, Page, SearchInput } from '../../ui';
 import { strings } from './strings';
 import { UnitBadges } from './unit-badges';
 import { UnitLink } from './unit-cells';
@@ -25,23 +25,20 @@ export function StockPage(): ReactNode {
     const others = [...address].filter(([each]) => each !== name);
     setAddress(value ? [...others, [name, value]] : others, { replace: true, state: visit });
   };
-  const choice = (name: keyof typeof filter, title: string, data: ComboboxData | undefined): ReactNode => (
-    <Select
-      w={240}
+  const choice = (name: keyof typeof filter, title: string, options: [string, string][]): ReactNode => (
+    <Choice
+      filter
       searchable
-      clearable
-      aria-label={title}
-      placeholder={title}
-      clearButtonProps={{ 'aria-label': common.clear }}
-      data={data}
-      value={filter[name] ?? null}
+      label={title}
+      options={Object.fromEntries(options)}
+      value={filter[name]}
       onChange={setter(name)}
     />
   );
 
-  const models = useRead('listStockModels', {});
-  const statuses = unitStatuses.map((value) => ({ value, label: words.unitStatus[value] }));
-  const alerts = stockAlerts.map((value) => ({ value, label: alertWords[value] }));
+  const models = useRead('listStockModels', {}).data?.items ?? [];
+  const modelOptions = models.map((model): [string, string] => [model, model]);
+  const alerts = stockAlerts.map((alert): [string, string] => [alert, alertWords[alert]]);
   const units = usePages('listStock', filter);
   return (
     <Page
@@ -52,8 +49,8 @@ export function StockPage(): ReactNode {
           <SearchInput key={visit} label={t.search} initial={filter.search} onSearch={setter('search')} />
           <ClientSelect value={filter.clientId} onChange={setter('clientId')} />
           <Group gap="xs">
-            {choice('model', t.model, models.data?.items)}
-            {choice('status', common.status, statuses)}
+            {choice('model', t.model, modelOptions)}
+            {choice('status', common.status, Object.entries(words.unitStatus))}
             {choice('alert', t.alert, alerts)}
           </Group>
         </>
@@ -64,16 +61,14 @@ export function StockPage(): ReactNode {
         empty={t.empty}
         columns={[
           { title: label.product, cell: (unit) => <UnitLink unit={unit} /> },
-          { title: label.lot, cell: ({ lot }) => lot },
+          { title: label.lot, cell: ({ lot }) => lot ?? '—' },
           { title: label.expiry, cell: ({ expiry }) => formatDay(expiry) },
           {
             title: common.client,
             cell: ({ clientName, warehouseName }) => (
               <>
                 {clientName}
-                <Text inherit c="dimmed">
-                  {warehouseName}
-                </Text>
+                <Aside>{warehouseName}</Aside>
               </>
             ),
           },

@@ -1,29 +1,26 @@
 import type { Output, TracedEvent } from '@iol/contract';
-import { Badge, Text, Title } from '@mantine/core';
+import { Badge, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import type { Read } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { DataTable } from '../../ui';
+import { Aside, DataTable, rowsAtHand, Section, Signed } from '../../ui';
 import { strings } from './strings';
 import { StatusBadge } from './unit-badges';
-import { Signed } from './unit-cells';
 
-export function UnitHistory({ read, unit }: { read: Read<unknown>; unit: Output<'traceUnit'> }): ReactNode {
+export function UnitHistory({ unit }: { unit: Output<'traceUnit'> }): ReactNode {
   const [t, common, words] = [useStrings(strings), useCommonStrings(), useWords()];
   const placeOf = ({ type, clientName, fromWarehouse, toWarehouse }: TracedEvent): ReactNode => (
     <>
       {clientName}
-      <Text inherit c="dimmed">
+      <Aside>
         {type === 'transferred' ? `${fromWarehouse ?? t.otherClient} → ${toWarehouse ?? t.otherClient}` : toWarehouse}
-      </Text>
+      </Aside>
     </>
   );
   return (
     <>
       {unit.deliveryNotes.length > 0 && (
         <DataTable
-          read={{ ...read, failure: undefined, data: { items: unit.deliveryNotes } }}
-          empty=""
+          read={rowsAtHand(unit.deliveryNotes)}
           columns={[
             { title: t.deliveryNote, cell: ({ number }) => number },
             {
@@ -34,27 +31,25 @@ export function UnitHistory({ read, unit }: { read: Read<unknown>; unit: Output<
           ]}
         />
       )}
-      <Title order={2} size="h4">
-        {t.history}
-      </Title>
-      <DataTable
-        read={{ ...read, failure: undefined, data: { items: unit.history } }}
-        empty=""
-        columns={[
-          { title: t.when, cell: ({ at, actorName }) => <Signed at={at} by={actorName} /> },
-          { title: t.event, cell: ({ type }) => words.stockEvent[type] },
-          { title: common.status, cell: ({ status }) => <StatusBadge status={status} /> },
-          { title: common.client, cell: placeOf },
-          {
-            title: t.detail,
-            cell: ({ note }) => (
-              <Text inherit maw={300}>
-                {note}
-              </Text>
-            ),
-          },
-        ]}
-      />
+      <Section title={t.history}>
+        <DataTable
+          read={rowsAtHand(unit.history)}
+          columns={[
+            { title: t.when, cell: ({ at, actorName }) => <Signed at={at} by={actorName} /> },
+            { title: t.event, cell: ({ type }) => words.stockEvent[type] },
+            { title: common.status, cell: ({ status }) => <StatusBadge status={status} /> },
+            { title: common.client, cell: placeOf },
+            {
+              title: t.detail,
+              cell: ({ note }) => (
+                <Text inherit maw={300}>
+                  {note}
+                </Text>
+              ),
+            },
+          ]}
+        />
+      </Section>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import type { Output } from '@iol/contract';
 import { describeProduct, formatDay, nameUnit, unitWords } from '@iol/domain';
-import { Alert, Button, Paper, SimpleGrid, Text } from '@mantine/core';
+import { Alert, Button } from '@mantine/core';
 import { Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { Loaded, Page } from '../../ui';
+import { Facts, Loaded, Page } from '../../ui';
 import { CorrectUnitDialog } from './correct-unit-dialog';
 import { strings } from './strings';
 import { UnitBadges } from './unit-badges';
@@ -14,27 +14,18 @@ import { UnitHistory } from './unit-history';
 
 function UnitFacts({ unit }: { unit: Output<'traceUnit'> }): ReactNode {
   const [t, common, label] = [useStrings(strings), useCommonStrings(), useStrings(unitWords)];
-  const facts = {
-    [common.status]: <UnitBadges unit={unit} today={unit.today} />,
-    [common.client]: unit.clientName,
-    [t.warehouse]: unit.warehouseName,
-    GTIN: unit.gtin,
-    [label.lot]: unit.lot ?? t.unknown,
-    [label.expiry]: formatDay(unit.expiry),
-  };
+  const status = <UnitBadges unit={unit} today={unit.today} />;
   return (
-    <Paper withBorder p="md">
-      <SimpleGrid cols={{ base: 1, xs: 3 }}>
-        {Object.entries(facts).map(([title, value]) => (
-          <div key={title}>
-            <Text size="sm" c="dimmed">
-              {title}
-            </Text>
-            {value}
-          </div>
-        ))}
-      </SimpleGrid>
-    </Paper>
+    <Facts
+      facts={[
+        [common.status, status],
+        [common.client, unit.clientName],
+        [t.warehouse, unit.warehouseName],
+        ['GTIN', unit.gtin],
+        [label.lot, unit.lot ?? t.unknown],
+        [label.expiry, formatDay(unit.expiry)],
+      ]}
+    />
   );
 }
 
@@ -44,7 +35,7 @@ export function UnitPage(): ReactNode {
   const read = useRead('traceUnit', { id: useParams().id ?? '' });
   const [isCorrecting, setCorrecting] = useState(false);
   const correct = (
-    <Button leftSection={<Pencil size={16} />} onClick={() => setCorrecting(true)}>
+    <Button leftSection={<Pencil size={18} />} onClick={() => setCorrecting(true)}>
       {t.correct}
     </Button>
   );
@@ -54,7 +45,7 @@ export function UnitPage(): ReactNode {
         <Page title={nameUnit(unit, language)} description={describeProduct(unit.product)} actions={correct}>
           {unit.recalled && !unit.lot && <Alert color="yellow">{t.recalledWithoutLot}</Alert>}
           <UnitFacts unit={unit} />
-          <UnitHistory read={read} unit={unit} />
+          <UnitHistory unit={unit} />
           {isCorrecting && <CorrectUnitDialog unit={unit} onClose={() => setCorrecting(false)} />}
         </Page>
       )}

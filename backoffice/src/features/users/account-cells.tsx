@@ -1,19 +1,15 @@
 import type { UserAccount } from '@iol/contract';
-import { Anchor, Badge, Text } from '@mantine/core';
+import { Badge, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { useStrings, useWords } from '../../i18n';
 import { strings } from './strings';
+import { RecordLink } from '../../ui';
 
 const CLIENTS_SHOWN = 2;
 const colours = { invited: 'yellow', active: 'green', disabled: 'gray' };
 
 export function AccountLink({ user }: { user: UserAccount }): ReactNode {
-  return (
-    <Anchor component={Link} to={`/users/${user.id}`} inherit fw={600}>
-      {user.fullName}
-    </Anchor>
-  );
+  return <RecordLink to={`/users/${user.id}`}>{user.fullName}</RecordLink>;
 }
 
 export function AccountStatus({ user: { status } }: { user: UserAccount }): ReactNode {

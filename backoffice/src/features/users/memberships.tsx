@@ -1,9 +1,7 @@
 import type { UserAccount } from '@iol/contract';
-import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, DataTable, DialogButton, rowsAtHand, Section } from '../../ui';
+import { ActionButton, DataTable, DialogButton, RecordLink, rowsAtHand, Section } from '../../ui';
 import { MembershipDialog } from './membership-dialog';
 import { strings } from './strings';
 
@@ -26,11 +24,7 @@ export function Memberships({ user }: { user: UserAccount }): ReactNode {
         columns={[
           {
             title: common.client,
-            cell: ({ id, name }) => (
-              <Anchor component={Link} to={`/clients/${id}`} inherit>
-                {name}
-              </Anchor>
-            ),
+            cell: ({ id, name }) => <RecordLink to={`/clients/${id}`}>{name}</RecordLink>,
           },
           { title: t.role, cell: ({ role }) => words.role[role] },
         ]}

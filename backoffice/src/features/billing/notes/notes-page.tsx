@@ -1,6 +1,6 @@
 import type { BillingNote } from '@iol/contract';
 import { describeProduct } from '@iol/domain';
-import { Badge, Button, Checkbox, Group, Text } from '@mantine/core';
+import { Badge, Button, Checkbox, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../../api';
 import { useCommonStrings, useStrings } from '../../../i18n';
@@ -61,23 +61,29 @@ export function NotesPage(): ReactNode {
     </>
   );
 
-  return (
-    <Page title={t.title} description={t.description} filters={controls}>
-      <Group gap="xs">
-        <Button disabled={!first} onClick={() => setPublishing(true)}>
-          {(first?.state ?? view) === 'awaiting_credit' ? t.credit : t.invoice} ({chosen.length})
+  const filters = (
+    <>
+      {controls}
+      {first && (
+        <Button variant="subtle" onClick={() => setChosen([])}>
+          {t.clearChoice}
         </Button>
-        {first && (
-          <Button variant="subtle" onClick={() => setChosen([])}>
-            {t.clearChoice}
-          </Button>
-        )}
-        {first && others.length > 0 && (
-          <Button variant="subtle" onClick={() => setChosen([...chosen, ...others])}>
-            {t.chooseAll}
-          </Button>
-        )}
-      </Group>
+      )}
+      {first && others.length > 0 && (
+        <Button variant="subtle" onClick={() => setChosen([...chosen, ...others])}>
+          {t.chooseAll}
+        </Button>
+      )}
+    </>
+  );
+  const publish = (
+    <Button disabled={!first} onClick={() => setPublishing(true)}>
+      {(first?.state ?? view) === 'awaiting_credit' ? t.credit : t.invoice} ({chosen.length})
+    </Button>
+  );
+
+  return (
+    <Page title={t.title} description={t.description} filters={filters} actions={publish}>
       <DataTable
         read={read}
         empty={t.empty}
