@@ -102,6 +102,8 @@ test(
     page.on('console', (message) => faults.push(`${page.url()}: ${message.text()}`));
 
     async function audit(name) {
+      // A colour on its way to the other scheme has any contrast.
+      await page.waitForFunction(() => !document.getAnimations().some((each) => each instanceof CSSTransition));
       await screenshot(page, name);
       faults.push(...(await wcagViolations(page)).map((fault) => `${name}: ${fault}`));
       await page.setViewportSize({ width: 320, height: 800 });
@@ -121,7 +123,9 @@ test(
     for (const [language, group] of Object.entries(pages)) {
       await page.getByText(language, { exact: true }).click();
       for (const [index, [path, { dialogs = [], ...record }]] of Object.entries(group).entries()) {
-        await page.emulateMedia({ colorScheme: index % 2 ? 'dark' : 'light' });
+        const colorScheme = index % 2 ? 'dark' : 'light';
+        await page.emulateMedia({ colorScheme });
+        await page.waitForSelector(`[data-mantine-color-scheme=${colorScheme}]`);
         await visit(page, path, record);
         await audit(pictureName(path));
         for (const name of dialogs)
