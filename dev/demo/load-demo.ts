@@ -1,3 +1,4 @@
+import { setInterval } from 'node:timers/promises';
 import type { Db } from '../../server/src/db/database';
 import type { RunningServer } from '../seed/act-as';
 import { insertClient, insertUser } from '../seed/records';
@@ -62,5 +63,9 @@ export async function keepDemoCurrent(server: RunningServer, clock: MovableClock
   const bookToday = (): Promise<void> =>
     todaysList(demo).catch((err: unknown) => ports.log.warn({ err }, "could not book today's list"));
   await bookToday();
-  setInterval(() => void bookToday(), NEW_DAY_CHECK_MS).unref();
+
+  async function bookEachDay(): Promise<void> {
+    for await (const book of setInterval(NEW_DAY_CHECK_MS, bookToday, { ref: false })) await book();
+  }
+  void bookEachDay();
 }
