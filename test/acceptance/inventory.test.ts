@@ -22,7 +22,7 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   }));
   const page = await open(clinic.nurse);
 
-  await expect(button(page, 'Inventario')).toShow('14 unidades · 1 retirada');
+  await expect(button(page, 'Inventario')).toShow('14 unidades 1 retirada');
   await tap(page, 'Inventario');
   await expect(button(page, 'Almacén de quirófano')).toShow('14');
   await expect(page).toShow('Almacén vacío');
@@ -30,9 +30,9 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   await tap(page, 'AuraJet');
   await expect(button(page, 'Lote FAB45')).toShow('12 unidades');
   await tap(page, 'Aura Tórica');
-  await expect(button(page, '+21,00 D cil. +2,25 D, 0 unidades utilizables')).toShow('1 retirada');
+  await expect(button(page, '+21,00 D cil. +2,25 D, 1 retirada, 0 unidades utilizables')).toShow('1 retirada');
   await tap(page, 'Aura Mono');
-  await tap(page, '+21,50 D, 2 unidades utilizables, 1 caducada, 1 caduca pronto');
+  await tap(page, '+21,50 D, 1 caducada, 1 caduca pronto, 2 unidades utilizables');
   await expect(button(page, 'SN9C4')).toShow('Caducada');
   await screenshot(page, 'inventory-open');
 

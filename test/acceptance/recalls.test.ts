@@ -46,8 +46,8 @@ test('a clinic goes from the banner to its patients, and returns its units in on
   await screenshot(page, 'recall-surgeries');
 
   await tap(page, 'Devolver 2 unidades');
-  await tap(page, 'Pedir devolução');
-  await expect(page).toShow('Devolução pedida');
+  await tap(page, 'Enviar devolução');
+  await expect(page).toShow('Devolução enviada');
   await screenshot(page, 'recall-returned');
   expect(await clinic.statusOf(unit)).toBe('pending_return');
 });

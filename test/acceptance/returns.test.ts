@@ -59,7 +59,7 @@ test('a mixed pile: a refused box, a 1D code, a held lens, a lot and a dropped c
   const [cartridge] = [await stockCartridge(), await stockCartridge()];
   const page = await open(clinic.nurse, { path: `/returns/new?unitId=${spare.id}` });
 
-  await tap(page, `Quitar: Serie ${spare.serial}`);
+  await tap(page, `Quitar Serie ${spare.serial}`);
   await scanByKeyboard(page, travelling);
   await scanByKeyboard(page, { ...spare, serial: 'AJENA1' });
   await scanByKeyboard(page, held.gtin);

@@ -97,7 +97,7 @@ test('a rep first sees which client needs a visit, and there transfers by scanni
   for (const unit of [...lenses, cartridge, expired]) await scanByKeyboard(page, unit);
   await expect(page).toShow('Uma unidade fora de validade não pode ser transferida');
   await screenshot(page, 'scan-transfer-pt');
-  await tap(page, `Retirar Série ${expired.serial}`);
+  await tap(page, `Remover Série ${expired.serial}`);
   await pick(page, 'Origem', 'Farmácia');
   await tap(page, 'Quantidade: Mais');
   await screenshot(page, 'scan-transfer-lot-pt');

@@ -53,7 +53,7 @@ const useStyles = themed((colours) => ({
     boxShadow: '0 1px 2px rgba(16, 38, 46, 0.08)',
   },
   flush: { padding: 0, overflow: 'hidden' },
-  brand: { backgroundColor: colours.brand },
+  brand: { backgroundColor: colours.brandCard },
   stretch: { flexGrow: 1 },
   divider: { height: 1, backgroundColor: colours.line },
   iconTile: { width: 40, height: 40, borderRadius: radius.small, alignItems: 'center', justifyContent: 'center' },

@@ -27,8 +27,8 @@ export interface Feature {
   tile?: Tile;
   /** Wraps every screen of the chosen client, for work that goes on whichever one shows. */
   Provider?: ComponentType<PropsWithChildren>;
-  /** Drawn on the home screen, above the tiles. */
-  homeCard?: { permission: Permission; Component: ComponentType };
+  /** Drawn on the home screen, above the tiles unless it can wait. */
+  homeCard?: { permission: Permission; Component: ComponentType; canWait?: boolean };
 }
 
 export const FeaturesContext = createContext<Feature[]>([]);

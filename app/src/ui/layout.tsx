@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MaxScale } from './text';
 import { space } from './theme';
+import { useTextScale } from './use-room';
 
 interface Props {
   children?: ReactNode;
@@ -26,7 +28,12 @@ export function Row({ children, gap = 'm', wrap, top }: Props & { wrap?: boolean
   );
 }
 
-/** Takes the room that its neighbours leave. In a wrapping row it drops to a new line below `minWidth`. */
+// Inside a card's padding, on a screen of 320 points.
+const NARROWEST_CARD = 256;
+
+/** Takes the room that its neighbours leave. In a wrapping row it drops to a new line below `minWidth`, which grows with the text. */
 export function Fill({ children, gap = 'hair', minWidth = 0 }: Props & { minWidth?: number }): ReactNode {
-  return <View style={{ flex: 1, minWidth, gap: space[gap] }}>{children}</View>;
+  const scale = Math.min(useTextScale(), use(MaxScale));
+  const least = Math.max(minWidth, Math.min(minWidth * scale, NARROWEST_CARD));
+  return <View style={{ flex: 1, minWidth: least, gap: space[gap] }}>{children}</View>;
 }

@@ -2,15 +2,24 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile } from './card';
-import { Fill, Stack } from './layout';
+import { Fill, Row, Stack } from './layout';
 import { Text } from './text';
 import { space, useColours, type Icon } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-room';
 
 /** A card of rows with a line between each two. */
-export function ListCard({ children }: { children: ReactNode }): ReactNode {
+export function ListCard({ heading, children }: { heading?: string; children: ReactNode }): ReactNode {
+  const { brandCard } = useColours();
   return (
     <Card flush>
+      {heading ? (
+        <View style={[styles.heading, { backgroundColor: brandCard }]}>
+          <Text variant="label" colour="onBrandCard">
+            {heading}
+          </Text>
+        </View>
+      ) : null}
       {(Children.toArray(children) as ReactElement[]).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -27,19 +36,25 @@ interface RowProps {
   icon?: Icon;
   /** By default a chevron, when the row can be tapped. */
   trailing?: ReactNode;
+  /** In place of the chevron, says what a tap does. */
+  actionIcon?: Icon;
   onPress?(): unknown;
 }
 
-export function ListRow({ title, subtitle, icon, trailing, onPress }: RowProps): ReactNode {
-  const { muted } = useColours();
+export function ListRow({ title, subtitle, icon, trailing, actionIcon: Action, onPress }: RowProps): ReactNode {
+  const { muted, brand } = useColours();
+  const cue = Action ? <Action size={24} color={brand} /> : <ChevronRight size={20} color={muted} />;
+  // Large text needs the row's whole width.
+  const isStacked = useHasLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isStacked && <IconTile icon={icon} />}
       <Fill minWidth={96}>
         <Text variant="strong">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {isStacked && trailing ? <Row wrap>{trailing}</Row> : null}
       </Fill>
-      {trailing ?? (onPress && <ChevronRight size={20} color={muted} />)}
+      {trailing ? !isStacked && trailing : onPress && cue}
     </>
   );
   return onPress ? (
@@ -63,6 +78,7 @@ export function Detail({ label, value }: { label: string; value: string | null |
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.l, paddingVertical: space.m },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -1,4 +1,14 @@
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import {
   DataProvider,
@@ -8,6 +18,7 @@ import {
   type RecyclerListViewProps,
 } from 'recyclerlistview';
 import type { Read } from '../api';
+import { Scrolling } from './text';
 import { radius, space, themed } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -43,6 +54,12 @@ const renderItemContainer = (props: ViewProps, slot: object, children?: ReactNod
   </MeasuredRow>
 );
 
+/** Recycling shuffles the rows, and Tab and screen readers go by their order, not by their places. */
+function renderContentContainer(props?: ViewProps, children?: ReactNode): ReactNode {
+  const rows = (children as ReactElement<Slot>[]).filter(Boolean);
+  return <View style={props?.style}>{rows.sort((one, other) => one.props.index - other.props.index)}</View>;
+}
+
 /** Measuring one row moves those below it, which need not be drawn again for that. */
 const RowContent = memo(({ draw, item, index }: { draw: Props<never>['children']; item: unknown; index: number }) =>
   draw(item as never, index),
@@ -54,7 +71,11 @@ const DRAW_AHEAD = 300;
 /** In a browser the last scroll event comes late. From a screen hidden meanwhile it reads zero, and would blank the list. */
 function Scroller({ onScroll, ...props }: ScrollViewProps): ReactNode {
   return (
-    <ScrollView {...props} onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)} />
+    <ScrollView
+      {...props}
+      tabIndex={0}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+    />
   );
 }
 
@@ -103,10 +124,13 @@ export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, chil
           externalScrollView={Scroller as unknown as RecyclerListViewProps['externalScrollView']}
           renderAheadOffset={DRAW_AHEAD}
           extendedState={children}
+          renderContentContainer={renderContentContainer}
           renderItemContainer={renderItemContainer}
           rowRenderer={(_, item: Item, index) => (
             <View style={[{ width }, styleAt(index)]}>
-              <RowContent draw={children} item={item} index={index} />
+              <Scrolling>
+                <RowContent draw={children} item={item} index={index} />
+              </Scrolling>
             </View>
           )}
           // The list tells of its end only once, and a busy read would not listen.

@@ -10,7 +10,7 @@ import { useCommonStrings, useLanguage } from '../i18n';
 import { IconButton } from './button';
 import { Card } from './card';
 import { Fill, Row } from './layout';
-import { Text } from './text';
+import { Bar, Text } from './text';
 import { radius, space, TARGET, themed } from './theme';
 import { Touchable } from './touchable';
 
@@ -82,25 +82,27 @@ export function MonthGrid(props: Props): ReactNode {
   const { month } = props;
   const title = spellMonth(month, useLanguage());
   return (
-    <Card flush>
-      <MonthSwitch {...props} />
-      <View aria-hidden style={styles.week}>
-        {t.weekdayInitials.map((initial, index) => (
-          <View key={index} style={styles.cell}>
-            <Text variant="caption">{initial}</Text>
-          </View>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={title} style={styles.weeks}>
-        {weeksOfMonth(month).map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((day, index) =>
-              day ? <DayCell key={day} {...props} day={day} /> : <View key={index} style={styles.cell} />,
-            )}
-          </View>
-        ))}
-      </View>
-    </Card>
+    <Bar>
+      <Card flush>
+        <MonthSwitch {...props} />
+        <View aria-hidden style={styles.week}>
+          {t.weekdayInitials.map((initial, index) => (
+            <View key={index} style={styles.cell}>
+              <Text variant="caption">{initial}</Text>
+            </View>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label={title} style={styles.weeks}>
+          {weeksOfMonth(month).map((week, row) => (
+            <View key={row} style={styles.week}>
+              {week.map((day, index) =>
+                day ? <DayCell key={day} {...props} day={day} /> : <View key={index} style={styles.cell} />,
+              )}
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Bar>
   );
 }
 

@@ -1,31 +1,26 @@
 import { formatInstant } from '@iol/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useIsOnline, useSession, type Read } from '../api';
 import { useCommonStrings } from '../i18n';
-import { IconButton } from './button';
-import { Fill } from './layout';
-import { useGoBack } from './navigation';
 import { Notice } from './notice';
-import { Text } from './text';
+import { ScreenHeader, type HeaderProps } from './screen-header';
+import { Bar } from './text';
 import { COLUMN_WIDTH, space, themed } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
+import { useIsCramped } from './use-room';
 
-interface Props {
-  title: string;
-  overline?: string;
-  /** A first screen, with nothing to go back to. */
-  isRoot?: boolean;
-  actions?: ReactNode;
+interface Props extends HeaderProps {
   /** What the screen shows: pulling refreshes it, and the offline banner gives its age. */
   read?: Read<unknown>;
   /** Stays on top while the rest scrolls. */
   pinned?: ReactNode;
   /** The main action, under the thumb. */
   footer?: ReactNode;
+  /** Above the main action where there is room, and else after the body. */
+  lesserActions?: ReactNode;
   /** For a body that holds a long list, which scrolls by itself. */
   fixed?: boolean;
   children: ReactNode;
@@ -37,38 +32,39 @@ function OfflineBanner({ updatedAt }: { updatedAt?: string }): ReactNode {
     ({ me, clientId }) => me?.memberships.find((each) => each.clientId === clientId)?.timeZone,
   );
   const message = updatedAt && timeZone ? t.offlineSince(formatInstant(updatedAt, timeZone)) : t.offline;
-  return <Notice tone="neutral" icon={WifiOff} message={message} />;
+  return (
+    <Bar>
+      <Notice tone="neutral" icon={WifiOff} message={message} />
+    </Bar>
+  );
 }
 
-export function Screen({ title, overline, isRoot, actions, read, pinned, footer, fixed, children }: Props): ReactNode {
+export function Screen({ read, pinned, footer, lesserActions, fixed, children, ...header }: Props): ReactNode {
   const styles = useStyles();
-  const t = useCommonStrings();
-  const goBack = useGoBack();
+  const isCramped = useIsCramped();
   const refreshControl = usePullToRefresh(read);
   const isOnline = useIsOnline();
   const body = (
     <>
       {read && !isOnline && <OfflineBanner updatedAt={read.updatedAt} />}
       {children}
+      {isCramped && lesserActions}
     </>
   );
 
   return (
     <SafeAreaView style={styles.page}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
-        <View style={[styles.column, styles.header, !isRoot && styles.headerWithBack]}>
-          {!isRoot && <IconButton icon={ChevronLeft} label={t.back} onPress={goBack} />}
-          <Fill gap="none">
-            {overline ? <Text variant="caption">{overline}</Text> : null}
-            <Text variant={isRoot ? 'title' : 'heading'} role="heading">
-              {title}
-            </Text>
-          </Fill>
-          {actions}
-        </View>
-        {pinned ? <View style={[styles.column, styles.pinned]}>{pinned}</View> : null}
+        <Bar>
+          <View style={styles.column}>
+            <ScreenHeader {...header} />
+            {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+          </View>
+        </Bar>
         {fixed ? (
-          <View style={[styles.column, styles.body, styles.page]}>{body}</View>
+          <View style={[styles.column, styles.body, styles.page]}>
+            <Bar>{body}</Bar>
+          </View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -78,7 +74,14 @@ export function Screen({ title, overline, isRoot, actions, read, pinned, footer,
             {body}
           </ScrollView>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer || lesserActions ? (
+          <View style={[styles.column, styles.footer]}>
+            <Bar>
+              {!isCramped && lesserActions}
+              {footer}
+            </Bar>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -87,8 +90,6 @@ export function Screen({ title, overline, isRoot, actions, read, pinned, footer,
 const useStyles = themed((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: space.l },
-  header: { minHeight: 68, flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
-  headerWithBack: { paddingLeft: space.hair },
   pinned: { gap: space.m, paddingBottom: space.m - space.hair },
   body: { flexGrow: 1, gap: space.m, paddingTop: space.hair, paddingBottom: space.m },
   footer: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonStrings } from '../i18n';
 import { IconButton } from './button';
 import { Fill } from './layout';
-import { Text } from './text';
+import { Bar, Scrolling, Text } from './text';
 import { COLUMN_WIDTH, space, themed } from './theme';
 
 interface Props {
@@ -15,29 +15,38 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is drawn. */
+/** Open for as long as it is drawn: under the thumb on a phone, and in the middle of a wide screen. */
 export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const styles = useStyles();
   const t = useCommonStrings();
   const insets = useSafeAreaInsets();
+  const isCentred = useWindowDimensions().width > COLUMN_WIDTH;
+  const outside = <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        {outside}
+        <View style={[styles.sheet, isCentred ? styles.centred : { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Fill>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
+              <Bar>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+              </Bar>
             </Fill>
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
-            {children}
+            <Scrolling>{children}</Scrolling>
           </ScrollView>
-          {footer ? <View style={styles.part}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.part}>
+              <Bar>{footer}</Bar>
+            </View>
+          ) : null}
         </View>
+        {isCentred && outside}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -54,7 +63,10 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.page,
     borderTopLeftRadius: space.xl,
     borderTopRightRadius: space.xl,
+    // In the dark, the scrim alone does not show where the sheet starts.
+    boxShadow: `0 0 0 1px ${colours.line}`,
   },
+  centred: { maxWidth: 480, borderRadius: space.xl },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
   part: { gap: space.m, padding: space.l, paddingTop: space.hair },
 }));

@@ -1,15 +1,33 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { themed, typography, type Colours } from './theme';
+import { MAX_TEXT_SCALE } from './use-room';
+
+type Variant = keyof typeof typography;
 
 interface Props extends Pick<TextProps, 'children' | 'role' | 'numberOfLines' | 'selectable' | 'aria-live'> {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   colour?: keyof Colours;
   centred?: boolean;
 }
 
-// The power is already so large that twice its size would break it across lines.
-const MAX_POWER_SCALE = 1.25;
+// These are already so large that twice their size would break their words across lines.
+const maxScales: Partial<Record<Variant, number>> = { power: 1.25, title: 1.6, heading: 1.7 };
+
+export const MAX_BAR_SCALE = 1.35;
+export const MaxScale = createContext(MAX_TEXT_SCALE);
+
+/** Large text grows less in what does not scroll, as in the phone's own bars, or it would fill the screen. */
+export function Bar({ children }: { children: ReactNode }): ReactNode {
+  return <MaxScale value={MAX_BAR_SCALE}>{children}</MaxScale>;
+}
+
+/** Gives text its full size again, inside a `Bar`. */
+export function Scrolling({ children }: { children: ReactNode }): ReactNode {
+  return <MaxScale value={MAX_TEXT_SCALE}>{children}</MaxScale>;
+}
+
+export const keepTogether = (words: string): string => words.replaceAll(' ', '\u00a0');
 
 export function Text({
   variant = 'body',
@@ -18,10 +36,11 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const inks = useInks();
+  const maxScale = Math.min(use(MaxScale), maxScales[variant] ?? MAX_TEXT_SCALE);
   return (
     <NativeText
       {...rest}
-      maxFontSizeMultiplier={variant === 'power' ? MAX_POWER_SCALE : 2}
+      maxFontSizeMultiplier={maxScale}
       style={[styles.text, styles[variant], inks[colour], centred && styles.centred]}
     />
   );

@@ -20,6 +20,9 @@ const light = {
   neutralSoft: '#E2E9EB',
   /** Text on a ground of brand, green, red or amber. */
   onFill: '#FFFFFF',
+  /** A large ground, which must not glare in a dimmed theatre. */
+  brandCard: '#0B6477',
+  onBrandCard: '#FFFFFF',
   scrim: 'rgba(6, 18, 23, 0.6)',
   viewfinder: '#17272D',
   onViewfinder: '#FFFFFF',
@@ -46,6 +49,8 @@ const dark: Colours = {
   neutral: '#B4C4CA',
   neutralSoft: '#243941',
   onFill: '#07151A',
+  brandCard: '#0D4B59',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   viewfinder: '#030A0D',
 };
 

@@ -1,23 +1,33 @@
 import { createNavigatorFactory, StackRouter, useNavigationBuilder, useTheme } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenStack } from '../../ports';
 
+/** On coming back to it, whoever uses the keyboard goes on from where they left. */
+function Page({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (isShown) lastFocused.current?.focus({ preventScroll: true });
+  }, [isShown]);
+  return (
+    <View
+      onFocus={() => (lastFocused.current = document.querySelector(':focus-visible'))}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background, display: isShown ? 'flex' : 'none' }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 function PageNavigator(props: ComponentProps<ScreenStack['Navigator']>): ReactNode {
   const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
-  const { colors } = useTheme();
   return (
     <NavigationContent>
       {state.routes.map(({ key }, index) => (
-        <View
-          key={key}
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.background, display: index === state.index ? 'flex' : 'none' },
-          ]}
-        >
+        <Page key={key} isShown={index === state.index}>
           {descriptors[key]?.render()}
-        </View>
+        </Page>
       ))}
     </NavigationContent>
   );

@@ -11,6 +11,7 @@ export function HomeScreen(): ReactNode {
   const features = use(FeaturesContext);
   const isAllowed = (part?: { permission: Permission }): boolean =>
     Boolean(part && !checkAccess(part.permission, client));
+  const cards = features.flatMap(({ homeCard }) => homeCard ?? []).filter(isAllowed);
 
   return (
     <Screen
@@ -25,8 +26,9 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {features.map(({ homeCard }, index) => homeCard && isAllowed(homeCard) && <homeCard.Component key={index} />)}
+      {cards.map(({ Component, canWait }, index) => !canWait && <Component key={index} />)}
       <Menu tiles={features.flatMap(({ tile, screens }) => (tile && isAllowed(screens[tile.screen]) ? tile : []))} />
+      {cards.map(({ Component, canWait }, index) => canWait && <Component key={index} />)}
     </Screen>
   );
 }

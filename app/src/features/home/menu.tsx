@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n';
-import { Card, IconTile, space, Stack, Text, useAppNavigation, type Tile } from '../../ui';
+import { Card, IconTile, space, Stack, Text, useAppNavigation, useTextScale, type Tile } from '../../ui';
 import { ContactTile } from './contact-tile';
 import { strings } from './strings';
 
@@ -22,7 +22,7 @@ function ModuleTile({ tile: { screen, icon, title, useSummary } }: { tile: Tile 
 const MIN_TILE_WIDTH = 138;
 
 export function Menu({ tiles }: { tiles: Tile[] }): ReactNode {
-  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const minWidth = MIN_TILE_WIDTH * useTextScale();
   return (
     <View role="list" aria-label={useStrings(strings).menu} style={styles.grid}>
       {tiles.map((tile) => (

@@ -1,17 +1,15 @@
 import type { SurgeryHeading } from '@iol/contract';
 import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n';
-import { Button, Card, Fill, Row, SurgeryHeadingText } from '../../ui';
+import { Button, Card, SurgeryHeadingText } from '../../ui';
 
 export function ChosenSurgery({ surgery, onChange }: { surgery: SurgeryHeading; onChange(): void }): ReactNode {
   return (
     <Card>
-      <Row gap="s">
-        <Fill>
-          <SurgeryHeadingText surgery={surgery} />
-        </Fill>
-        <Button look="plain" label={useCommonStrings().change} onPress={onChange} />
-      </Row>
+      <SurgeryHeadingText
+        surgery={surgery}
+        action={<Button look="plain" label={useCommonStrings().change} onPress={onChange} />}
+      />
     </Card>
   );
 }

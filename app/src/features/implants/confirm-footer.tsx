@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, Checkbox, FailureNotice } from '../../ui';
+import { Button, Checkbox, FailureNotice, useIsCramped } from '../../ui';
 import { mishapStrings } from './mishap-strings';
 import { confirmationOf } from './read-flow';
 import { acceptedLens } from './scan-flow';
@@ -17,6 +17,9 @@ export function ConfirmFooter({ onReport, ...controls }: ScanFlowControls & { on
   const { autoRestock } = useClient();
   const [restock, setRestock] = useState(flow.sent?.input.restock ?? autoRestock);
   const confirm = useConfirm(controls);
+  const isReady = Boolean(flow.sent ?? confirmationOf(flow));
+  // On a small screen the camera needs the checkbox's room until the injector is read.
+  const isCramped = useIsCramped();
   // The injector was refused, or the lens may be none of those offered.
   const mayReport = !flow.sent && (flow.injector?.check?.ok === false || flow.lens?.check?.reason === 'ambiguous');
 
@@ -24,12 +27,12 @@ export function ConfirmFooter({ onReport, ...controls }: ScanFlowControls & { on
     <>
       {flow.isInDoubt && <FailureNotice failure={confirm.failure} />}
       {mayReport && <Button look="plain" label={says.report} disabled={flow.isChecking} onPress={onReport} />}
-      {acceptedLens(flow) && !mayReport && (
+      {acceptedLens(flow) && !mayReport && (isReady || !isCramped) && (
         <Checkbox label={t.restock} value={restock} disabled={Boolean(flow.sent)} onChange={setRestock} />
       )}
       <Button
         label={flow.isInDoubt ? common.tryAgain : t.confirm}
-        disabled={!flow.sent && !confirmationOf(flow)}
+        disabled={!isReady}
         busy={confirm.isPending}
         onPress={() => confirm.run({ restock })}
       />

@@ -6,13 +6,13 @@ import { useStrings, useWords } from '../../i18n';
 import {
   Button,
   Card,
+  keepTogether,
   ListCard,
   ListRow,
   Stack,
   SurgeryHeadingText,
   Text,
   useAppNavigation,
-  useColours,
 } from '../../ui';
 import { useSurgeriesOn } from '../surgeries';
 import { strings } from './strings';
@@ -29,7 +29,6 @@ export function useImplantSummary(): string | undefined {
 export function OpenSurgeriesCard(): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const { brand } = useColours();
   const { timeZone } = useClient();
   const navigation = useAppNavigation();
   const open = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'scheduled') ?? [];
@@ -42,33 +41,28 @@ export function OpenSurgeriesCard(): ReactNode {
     return (
       <Card brand>
         <Stack gap="hair">
-          <Text variant="label" colour="onFill">
+          <Text variant="label" colour="onBrandCard">
             {t.nextSurgery}
           </Text>
           <SurgeryHeadingText surgery={first} onBrand />
-          {primary && <Text colour="onFill">{describeProduct(primary.product)}</Text>}
+          {primary && <Text colour="onBrandCard">{describeProduct(primary.product)}</Text>}
         </Stack>
         <Button look="onBrand" icon={ScanLine} label={t.scanLens} onPress={() => scan(first.id)} />
       </Card>
     );
   }
   return (
-    <Card brand gap="s">
-      <Text variant="label" colour="onFill">
-        {t.openToday}
-      </Text>
-      <ListCard>
-        {open.slice(0, MAX_LISTED).map(({ id, patientRef, eye, startsAt, room }) => (
-          <ListRow
-            key={id}
-            title={`${patientRef} · ${words.eye[eye]}`}
-            subtitle={`${timeIn(startsAt, timeZone)} · ${room}`}
-            trailing={<ScanLine size={24} color={brand} />}
-            onPress={() => scan(id)}
-          />
-        ))}
-        {open.length > MAX_LISTED && <ListRow title={t.seeAll(open.length)} onPress={() => scan()} />}
-      </ListCard>
-    </Card>
+    <ListCard heading={t.openToday}>
+      {open.slice(0, MAX_LISTED).map(({ id, patientRef, eye, startsAt, room }) => (
+        <ListRow
+          key={id}
+          title={`${patientRef} · ${keepTogether(words.eye[eye])}`}
+          subtitle={`${timeIn(startsAt, timeZone)} · ${room}`}
+          actionIcon={ScanLine}
+          onPress={() => scan(id)}
+        />
+      ))}
+      {open.length > MAX_LISTED && <ListRow title={t.seeAll(open.length)} onPress={() => scan()} />}
+    </ListCard>
   );
 }

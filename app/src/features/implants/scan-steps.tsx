@@ -1,6 +1,7 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
-import { Button, Loaded, Scanner, Screen, Text, useAppNavigation } from '../../ui';
+import { Button, Loaded, Scanner, Screen, useAppNavigation } from '../../ui';
 import { RegisterButton } from '../register';
 import { useSurgery } from '../surgeries';
 import { AdditionNotice } from './addition-notice';
@@ -13,7 +14,7 @@ import { KeptScanList } from './kept-scan-list';
 import { mishapStrings } from './mishap-strings';
 import { QueuedFooter } from './queued-scan';
 import { stepOf } from './read-flow';
-import { RefusalFooter } from './refusal-footer';
+import { RefusalActions } from './refusal-actions';
 import { acceptedLens, type Addition, type KeptScan } from './scan-flow';
 import { ScanResults } from './scan-results';
 import { strings } from './strings';
@@ -56,7 +57,7 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery,
   const queuesInjector = step === 'queued' && lens && steps === 2 && (!queued.injector || queued.injector.reason);
 
   function footer(): ReactNode {
-    if (step === 'refused') return <RefusalFooter {...controls} onReport={mishaps.report} />;
+    if (step === 'refused') return <Button icon={ScanLine} label={t.scanAnother} onPress={controls.restart} />;
     if (step === 'recorded') return <RecordedFooter {...controls} />;
     if (step !== 'queued') return <ConfirmFooter {...controls} onReport={mishaps.report} />;
     return <QueuedFooter {...controls} onGoOn={isStopped ? () => setGoneOnWith(currentId) : undefined} />;
@@ -72,14 +73,11 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery,
   return (
     <Screen
       title={t.title}
-      actions={
-        <>
-          <Text variant="caption">{t.step(lens ? steps : 1, steps)}</Text>
-          {step === 'lens' && <RegisterButton iconOnly />}
-        </>
-      }
+      overline={t.step(lens ? steps : 1, steps)}
+      actions={step === 'lens' && <RegisterButton iconOnly />}
       pinned={heading}
       footer={footer()}
+      lesserActions={step === 'refused' && <RefusalActions {...controls} onReport={mishaps.report} />}
     >
       {addition && step !== 'recorded' && <AdditionNotice surgeryId={surgeryId} addition={addition} />}
       <FlowNotices {...controls} />

@@ -27,7 +27,7 @@ function NodeRow({
   return (
     <Touchable
       aria-expanded={isOpen}
-      aria-label={[label, t.usable(counts.count), ...marks.map((mark) => mark.label)].join(', ')}
+      aria-label={[label, ...marks.map((mark) => mark.label), t.usable(counts.count)].join(', ')}
       onPress={onPress}
       style={styles.row}
     >

@@ -10,6 +10,6 @@ export function useStockSummary(): string | undefined {
   const { data } = useRead('getInventory', {});
   if (!data) return undefined;
   const mark = needingAttention.find((each) => data[each]);
-  if (mark) return `${t.units(data.count)} · ${t.marked[mark](data[mark] ?? 0).replace(' ', '\u00a0')}`;
+  if (mark) return `${t.units(data.count)}\n${t.marked[mark](data[mark] ?? 0)}`;
   return data.count ? t.units(data.count) : t.empty;
 }

@@ -4,7 +4,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { usePages, useToday } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
-import { Button, Card, EmptyState, Loaded, LongList, Screen, Text } from '../../ui';
+import { Button, Card, EmptyState, keepTogether, Loaded, LongList, Screen, Text } from '../../ui';
 import { DeliveryNotesButton } from '../delivery-notes';
 import { FilterBar } from './filter-bar';
 import { FigureRow, InvoiceRow } from './invoice-row';
@@ -14,17 +14,17 @@ function Sums({ list: { sums, count } }: { list: Output<'listInvoices'> }): Reac
   const t = useStrings(strings);
   const language = useLanguage();
   return (
-    <Card brand gap="hair">
+    <Card gap="hair">
       {sums.map(({ currency, total }, index) => (
         <FigureRow
           key={currency}
           figure={
-            <Text variant="heading" colour="onFill" aria-live="polite">
+            <Text variant="heading" aria-live="polite">
               {formatMoney(total, currency, language)}
             </Text>
           }
         >
-          {index === 0 && <Text variant="label" colour="onFill">{`${t.sum} · ${t.documents(count)}`}</Text>}
+          {index === 0 && <Text variant="label">{`${t.sum} · ${keepTogether(t.documents(count))}`}</Text>}
         </FigureRow>
       ))}
     </Card>

@@ -53,6 +53,7 @@ export function LensPicker({
       <SelectField
         key={step}
         label={t[step]}
+        grid={step === 'dioptre'}
         options={optionsFor(step, path.slice(0, index))}
         value={path[index]}
         onChange={(choice) => choose([...path.slice(0, index), choice])}

@@ -28,7 +28,7 @@ export const receiving: Feature = {
       load: async () => (await import('./scan-shipment-screen')).ScanShipmentScreen,
     },
   },
-  homeCard: { permission: permissions.inventory, Component: IncomingCard },
+  homeCard: { permission: permissions.inventory, Component: IncomingCard, canWait: true },
 };
 
 export { IncomingCard };

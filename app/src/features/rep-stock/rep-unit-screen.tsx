@@ -14,7 +14,7 @@ export function RepUnitScreen(params: ScreenProps<'RepUnit'>): ReactNode {
   const today = useToday();
   const read = useRead('getUnit', { id: params.id });
 
-  const footer = read.data && (
+  const lesserActions = read.data && (
     <>
       <ReturnUnitButton unit={read.data} onPress={() => navigation.navigate('RepReturn', params)} />
       {!checkTransfer(read.data, { toOtherClient: false, today }) && (
@@ -25,13 +25,13 @@ export function RepUnitScreen(params: ScreenProps<'RepUnit'>): ReactNode {
           onPress={() => navigation.navigate('TransferUnit', params)}
         />
       )}
-      {possibleFindings(read.data).length > 0 && (
-        <Button icon={ClipboardPen} label={t.adjust} onPress={() => navigation.navigate('AdjustUnit', params)} />
-      )}
     </>
   );
+  const footer = read.data && possibleFindings(read.data).length > 0 && (
+    <Button icon={ClipboardPen} label={t.adjust} onPress={() => navigation.navigate('AdjustUnit', params)} />
+  );
   return (
-    <Screen overline={t.title} title={useClient().clientName} read={read} footer={footer}>
+    <Screen overline={t.title} title={useClient().clientName} read={read} footer={footer} lesserActions={lesserActions}>
       <Loaded read={read}>
         {({ history, ...unit }) => (
           <>

@@ -16,10 +16,10 @@ function Frame({ footer, children }: { footer: ReactNode; children: ReactNode })
     <Screen isRoot title={t.title} actions={<LanguageSwitch />} footer={footer}>
       <Card brand gap="s">
         <IconTile icon={Eye} />
-        <Text variant="title" colour="onFill">
+        <Text variant="title" colour="onBrandCard">
           {useWords().appName}
         </Text>
-        <Text colour="onFill">{t.tagline}</Text>
+        <Text colour="onBrandCard">{t.tagline}</Text>
       </Card>
       {children}
     </Screen>

@@ -40,15 +40,6 @@ export function SurgeryCalendar({ day, onDayChange, surgeon, surgeries }: Props)
         <SelectField label={words.role.surgeon} options={surgeonOptions(surgeons, t.allSurgeons)} {...surgeon} />
       )}
       <MonthGrid month={day} onMonthChange={onDayChange} selected={day} onSelect={onDayChange} markOf={markOf} />
-      {list.some(({ status }) => status === 'scheduled') && (
-        <DocumentButton
-          name="getPickListPdf"
-          input={{ day, surgeonId: surgeon.value || undefined }}
-          look="plain"
-          icon={Printer}
-          label={`${t.pickList} (PDF)`}
-        />
-      )}
       <Loaded read={surgeries}>
         {() =>
           list.length === 0 ? (
@@ -64,6 +55,15 @@ export function SurgeryCalendar({ day, onDayChange, surgeon, surgeries }: Props)
           )
         }
       </Loaded>
+      {list.some(({ status }) => status === 'scheduled') && (
+        <DocumentButton
+          name="getPickListPdf"
+          input={{ day, surgeonId: surgeon.value || undefined }}
+          look="plain"
+          icon={Printer}
+          label={`${t.pickList} (PDF)`}
+        />
+      )}
     </>
   );
 }

@@ -69,8 +69,8 @@ export function SetTargetsScreen({ model, cylinder }: ScreenProps<'SetTargets'>)
       )}
       {dioptres.length > 0 && (
         <>
-          <SelectField label={t.from} options={dioptres} {...form.field('from')} />
-          <SelectField label={t.to} options={dioptres} {...form.field('to')} />
+          <SelectField label={t.from} options={dioptres} grid {...form.field('from')} />
+          <SelectField label={t.to} options={dioptres} grid {...form.field('to')} />
           <Stepper label={t.unitsEach} min={0} max={MAX_TARGET} {...form.field('units')} />
           {form.values.units === 0 ? <Notice tone="amber" message={t.removes} /> : <Notice message={t.replaces} />}
         </>

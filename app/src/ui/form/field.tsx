@@ -12,6 +12,12 @@ export interface Binding<Value> {
   error?: string;
 }
 
+export interface Option<Value = string> {
+  value: Value;
+  label: string;
+  badge?: string;
+}
+
 export interface FieldProps {
   label: string;
   hint?: string;

@@ -2,6 +2,7 @@ import { MAX_CODE_LENGTH } from '@iol/domain';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_BAR_SCALE } from '../text';
 import { radius, space, TARGET, themed, typography, useColours } from '../theme';
 import type { Binding } from './field';
 
@@ -22,6 +23,7 @@ export function SearchBox({ label, value, onChange, onSubmit, action }: Props): 
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_CODE_LENGTH}
+        maxFontSizeMultiplier={MAX_BAR_SCALE}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}

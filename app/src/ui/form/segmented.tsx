@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../text';
 import { radius, space, TARGET, themed, useColours, type Icon } from '../theme';
 import { Touchable } from '../touchable';
-import type { Binding } from './field';
-import type { Option } from './select-field';
+import type { Binding, Option } from './field';
 
 type Props<Value> = Binding<NoInfer<Value>> & {
   /** For screen readers. */ label: string;

@@ -4,40 +4,62 @@ import type { ReactNode } from 'react';
 import { Badge } from '../badge';
 import { ListCard, ListRow } from '../list';
 import { useColours } from '../theme';
-import { PickerField, type Binding, type FieldProps } from './field';
+import { useHasLargeText, useIsCramped } from '../use-room';
+import { PickerField, type Binding, type FieldProps, type Option } from './field';
+import { OptionGrid } from './option-grid';
 
-export interface Option<Value = string> {
-  value: Value;
-  label: string;
-  badge?: string;
-}
+type Choice<Value> = Binding<NoInfer<Value>> & { options: Option<Value>[] };
 
-type Props<Value> = FieldProps & Binding<NoInfer<Value>> & { options: Option<Value>[] };
-
-export function SelectField<Value extends string>({ options, value, onChange, ...field }: Props<Value>): ReactNode {
+function OptionList<Value extends string>({ options, value, onChange }: Choice<Value>): ReactNode {
   const { brand } = useColours();
   return (
+    <ListCard>
+      {options.map((option) => (
+        <ListRow
+          key={option.value}
+          title={option.label}
+          trailing={
+            <>
+              {option.badge ? <Badge tone="brand" label={option.badge} /> : null}
+              {option.value === value && <Check size={20} color={brand} />}
+            </>
+          }
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+type Props<Value> = FieldProps &
+  Choice<Value> & {
+    /** For many short options, such as powers. */
+    grid?: boolean;
+  };
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  grid,
+  ...field
+}: Props<Value>): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const isCramped = useIsCramped();
+  const columns = hasLargeText ? 2 : isCramped ? 3 : 4;
+
+  function choices(close: () => void): ReactNode {
+    function choose(chosen: Value): void {
+      onChange(chosen);
+      close();
+    }
+    const choice = { options, value, onChange: choose };
+    return grid ? <OptionGrid label={field.label} columns={columns} {...choice} /> : <OptionList {...choice} />;
+  }
+
+  return (
     <PickerField {...field} icon={ChevronDown} shown={options.find((option) => option.value === value)?.label}>
-      {(close) => (
-        <ListCard>
-          {options.map((option) => (
-            <ListRow
-              key={option.value}
-              title={option.label}
-              trailing={
-                <>
-                  {option.badge ? <Badge tone="brand" label={option.badge} /> : null}
-                  {option.value === value && <Check size={20} color={brand} />}
-                </>
-              }
-              onPress={() => {
-                onChange(option.value);
-                close();
-              }}
-            />
-          ))}
-        </ListCard>
-      )}
+      {choices}
     </PickerField>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { typography, useColours } from '../theme';
+import { MAX_TEXT_SCALE } from '../use-room';
 import { Field, useInputStyles, type Binding, type FieldProps } from './field';
 
 const kinds = {
@@ -35,6 +36,7 @@ export function TextField({
         autoComplete="off"
         {...kinds[kind]}
         aria-label={field.label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit && (() => void onSubmit())}

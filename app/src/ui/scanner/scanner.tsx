@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { usePorts, type SeenCode } from '../../ports';
+import { Bar } from '../text';
 import { createFrameFilter } from './frame-filter';
 import { strings } from './strings';
 import { TypedEntry } from './typed-entry';
@@ -44,13 +45,15 @@ export function Scanner({ prompt, onScan, hidden, several }: Props): ReactNode {
   if (hidden) return null;
   return (
     <>
-      <Viewfinder
-        prompt={isCrowded ? t.oneAtATime : prompt}
-        isActive={isFocused}
-        onCodes={onCodes}
-        onReady={() => frames.resume(Date.now())}
-        onType={() => setTyping(true)}
-      />
+      <Bar>
+        <Viewfinder
+          prompt={isCrowded ? t.oneAtATime : prompt}
+          isActive={isFocused}
+          onCodes={onCodes}
+          onReady={() => frames.resume(Date.now())}
+          onType={() => setTyping(true)}
+        />
+      </Bar>
       {isTyping && <TypedEntry onClose={() => setTyping(false)} onEnter={(code) => onScan({ code, typed: true })} />}
     </>
   );

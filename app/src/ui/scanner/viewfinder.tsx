@@ -111,6 +111,8 @@ const useStyles = themed((colours) => ({
     borderRadius: radius.card,
     borderWidth: 3,
     borderColor: colours.onViewfinder,
+    // Most boxes are white.
+    boxShadow: `0 0 0 2px ${colours.scrim}`,
   },
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.s },
   control: {

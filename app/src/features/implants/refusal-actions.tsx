@@ -1,5 +1,4 @@
 import { typedReason } from '@iol/contract';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useStrings } from '../../i18n';
@@ -25,10 +24,10 @@ function OverrideSheet({ onOverride, onClose }: { onOverride(reason: string): vo
   );
 }
 
-export function RefusalFooter({
+/** The ways on with a lens that was refused. */
+export function RefusalActions({
   flow: { lens, isChecking },
   send,
-  restart,
   onReport,
 }: ScanFlowControls & { onReport(): void }): ReactNode {
   const t = useStrings(strings);
@@ -40,7 +39,6 @@ export function RefusalFooter({
     <>
       {mayOverride && <Button look="plain" label={t.override} onPress={() => setOverriding(refusalsOf(lens))} />}
       <Button look="plain" label={says.report} disabled={isChecking} onPress={onReport} />
-      <Button icon={ScanLine} label={t.scanAnother} onPress={restart} />
       {overriding === refusalsOf(lens) && (
         <OverrideSheet
           onOverride={(reason) => send({ type: 'overridden', reason })}
