@@ -1,14 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { writeElementString } from '@iol/domain';
 import { serveWeb } from '../../server/src/http/serve-web';
 import { fileCamera } from './camera';
 import { launchChromium } from './chromium';
-import { button, signIn, tap } from './gestures';
+import { button, scanByKeyboard, signIn, tap } from './gestures';
 import { returnTo } from './returning-user';
 import { serverForFile } from './server';
 
-export { button, signIn, tap };
+export { button, scanByKeyboard, signIn, tap };
 
 /** Opens the path in a browser that has never been there, and signs in. */
 export async function firstVisitTo(page, path, { server, user }) {
@@ -73,17 +72,6 @@ export function browserForFile({ settings, server, enter = returnTo } = {}) {
 export async function pick(page, field, option) {
   await tap(page, `${field}:`);
   await page.getByRole('dialog').last().getByText(option, { exact: true }).click();
-}
-
-/** Types a unit's code, or any text, as a USB scanner does. */
-export async function scanByKeyboard(page, unit) {
-  const [first, ...rest] = (typeof unit === 'string' ? unit : writeElementString(unit)).split('\u001d');
-  await page.keyboard.type(first);
-  for (const field of rest) {
-    await page.keyboard.press('Control+]');
-    await page.keyboard.type(field);
-  }
-  await page.keyboard.press('Enter');
 }
 
 /** Saves a picture when `SCREENSHOTS` names a folder. */
