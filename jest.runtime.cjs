@@ -3,7 +3,7 @@ const { default: Runtime } = require('jest-runtime');
 
 // Not Kysely, pg, zod or bwip-js: what they build or check must have the test's own Object and Array.
 const sharedLibraries = [
-  '@axe-core/playwright',
+  'axe-core',
   '@bugsnag/node',
   '@fastify',
   '@simplewebauthn/server',
