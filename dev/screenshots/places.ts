@@ -1,7 +1,7 @@
 import type { Records } from './find-records';
 
 /** The name of something to tap, in Spanish and Portuguese, or a label to scan. */
-export type Step = RegExp | { scan: string };
+type Step = RegExp | { scan: string };
 
 /** A screen's path, and the steps from there to a sheet or a state. */
 export type Place = [path: string, ...steps: Step[]];

@@ -19,7 +19,6 @@ export const wasteReasons = [...choosableWasteReasons, 'implant_voided'] as cons
 export type WasteReason = (typeof wasteReasons)[number];
 
 export const packStates = ['sealed', 'opened'] as const;
-export type PackState = (typeof packStates)[number];
 
 /** Where a lens is, once the one booked in its place turns out not to have been implanted. */
 export const replacedLensStates = ['in_the_eye', 'explanted'] as const;

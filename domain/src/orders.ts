@@ -5,7 +5,6 @@ export const orderStatuses = ['submitted', 'confirmed', 'shipped', 'delivered', 
 export type OrderStatus = (typeof orderStatuses)[number];
 
 export const orderOrigins = ['manual', 'restock'] as const;
-export type OrderOrigin = (typeof orderOrigins)[number];
 
 /** Orders whose lens is still to come. */
 export const openOrderStatuses = ['submitted', 'confirmed', 'shipped'] as const satisfies OrderStatus[];

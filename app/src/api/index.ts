@@ -15,6 +15,6 @@ export {
   useToday,
 } from './use-session';
 export { useUnsent, useUnsentCount, type UnsentShelf } from './use-unsent';
-export { useWrite, type Write } from './use-write';
+export { useWrite } from './use-write';
 export { chooseClient, chooseLanguage, readAgain, signIn, signOut } from './session-actions';
 export { v4 as newId } from 'uuid';

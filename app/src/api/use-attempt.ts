@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { usePorts } from '../ports';
 import { reportSurprise } from './report-surprise';
 
-export type Result<Value> = { ok: true; value: Value } | { ok: false; failure?: Failure };
+type Result<Value> = { ok: true; value: Value } | { ok: false; failure?: Failure };
 
 export interface Attempt<Given, Value> {
   /** Never rejects. A second tap while it is pending does nothing. */

@@ -1,2 +1,2 @@
 export { SessionProvider, useSession } from './session';
-export { useAttempt, useDocument, usePages, useRead, useWrite, type Attempt, type Read } from './use-calls';
+export { useAttempt, useDocument, usePages, useRead, useWrite, type Read } from './use-calls';

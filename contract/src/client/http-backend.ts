@@ -20,7 +20,7 @@ export interface HttpBackendOptions {
   secureStore?: SecureStore;
 }
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const REFRESH_MARGIN_MS = 60_000;
 
 export function createHttpBackend({ routes, serverUrl, cookie, secureStore }: HttpBackendOptions): Backend {

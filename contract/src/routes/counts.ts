@@ -14,7 +14,7 @@ import { productShape, unitShape } from '../shapes';
 import { repStockRoutes } from './rep-stock';
 
 export const MAX_SCANS_A_BATCH = 500;
-export const MAX_COUNTED_QTY = 5000;
+const MAX_COUNTED_QTY = 5000;
 
 const theCount = z.object({ id: idOf('stock_count') });
 const optics = productShape.pick({ model: true, dioptre: true, cylinder: true });

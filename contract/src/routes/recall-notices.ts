@@ -10,7 +10,6 @@ const recallNotice = recallShape.extend({ tally: recallTally });
 export type RecallNotice = z.infer<typeof recallNotice>;
 
 const recalledSurgery = surgeryHeadingShape.extend({ devices: z.array(recalledDeviceShape) });
-export type RecalledSurgery = z.infer<typeof recalledSurgery>;
 
 const pageOfRecall = oneRecall.extend({ after: acrossClients.shape.after });
 

@@ -7,9 +7,9 @@ import { orderShape } from './orders';
 import { shipmentDetailShape, shipmentShape } from './receiving';
 import { scannedCode } from './scans';
 
-export const MAX_SHIPPED_LABELS = 2000;
+const MAX_SHIPPED_LABELS = 2000;
 
-export const supplierOrderViews = [
+const supplierOrderViews = [
   'open',
   'to_confirm',
   'to_ship',

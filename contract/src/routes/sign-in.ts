@@ -7,7 +7,7 @@ import { defineRefusals, defineRoutes } from '../route';
 export const SIGN_IN_CODE_LENGTH = 8;
 
 /** Which browser program is signing in. Each keeps its refresh token in an HttpOnly cookie of its own. */
-export const cookieHolder = z.enum(['app', 'backoffice']);
+const cookieHolder = z.enum(['app', 'backoffice']);
 export type CookieHolder = z.infer<typeof cookieHolder>;
 
 /** What every way of signing in takes besides its proof. */

@@ -25,7 +25,7 @@ export interface Theatre {
 const refused = (reason: Reason): Verdict => ({ ok: false, reason, warnings: [], overridable: [] });
 
 /** The checks that allow no override, for a lens and an injector alike. */
-export function checkUnit({ item, reason }: Scanned, kind: ProductKind, today: Day): Reason | null {
+function checkUnit({ item, reason }: Scanned, kind: ProductKind, today: Day): Reason | null {
   if (!item) return reason ?? 'not_in_stock';
   if (item.status === 'in_transit') return 'not_received';
   if (!isOnShelf(item)) return 'already_used';

@@ -7,7 +7,6 @@ import type { OverridableReason, Reason } from './verdict';
 
 /** A report is withdrawn when its implant is voided before the supplier has settled it. */
 export const reportStatuses = ['waiting', 'settled', 'withdrawn'] as const;
-export type ReportStatus = (typeof reportStatuses)[number];
 
 export interface FailedCheck {
   reason: Reason;

@@ -3,6 +3,6 @@ export * from './invoice';
 export * from './namesakes';
 export * from './note-links';
 export * from './range';
-export type { BillingDocument, NoteMention } from './standing-charges';
+export type { BillingDocument } from './standing-charges';
 export * from './totals';
 export * from './words';

@@ -9,7 +9,6 @@ export const invoiceStatuses = ['open', 'overdue', 'paid'] as const;
 export type InvoiceStatus = (typeof invoiceStatuses)[number];
 
 export const invoiceRelations = ['replaces', 'corrects', 'replaced_by', 'corrected_by'] as const;
-export type InvoiceRelation = (typeof invoiceRelations)[number];
 
 export interface InvoiceTax {
   /** IVA, or IGIC in the Canaries. */

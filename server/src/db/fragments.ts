@@ -16,7 +16,7 @@ export function isRecalled(alias: string): RawBuilder<boolean> {
 }
 
 /** The copy of an `address` row that orders and notes keep. */
-export const addressCopy = sql<PostalAddress>`jsonb_build_object(
+const addressCopy = sql<PostalAddress>`jsonb_build_object(
   'line1', address.line1, 'city', address.city, 'postalCode', address.postal_code, 'country', address.country)`;
 
 export const defaultAddressOf = (

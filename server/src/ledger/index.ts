@@ -4,5 +4,5 @@ export { holdUnits, type Hold } from './hold-units';
 export { lockStockEntry } from './lock-stock-entry';
 export { lockTwins, lockUnits, lockUnitsOrTwins } from './lock-units';
 export { moveUnits, releaseHolds } from './move-units';
-export { isAvailable, selectUnits, type UnitQuery } from './select-units';
+export { isAvailable, selectUnits } from './select-units';
 export { transferUnits } from './transfer-units';

@@ -1,6 +1,6 @@
 export type Pdf = PDFKit.PDFDocument;
 
-export const colours = { ink: '#10262E', muted: '#566B73', brand: '#0B6477', line: '#C9D5D9' };
+const colours = { ink: '#10262E', muted: '#566B73', brand: '#0B6477', line: '#C9D5D9' };
 
 const styles = {
   title: { font: 'bold', size: 16, colour: colours.ink },

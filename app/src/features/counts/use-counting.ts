@@ -5,7 +5,7 @@ import { useToday } from '../../api';
 import { usePorts } from '../../ports';
 import type { CountScans } from './use-count-scans';
 
-export type ListedBox = Countable & { product: Optics; qty: number };
+type ListedBox = Countable & { product: Optics; qty: number };
 
 const signals = { counted: 'green', repeat: 'amber', unlisted: 'amber', choose: 'red', unreadable: 'red' } as const;
 

@@ -22,7 +22,7 @@ export interface Slot {
 }
 export type Checked = Required<Slot>;
 
-export interface Confirmation {
+interface Confirmation {
   input: Input<'confirmImplant'>;
   idempotencyKey: string;
 }

@@ -27,7 +27,7 @@ export interface StoredInvoice {
   change: 'created' | 'updated' | 'unchanged';
 }
 
-export interface InvoiceRefusal {
+interface InvoiceRefusal {
   /** The invoice's place in the list given, and the line's in that invoice, both from 0. */
   index: number;
   line?: number;

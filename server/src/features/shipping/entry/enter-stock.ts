@@ -10,7 +10,7 @@ import type { Scope } from '../../../scope';
 import { judgeLines, toCreate } from './judge-lines';
 import { writeLines, type OnProgress } from './write-lines';
 
-export interface StockLineRefusal {
+interface StockLineRefusal {
   /** The line's place in the list given, from 0. */
   index: number;
   column: StockLineColumn;

@@ -6,7 +6,7 @@ import type { Scope } from '../../../scope';
 import { keyOf } from './key-of';
 
 /** A client's warehouse by its name, or shipment by its document. */
-export interface Named {
+interface Named {
   id: string;
   clientId: string;
   name: string;
