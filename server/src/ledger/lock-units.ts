@@ -1,15 +1,26 @@
 import { isOnShelf, type Unit, type UnitStatus } from '@iol/domain';
+import { compiledOnce } from '../db/compiled-once';
 import { anyOf } from '../db/fragments';
 import type { Scope } from '../scope';
 import { selectUnits } from './select-units';
+
+const lockById = compiledOnce((db, { ids }: { ids: string[] }) =>
+  db.selectFrom('stockItem').select('id').where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate(),
+);
+
+const readInClient = compiledOnce((db, { clientId, ids }: { clientId: string; ids: string[] }) =>
+  selectUnits({ db, client: { id: clientId } }).where('unit.id', '=', anyOf(ids)),
+);
 
 /** Locks in id order, so that two commands cannot deadlock. Ids that the caller may not see are left out. */
 export async function lockUnits(scope: Scope, ids: string[]): Promise<Unit[]> {
   if (ids.length === 0) return [];
   const [, units] = await Promise.all([
-    scope.db.selectFrom('stockItem').select('id').where('id', '=', anyOf(ids)).orderBy('id').forNoKeyUpdate().execute(),
+    lockById(scope.db, { ids }),
     // Read apart from the lock: a statement that had to wait would miss a recall opened meanwhile.
-    selectUnits(scope).where('unit.id', '=', anyOf(ids)).execute(),
+    scope.client
+      ? readInClient(scope.db, { clientId: scope.client.id, ids })
+      : selectUnits(scope).where('unit.id', '=', anyOf(ids)).execute(),
   ]);
   return units;
 }
