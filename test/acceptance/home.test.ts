@@ -138,7 +138,8 @@ test('a sign-out made offline ends the session on the server at the next visit',
   await expect(page).toShow('No podrá volver a entrar');
   await tap(page.getByRole('dialog'), 'Cerrar sesión');
   await expect(page).toShow('Enviar código');
-  await page.close();
+  // Not `close`, which puts the page back online for its last moment.
+  await page.goto('about:blank');
   await context.setOffline(false);
   expect((await refresh()).status()).toBe(200);
 

@@ -53,7 +53,7 @@ export function serverForFile({ settings = {}, beforeListening } = {}) {
     Object.assign(server.environment, settings);
     const validSettings = readSettings(server.environment);
     const log = jsonLog('info', { write: (line) => server.logs.push(JSON.parse(line)) });
-    Object.assign(server, createServer({ ...realPorts(validSettings), clock: server.clock, log }, validSettings));
+    Object.assign(server, createServer({ ...realPorts(validSettings, log), clock: server.clock }, validSettings));
     server.db = server.runtime.database.db;
     beforeListening?.(server.http);
     await server.http.listen({ host: '127.0.0.1', port: Number(new URL(server.url).port) });

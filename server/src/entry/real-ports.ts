@@ -5,8 +5,7 @@ import { smtpMailer } from '../adapters/smtp-mailer';
 import type { Ports } from '../ports';
 import { bugsnagFor, type Settings } from '../settings';
 
-export function realPorts(settings: Settings): Ports {
-  const log = jsonLog(settings.LOG_LEVEL);
+export function realPorts(settings: Settings, log: Ports['log'] = jsonLog(settings.LOG_LEVEL)): Ports {
   return {
     mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, log),
     files: diskFiles(settings.FILES_DIR),
