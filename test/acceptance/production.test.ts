@@ -81,6 +81,8 @@ async function implant(app) {
   await expect(app).toShowVerdict('green', 'Lente correcta');
   await tap(app, 'Confirmar implante');
   await expect(app).toShow(/DN-\d{4}-00001/);
+  // The built server loads another edition of the barcode library than Jest does.
+  expect(await pdfText(await download(app, 'Ficha de implante (PDF)'))).toContain(lens.serial);
 }
 
 async function invoice(office) {
