@@ -138,8 +138,9 @@ test('a sign-out made offline ends the session on the server at the next visit',
   await expect(page).toShow('No podrá volver a entrar');
   await tap(page.getByRole('dialog'), 'Cerrar sesión');
   await expect(page).toShow('Enviar código');
-  // Not `close`, which puts the page back online for its last moment.
-  await page.goto('about:blank');
+  // Closing puts the page back online for its last moment, in which it could finish signing out.
+  await page.evaluate(() => void (globalThis.fetch = () => new Promise(() => undefined)));
+  await page.close();
   await context.setOffline(false);
   expect((await refresh()).status()).toBe(200);
 
