@@ -14,7 +14,7 @@ interface Report {
 
 type Describe = (report: Report) => void;
 
-interface Notifier {
+export interface Notifier {
   notify(error: Error, describe: Describe, onDone: (failure: unknown, report: Report) => void): void;
 }
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { sql } from 'kysely';
 import { startBugsnagReceiver } from '../stand-ins/bugsnag-receiver';
 import { browserForFile, scanByKeyboard, screenshot, tap } from '../support/browser';
-import { buildClinic } from '../support/clinic';
+import { buildAdministrator, buildClinic } from '../support/clinic';
 import { eventually } from '../support/eventually';
 
 const settings = { BUGSNAG_BROWSER_KEY: 'b'.repeat(32), BUGSNAG_SERVER_KEY: 'a'.repeat(32) };
@@ -15,7 +15,7 @@ beforeAll(async () => {
 beforeEach(() => void bugsnag.reports.splice(0));
 afterAll(() => bugsnag.close());
 
-const { server, open } = browserForFile({ settings });
+const { server, open, openBackOffice } = browserForFile({ settings });
 
 const nextReport = () => eventually(() => bugsnag.reports.shift());
 
@@ -67,6 +67,21 @@ test('a screen that cannot be drawn is reported, and the user can go on', async 
   await tap(page, 'Reintentar');
   await tap(page, lens.serial);
   await expect(page).toShowVerdict('green', 'Lente correcta');
+});
+
+test('a page of the back office that cannot be drawn is reported, and the menu goes on working', async () => {
+  const administrator = await buildAdministrator(server);
+  const page = await openBackOffice(administrator, { path: '/exports' });
+  await page.route('**/api/admin/tokens', (route) => route.fulfill({ json: { items: null } }));
+
+  await page.getByRole('link', { name: 'Claves de API' }).click();
+
+  await expect(page).toShow('No se ha podido mostrar esta página');
+  expect((await nextReport()).events).toMatchObject([
+    { unhandled: true, user: { id: administrator.id }, exceptions: [{ errorClass: 'TypeError' }] },
+  ]);
+  await page.getByRole('link', { name: 'Importar' }).click();
+  await expect(page).toShow('Elegir archivo');
 });
 
 test('without a key the browser never fetches the SDK', async () => {

@@ -1,13 +1,14 @@
 import type {
   Backend,
   FileRequest,
+  Monitor,
   PasskeyAssertion,
   PasskeyAttestation,
   PasskeyCreationOptions,
   PasskeyRequestOptions,
-  Reporter,
+  ScanOutcome,
 } from '@iol/contract';
-import type { Language, ProductKind, Reason, VerdictColour } from '@iol/domain';
+import type { Language, VerdictColour } from '@iol/domain';
 import {
   createContext,
   use,
@@ -79,19 +80,7 @@ export interface Network {
   onChange(listener: (connected: boolean) => void): () => void;
 }
 
-/** Codes only: nothing of the label, the surgery or the patient. */
-export interface ScanOutcome {
-  kind: ProductKind;
-  verdict: VerdictColour | 'queued';
-  reason: Reason | null;
-}
-
-export interface Monitor {
-  identify(reporter: Reporter): void;
-  report(error: unknown, kind: 'crash' | 'handled'): void;
-  /** A breadcrumb, which goes out with the next report. */
-  noteScan(outcome: ScanOutcome): void;
-}
+export type { Monitor, ScanOutcome };
 
 export interface Links {
   prefixes: string[];

@@ -1,11 +1,15 @@
-import { failureOf, type Backend, type SessionRequest, type Tokens } from '@iol/contract';
+import { ApiError, type Backend, type Monitor, type SessionRequest, type Tokens } from '@iol/contract';
 import { languageOf, type Language } from '@iol/domain';
 import { useLocalStorage } from '@mantine/hooks';
 import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 
-interface Session {
+export interface Ports {
   backend: Backend;
+  monitor: Monitor;
+}
+
+interface Session extends Ports {
   isSignedIn: boolean;
   language: Language;
   chooseLanguage(language: Language): void;
@@ -23,7 +27,7 @@ export function useSession(): Session {
   return session;
 }
 
-export function SessionProvider({ backend, children }: { backend: Backend; children: ReactNode }): ReactNode {
+export function SessionProvider({ backend, monitor, children }: Ports & { children: ReactNode }): ReactNode {
   const [userId, setUserId] = useLocalStorage({
     key: 'backoffice.user',
     defaultValue: '',
@@ -38,17 +42,22 @@ export function SessionProvider({ backend, children }: { backend: Backend; child
   // A cache for each user, so that nothing read for one is shown to the next.
   const queries = useMemo(() => {
     if (userId) backend.resumeSession(userId);
-    const onError = (error: unknown): void => void (failureOf(error).code === 'unauthenticated' && setUserId(''));
+    monitor.identify({ userId: userId || undefined });
+    function onError(error: unknown): void {
+      if (!(error instanceof ApiError)) monitor.report(error, 'handled');
+      else if (error.code === 'unauthenticated') setUserId('');
+    }
     const once = { retry: false, networkMode: 'always' } as const;
     return new QueryClient({
       queryCache: new QueryCache({ onError }),
       mutationCache: new MutationCache({ onError }),
       defaultOptions: { queries: once, mutations: once },
     });
-  }, [backend, userId, setUserId]);
+  }, [backend, monitor, userId, setUserId]);
 
   const session: Session = {
     backend,
+    monitor,
     isSignedIn: Boolean(userId),
     language,
     chooseLanguage: setLanguage,

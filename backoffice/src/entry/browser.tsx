@@ -1,10 +1,12 @@
 import '@mantine/core/styles.css';
 import '@mantine/dates/styles.css';
 import '../ui/base.css';
-import { createHttpBackend, routes } from '@iol/contract';
+import { browserMonitor, createHttpBackend, routes } from '@iol/contract';
 import { createRoot } from 'react-dom/client';
 import { BackOffice } from '../shell/back-office';
 
 const backend = createHttpBackend({ routes, serverUrl: location.origin, cookie: 'backoffice' });
+const monitor = browserMonitor(window, backend, () => import('@bugsnag/browser'));
 
-createRoot(document.getElementById('root') as HTMLElement).render(<BackOffice backend={backend} />);
+const root = createRoot(document.getElementById('root') as HTMLElement);
+root.render(<BackOffice backend={backend} monitor={monitor} />);

@@ -1,11 +1,10 @@
-import type { Backend } from '@iol/contract';
 import { MantineProvider } from '@mantine/core';
 import { DatesProvider } from '@mantine/dates';
 import 'dayjs/locale/es';
 import 'dayjs/locale/pt';
 import { useEffect, type ReactNode } from 'react';
 import { BrowserRouter } from 'react-router';
-import { SessionProvider, useSession } from '../api';
+import { SessionProvider, useSession, type Ports } from '../api';
 import { SignInPage } from '../features/sign-in';
 import { FeaturesContext } from '../ui';
 import { pageColours, theme } from '../ui/theme';
@@ -19,12 +18,12 @@ function Root(): ReactNode {
   return <DatesProvider settings={{ locale: language }}>{isSignedIn ? <Frame /> : <SignInPage />}</DatesProvider>;
 }
 
-export function BackOffice({ backend }: { backend: Backend }): ReactNode {
+export function BackOffice(ports: Ports): ReactNode {
   return (
     <MantineProvider theme={theme} cssVariablesResolver={pageColours} defaultColorScheme="auto">
       <BrowserRouter basename="/admin">
         <FeaturesContext value={features}>
-          <SessionProvider backend={backend}>
+          <SessionProvider {...ports}>
             <Recoverable>
               <Root />
             </Recoverable>

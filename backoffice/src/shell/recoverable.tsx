@@ -3,6 +3,7 @@ import { Alert, Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useLocation } from 'react-router';
+import { useSession } from '../api';
 import { useCommonStrings, useStrings } from '../i18n';
 
 const strings = translations({
@@ -13,6 +14,7 @@ const strings = translations({
 /** Trying again reloads, because the usual cause is a page's script that an upgrade has replaced. */
 export function Recoverable({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings(strings);
+  const { monitor } = useSession();
   const apology = (
     <Alert color="red" title={t.title}>
       <Text mb="sm">{t.hint}</Text>
@@ -20,7 +22,11 @@ export function Recoverable({ children }: { children: ReactNode }): ReactNode {
     </Alert>
   );
   return (
-    <ErrorBoundary fallback={apology} resetKeys={[useLocation().pathname]}>
+    <ErrorBoundary
+      fallback={apology}
+      onError={(error) => monitor.report(error, 'crash')}
+      resetKeys={[useLocation().pathname]}
+    >
       {children}
     </ErrorBoundary>
   );

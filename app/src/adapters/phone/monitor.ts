@@ -1,7 +1,6 @@
 import Bugsnag from '@bugsnag/react-native';
-import { isOurBreadcrumb, scrubReport } from '@iol/contract';
+import { bugsnagMonitor, isOurBreadcrumb, scrubReport } from '@iol/contract';
 import type { Monitor } from '../../ports';
-import { bugsnagMonitor } from '../bugsnag-monitor';
 
 /** The native side starts first, and only with a key. Starting this side without it would throw. */
 export function phoneMonitor(hasKey: boolean): Monitor {
