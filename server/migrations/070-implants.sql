@@ -86,6 +86,25 @@ create table reported_scan (
 );
 call patient_table('reported_scan', 'select, insert');
 
+-- Every label that a reported code may stand for. Recalls match these, since the box may have no unit.
+create table reported_label (
+  box_id uuid not null, -- Shared by the readings of one code.
+  reading integer not null,
+  client_id uuid not null,
+  implant_id uuid not null,
+  scanned_as product_kind not null,
+  is_guess boolean not null,
+  gtin text not null, -- Not a product's id: the product may enter the catalogue later.
+  serial text,
+  lot text,
+  expiry date,
+  primary key (box_id, reading),
+  foreign key (client_id, implant_id) references implant (client_id, id)
+);
+create index on reported_label (implant_id);
+create index on reported_label (client_id);
+call tenant_table('reported_label', 'select, insert', 'select');
+
 create type waste_reason as enum (
   'dropped', 'defective', 'damaged_in_loading', 'opened_by_mistake', 'plan_changed', 'other', 'implant_voided'
 );

@@ -16,6 +16,7 @@ create table lens_order (
   address jsonb, -- A copy, so that past orders keep theirs. Null while a restock waits for one.
   status order_status not null default 'submitted',
   rest_cancelled boolean not null default false, -- The supplier will ship no more of it.
+  cancelled_by_implant boolean not null default false, -- It is placed again if that implant was a mistake.
   origin order_origin not null,
   created_at timestamptz not null,
   unique (client_id, id),

@@ -41,17 +41,6 @@ call tenant_table(
   'select, update (outcome, decided_at, supplier_comment, lot, expiry)'
 );
 
--- A unit that is reported as implanted is no longer there to be returned.
-create function withdraw_implanted_line() returns trigger language plpgsql as $$
-begin
-  update return_line set outcome = 'withdrawn', decided_at = new.at
-  where stock_item_id = new.stock_item_id and outcome = 'pending';
-  return null;
-end $$;
-create trigger withdraw_implanted_line after insert on stock_event for each row
-  when (new.from_status = 'pending_return' and new.to_status = 'implanted')
-  execute function withdraw_implanted_line();
-
 create table return_reason_text (
   return_line_id uuid primary key,
   client_id uuid not null,

@@ -54,7 +54,11 @@ describe.each([
   ['the database ends its connections', endSessions, reconnect],
 ])('when %s amid confirmations', (_, strike, recover) => {
   test.each([...Array(ROUNDS).keys()])('each is whole or absent, and a repeat books it once (%i)', async (round) => {
-    const prepare = async (restock) => ({ ...(await clinic.prepareImplant()), restock, idempotencyKey: randomUUID() });
+    const prepare = async (restock) => ({
+      ...(await clinic.prepareImplant({ plan: undefined })),
+      restock,
+      idempotencyKey: randomUUID(),
+    });
     const [halfWay, ...running] = await Promise.all([true, false, false, false, false, false].map(prepare));
     const confirm = ({ confirmation, restock, idempotencyKey }) =>
       clinic.nurse.send('confirmImplant', { ...confirmation, restock }, { idempotencyKey });

@@ -1,3 +1,6 @@
+import type { Day } from '../dates';
+import type { Identification } from '../labels/identify-unit';
+import { readLabel } from '../labels/read-label';
 import type { Language } from '../language';
 import { describeProduct, type Product, type ProductKind } from '../product';
 import { registerWords } from '../register';
@@ -23,6 +26,35 @@ export function findFailedCheck(implant: ImplantToCheck, theatre: Theatre): Fail
   const isAboutLens = [lens.reason, ...lens.overridable].includes(reason);
   const overridden = lens.overridable.filter((each) => implant.overrides.includes(each));
   return { reason, about: isAboutLens ? 'lens' : 'injector', overridden };
+}
+
+export interface ReportedLabel {
+  gtin: string;
+  serial: string | null;
+  lot: string | null;
+  expiry: Day | null;
+  /** The code may have meant this, and may have meant another. */
+  isGuess: boolean;
+}
+
+const labelOf = (
+  { gtin, serial = null, lot = null, expiry = null }: Partial<ReportedLabel> & { gtin: string },
+  isGuess: boolean,
+): ReportedLabel => ({ gtin, serial, lot, expiry, isGuess });
+
+/**
+ * Every label that a reported code may stand for. The label wins over the record, which may be what failed the check.
+ * A code with no GTIN gives nothing of its own, because a patient's number can read as a GS1 lot or serial.
+ */
+export function possibleLabels(code: string, { item, candidates }: Identification, today: Day): ReportedLabel[] {
+  const { readings } = readLabel(code, today);
+  if (item) {
+    const key = item.serial === null ? 'lot' : 'serial';
+    const printed = readings.find((reading) => reading[key]?.toUpperCase() === item[key]?.toUpperCase());
+    return [labelOf({ ...item, lot: printed?.lot ?? item.lot, expiry: printed?.expiry ?? item.expiry }, false)];
+  }
+  const read = readings.flatMap(({ gtin, guessed, ...fields }) => (gtin ? labelOf({ gtin, ...fields }, guessed) : []));
+  return read.length > 0 ? read : candidates.map((unit) => labelOf(unit, true));
 }
 
 interface PartlyKnownLens {

@@ -39,6 +39,7 @@ export async function getDeliveryNote(scope: ClientScope, { id }: Given<'getDeli
         selectFrom('lensOrder as restock')
           .select(['restock.id', 'restock.status', 'deliveryDate', 'address'])
           .whereRef('restock.implantId', '=', 'implant.id')
+          .orderBy('restock.number')
           .limit(1),
       ).as('restock'),
     ])

@@ -5,3 +5,4 @@ import { setPurchaseOrder } from './set-purchase-order';
 
 export const deliveryNoteHandlers = { getDeliveryNote, getDeliveryNotePdf, listDeliveryNotes, setPurchaseOrder };
 export { raiseDeliveryNote } from './raise-delivery-note';
+export { voidNoteOf } from './void-delivery-note';

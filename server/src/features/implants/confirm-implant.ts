@@ -3,7 +3,7 @@ import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, moveUnits, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { raiseDeliveryNote } from '../delivery-notes';
-import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
+import { finishSurgery, heldUnitIds, lockSurgery } from '../surgeries';
 import { lockToExplant } from './explant';
 import { copyOfLens, recordImplant } from './record-implant';
 import { amongLocked, resolveUnit } from './resolve-unit';
@@ -45,10 +45,10 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
     }),
     moveUnits(scope, used, { event: 'implanted', to: 'implanted' }),
     releaseHolds(scope, unused, surgery.id),
-    changeSurgery(scope, surgery.id, { status: 'done' }),
+    finishSurgery(scope, surgery),
   ]);
   if (input.restock ?? scope.client.autoRestock)
-    await restockLens(scope, implantId, lens.item, injector?.item?.product.id);
+    await restockLens(scope, surgery, { implantId, lens: lens.item, injectorProductId: injector?.item?.product.id });
   const deliveryNoteId = await raiseDeliveryNote(scope, { clientId: scope.client.id, implantId, units: used });
   return accept({ ok: true, reason: null, deliveryNoteId });
 }

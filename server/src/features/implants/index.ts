@@ -7,4 +7,4 @@ export { lockToExplant, recordExplant } from './explant';
 export { deviceColumns, reportSummary } from './implant-columns';
 export { lockImplant, type LockedImplant } from './lock-implant';
 export { copyOfLens, keepTypedReason, recordImplant, type LensCopy } from './record-implant';
-export { restockLens } from './restock-lens';
+export { giveBackOrder, restockLens } from './restock-lens';

@@ -2,9 +2,8 @@ import { overridesToMove } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { findProduct } from '../catalogue';
-import { keepTypedReason, lockImplant } from '../implants';
-import { changeSurgery, findSurgery, releaseUnits } from '../surgeries';
-import { reopenIfEmpty } from './undo';
+import { giveBackOrder, keepTypedReason, lockImplant } from '../implants';
+import { findSurgery, finishSurgery, releaseUnits, reopenIfEmpty } from '../surgeries';
 import { moveReplacement } from './undo-replacement';
 
 /** A done surgery may take it too: two patients' lenses may each have been booked on the other. */
@@ -38,7 +37,8 @@ export async function moveImplant(scope: ClientScope, input: Given<'moveImplant'
     .insertInto('implantMove')
     .values({ clientId, implantId: id, fromSurgeryId: surgeryId, movedAt: scope.now, movedByName: scope.actor.name })
     .execute();
-  await changeSurgery(scope, to.id, { status: 'done' });
+  await giveBackOrder(scope, id, { isLensUsed: true });
+  await finishSurgery(scope, to);
   await reopenIfEmpty(scope, surgeryId);
   return accept({});
 }

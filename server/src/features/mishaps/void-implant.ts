@@ -2,11 +2,13 @@ import type { Unit } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { keepTypedReason, lockImplant, type LockedImplant } from '../implants';
+import { voidNoteOf } from '../delivery-notes';
+import { giveBackOrder, keepTypedReason, lockImplant, type LockedImplant } from '../implants';
+import { reopenIfEmpty } from '../surgeries';
 import { undoReplacement } from './undo-replacement';
-import { reopenIfEmpty, voidNoteOf, withdrawRestock } from './undo';
 import { wasSpoiled } from './was-spoiled';
 import { recordWaste } from './waste-unit';
+import { withdrawRestock } from './withdraw-restock';
 
 /** The restock follows its lens, so that voiding the waste withdraws it. */
 async function wasteVoided(scope: ClientScope, { id, surgeryId }: LockedImplant, unit: Unit): Promise<void> {
@@ -28,7 +30,9 @@ export async function voidImplant(
 
   const packs = { lens, injector };
   const unitIds = [lensItemId, injectorItemId].filter((unitId) => unitId !== null);
-  for (const unit of await lockUnits(scope, unitIds)) {
+  const units = await lockUnits(scope, unitIds);
+  await giveBackOrder(scope, id, { isLensUsed: lens === 'opened' });
+  for (const unit of units) {
     const isUsable = packs[unit.product.kind] === 'sealed' && !(reportStatus && (await wasSpoiled(scope, unit)));
     if (isUsable) await moveUnits(scope, [unit], { event: 'voided', to: 'in_stock' });
     else await wasteVoided(scope, locked.value, unit);

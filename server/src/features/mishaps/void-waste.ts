@@ -1,7 +1,7 @@
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { withdrawRestock } from './undo';
+import { withdrawRestock } from './withdraw-restock';
 
 export async function voidWaste(scope: ClientScope, { id }: Given<'voidWaste'>): Answer<'voidWaste'> {
   const { db, client, now } = scope;

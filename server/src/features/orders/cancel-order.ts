@@ -1,23 +1,22 @@
-import { openOrderStatuses, unshippedOrderStatuses, type OrderStatus } from '@iol/domain';
-import { sql } from 'kysely';
+import { openOrderStatuses } from '@iol/domain';
 import { anyOf } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { accept, refuse, type ClientScope } from '../../scope';
-
-const onceCancelled = sql<OrderStatus>`case when status = any(${unshippedOrderStatuses}) then 'cancelled'
-  when (select bool_and(outcome <> 'in_transit') from shipment_line where order_id = lens_order.id) then 'delivered'
-  else status end`;
+import { settleOrders } from '../shipping';
 
 /** Every order that a clinic cancels is cancelled here. What has shipped, even a moment ago, still comes. */
-export async function cancelOrders({ db, client }: ClientScope, orders: { id: string }[]): Promise<void> {
+export async function cancelOrders(scope: ClientScope, orders: { id: string }[]): Promise<void> {
   if (orders.length === 0) return;
-  await db
+  const cancelled = await scope.db
     .updateTable('lensOrder')
-    .set({ status: onceCancelled, restCancelled: true })
-    .where('clientId', '=', client.id)
+    .set({ restCancelled: true })
+    .where('clientId', '=', scope.client.id)
     .where('id', '=', anyOf(orders.map(({ id }) => id)))
     .where('status', '=', anyOf(openOrderStatuses))
+    .returning('id')
     .execute();
+  const ids = cancelled.map(({ id }) => id);
+  await settleOrders(scope, ids);
 }
 
 export async function cancelOrder(scope: ClientScope, { id }: Given<'cancelOrder'>): Answer<'cancelOrder'> {

@@ -1,5 +1,6 @@
 import type { Order } from '@iol/contract';
 import { describeProduct, formatDay, translations } from '@iol/domain';
+import { productOf } from '../../db/fragments';
 import { mailSpecialist } from '../../jobs/notify';
 import type { ClientScope } from '../../scope';
 
@@ -21,6 +22,15 @@ const strings = translations({
 });
 
 type News = Pick<Order, 'number' | 'product' | 'injector' | 'qty' | 'deliveryDate' | 'address'>;
+
+export const newsColumns = [
+  'number',
+  'qty',
+  'deliveryDate',
+  'address',
+  productOf('productId').as('product'),
+  productOf('injectorProductId').as('injector'),
+] as const;
 
 /** One mail for orders that share their delivery. */
 export async function mailNewOrders(scope: ClientScope, orders: News[]): Promise<void> {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { plusDays, type Day } from '@iol/domain';
 import { sql, type InsertObject, type InsertQueryBuilder, type InsertResult } from 'kysely';
-import { defaultAddressOf, productOf } from '../../db/fragments';
+import { defaultAddressOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
-import { mailNewOrders } from './mail-new-orders';
+import { mailNewOrders, newsColumns } from './mail-new-orders';
 import { stillOffered } from './still-offered';
 
 type NewOrder = Omit<InsertObject<DB, 'lensOrder'>, 'id' | 'clientId' | 'createdAt'> & { id?: string };
@@ -13,11 +13,7 @@ export const afterLeadTime = ({ today, settings }: ClientScope): Day => plusDays
 
 /** Every order is made here. */
 async function place(scope: ClientScope, insert: InsertQueryBuilder<DB, 'lensOrder', InsertResult>): Promise<void> {
-  const placed = await insert
-    .returning(['number', 'qty', 'deliveryDate', 'address'])
-    .returning([productOf('productId').as('product'), productOf('injectorProductId').as('injector')])
-    .execute();
-  await mailNewOrders(scope, placed);
+  await mailNewOrders(scope, await insert.returning(newsColumns).execute());
 }
 
 export async function placeOrder(
@@ -44,7 +40,7 @@ export function orderForShelf(scope: ClientScope, lines: { productId: string; qt
 /** Never refuses, so that it cannot fail an implant: with no shipping address, the order waits for one. */
 export async function orderRestock(
   scope: ClientScope,
-  used: Pick<NewOrder, 'implantId' | 'wasteId'> & { productId: string; injectorProductId?: string },
+  used: Pick<NewOrder, 'implantId' | 'wasteId'> & { productId: string; injectorProductId?: string | null },
 ): Promise<void> {
   const [productId, injectorProductId] = await stillOffered(
     scope,

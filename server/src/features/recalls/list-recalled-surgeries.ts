@@ -19,9 +19,9 @@ export async function listRecalledSurgeries(
       'lotUnknown', lot_unknown, 'reported', reported) order by implanted_at, device.place) as devices
     from implant
     cross join unnest(array[lens_item_id, implant.id, injector_item_id]) with ordinality device (id, place)
-    join reach on reach.id = device.id
+    join reach on coalesce(reach.implant_id, reach.id) = device.id
     where implant.client_id = ${client.id} and implant.status <> 'void'
-      and (lens_item_id in (select id from reach) or implant.id in (select id from reach)
+      and (lens_item_id in (select id from reach) or implant.id in (select implant_id from reach)
         or injector_item_id in (select id from reach))
     group by surgery_id)`;
   let query = db

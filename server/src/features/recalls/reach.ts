@@ -2,7 +2,17 @@ import type { ReachedClient } from '@iol/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope } from '../../scope';
 
-/** A table of what a recall covers: units in every status, and reported implants whose label it covers and no unit's record. */
+// The unit that the supplier names on settling a report fills in what the code left out.
+const reportedBoxes = sql`(
+  select box_id as id, reading, implant_id, implant.status, label.client_id, product.id as product_id, unit.id as unit_id,
+    coalesce(label.serial, unit.serial) as serial, coalesce(label.lot, unit.lot) as lot,
+    coalesce(label.expiry, unit.expiry) as expiry
+  from reported_label label
+    join product on product.gtin = label.gtin
+    join implant on implant.id = implant_id
+    left join stock_item unit on unit.id in (lens_item_id, injector_item_id) and unit.product_id = product.id)`;
+
+/** A table of what a recall covers: units in every status, and reported boxes whose label it covers and no unit's record. */
 export function reachOf(recallId: string | Expression<unknown>, clientId?: string): RawBuilder<unknown> {
   // Across clients, one pass over a list is cheaper than a look-up for each of a model's units.
   const mayBeListed = (field: 'lot' | 'serial'): RawBuilder<boolean> => {
@@ -10,19 +20,21 @@ export function reachOf(recallId: string | Expression<unknown>, clientId?: strin
     return sql`(not exists ${list} or (upper(${sql.ref(field)} collate "default") collate "C" in ${list}) is not false)`;
   };
   const candidates = clientId ? sql`client_id = ${clientId}` : sql`${mayBeListed('lot')} and ${mayBeListed('serial')}`;
-  const covered = (table: string): RawBuilder<unknown> => sql`
+  const covered = (table: RawBuilder<unknown>): RawBuilder<unknown> => sql`
     device.id, client_id, product_id, serial collate "C" as serial, lot collate "C" as lot, expiry,
       is_by_lot and lot is null as lot_unknown
-    from ${sql.table(table)} device, recalls_covering(product_id, lot, serial, expiry) covering
+    from ${table} device, recalls_covering(product_id, lot, serial, expiry) covering
     where covering.id = ${recallId} and ${candidates}
       and product_id = any(array(select unnest(product_ids) from recall named where named.id = ${recallId}))`;
   return sql`(
-    select status, warehouse_id, false as reported, ${covered('stock_item')}
-    union all
-    select (case status when 'live' then 'implanted' else 'explanted' end)::unit_status, null, true, ${covered('implant')}
-      and report_status is not null and status <> 'void' and not exists (
-        select from stock_item unit, recalls_covering(unit.product_id, unit.lot, unit.serial, unit.expiry) of_unit
-        where unit.id = device.lens_item_id and of_unit.id = covering.id))`;
+    select status, warehouse_id, false as reported, null::uuid as implant_id, ${covered(sql`stock_item`)}
+    union all (
+      select distinct on (device.id) (case status when 'live' then 'implanted' else 'explanted' end)::unit_status,
+        null::uuid, true, implant_id, ${covered(reportedBoxes)}
+        and status <> 'void' and not exists (
+          select from stock_item unit, recalls_covering(unit.product_id, unit.lot, unit.serial, unit.expiry) of_unit
+          where unit.id = device.unit_id and of_unit.id = covering.id)
+      order by device.id, reading))`;
 }
 
 export async function readReachedClients({ db }: Scope, recallId: string): Promise<ReachedClient[]> {

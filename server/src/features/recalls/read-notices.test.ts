@@ -1,4 +1,8 @@
+import { writeElementString } from '@iol/domain';
+import { exampleGtin } from '../../../../dev/seed/records';
 import { buildAdministrator, buildClinic, buildProduct } from '../../../../test/support/clinic';
+import { reportedImplant } from '../../../../test/support/implants';
+import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
 import { addMember, stockMany } from '../../../../test/support/shelf';
 
@@ -6,16 +10,13 @@ const server = serverForFile();
 let admin, clinic;
 beforeEach(async () => ([admin, clinic] = [await buildAdministrator(server), await buildClinic(server)]));
 
-const recall = ({ gtin }, criteria) => admin.call('openRecall', { reference: 'FSCA-7', gtins: [gtin], ...criteria });
+const recall = ({ gtin }, criteria) =>
+  admin.call('openRecall', { reference: crypto.randomUUID(), gtins: [gtin], ...criteria });
 
-async function reportWithoutUnit(label) {
-  const surgery = await clinic.schedule();
-  const who = { clientId: clinic.id, surgeryId: surgery.id, scannedBy: clinic.nurse.id, scannedByName: 'Ana' };
-  const report = { reportReason: 'not_in_stock', reportAbout: 'lens', reportStatus: 'waiting' };
-  const implant = { ...who, ...report, ...label, productId: clinic.lensProduct.id, overrides: [], implantedAt: 'now' };
-  await server.db.insertInto('implant').values(implant).execute();
-  return surgery;
-}
+const codeOf = ({ gtin }, label) => writeElementString({ gtin, expiry: null, ...label });
+const reportWithoutUnit = (label) => reportedImplant(clinic, codeOf(clinic.lensProduct, label));
+const reportInjector = async (code) => reportedImplant(clinic, (await clinic.stock()).serial, { injector: { code } });
+const surgeriesIn = async (opened) => (await clinic.surgeon.call('listRecalledSurgeries', await opened)).items;
 
 test.each(['lens', 'injector'])('staff, and only they, see the surgery that used a recalled %s', async (kind) => {
   const prepared = await clinic.prepareImplant();
@@ -39,8 +40,9 @@ test.each(['lens', 'injector'])('staff, and only they, see the surgery that used
 });
 
 test('a reported implant with no identified unit is traced, unless it was voided', async () => {
-  const { patientRef } = await reportWithoutUnit({ serial: 'x1' });
-  await reportWithoutUnit({ serial: 'X2', status: 'void', endedAt: 'now' });
+  const { patientRef } = (await reportWithoutUnit({ serial: 'x1' })).surgery;
+  const { id, surgery } = await reportWithoutUnit({ serial: 'X2' });
+  await clinic.nurse.call('voidImplant', { id, surgeryId: surgery.id, reason: 'No se usó', lens: 'sealed' });
   await reportWithoutUnit({ serial: 'X3' });
 
   const opened = await recall(clinic.lensProduct, { serials: ['X1', 'X2'], expiryTo: '2030-01-01' });
@@ -48,6 +50,52 @@ test('a reported implant with no identified unit is traced, unless it was voided
   const { items } = await clinic.surgeon.call('listRecalledSurgeries', opened);
   expect(items).toMatchObject([{ patientRef, devices: [{ serial: 'x1', reported: true }] }]);
   expect((await admin.call('getRecall', opened)).clients).toMatchObject([{ tally: { implanted: 1 } }]);
+});
+
+describe('a reported injector that took no unit is traced by its lot', () => {
+  const cartridge = () => codeOf(clinic.injectorProduct, { lot: 'BAD' });
+  const stock = () => clinic.stock(clinic.injectorProduct, { serial: null, lot: 'BAD' });
+  const ways = {
+    'when it was never in stock': () => reportInjector(cartridge()),
+    'when it was scanned as the lens': () => reportedImplant(clinic, cartridge()),
+    'when its code lost a separator': () => reportInjector(`${cartridge()}21S7`),
+    'when only its lot was typed': () => stock().then(() => reportInjector('BAD')),
+    async 'when the books had none of its lot left'() {
+      const { confirmation } = await clinic.prepareImplant();
+      await clinic.nurse.call('confirmImplant', { ...confirmation, injectorItemId: (await stock()).id });
+      return reportInjector(cartridge());
+    },
+  };
+
+  test.each(Object.keys(ways))('%s', async (way) => {
+    const { surgery } = await ways[way]();
+    const devicesIn = async (lot) =>
+      (await surgeriesIn(recall(clinic.injectorProduct, { lots: [lot] }))).find(({ id }) => id === surgery.id)?.devices;
+
+    expect(await devicesIn('GOOD')).toBeUndefined();
+    expect(await devicesIn('BAD')).toMatchObject([{ lot: 'BAD', reported: true }]);
+  });
+
+  test('when its product entered the catalogue later: in the mail, for the supplier and in the register', async () => {
+    const gtin = exampleGtin(7);
+    const { id } = await reportInjector(codeOf({ gtin }, { lot: 'BAD' }));
+
+    const opened = await recall(await buildProduct(server, { kind: 'injector', gtin }), { lots: ['BAD'] });
+
+    await takeMail(server, clinic.manager.email, /Usadas en cirugía: 1/);
+    expect((await admin.call('listRecallUnits', opened)).items).toMatchObject([{ lot: 'BAD', reported: true }]);
+    expect((await clinic.nurse.call('getRegisterEntry', { id })).injector).toMatchObject({ gtin, lot: 'BAD' });
+  });
+
+  test('and counts once after the supplier has named its unit', async () => {
+    const { id } = await reportInjector(clinic.injectorProduct.gtin);
+    await admin.call('settleReport', { id, withNote: false, injectorItemId: (await stock()).id });
+
+    expect(await surgeriesIn(recall(clinic.injectorProduct, { lots: ['GOOD'] }))).toEqual([]);
+    expect(await surgeriesIn(recall(clinic.injectorProduct, { lots: ['BAD'] }))).toMatchObject([
+      { devices: [{ lot: 'BAD', reported: false }] },
+    ]);
+  });
 });
 
 test('a clinic with no module sees its own units and returns them in one step', async () => {

@@ -18,11 +18,19 @@ const lens = sql<RegisteredDevice>`json_build_object(
   'product', ${productOf('implant.productId')}, 'gtin', gtin, 'serial', serial, 'lot', lot, 'expiry', expiry)`;
 
 // Only a void entry's injector, which was never opened, can since have gone to another client.
-const injector = sql<RegisteredDevice | null>`(
+const stockedInjector = sql`(
   select json_build_object(
     'product', product_json(product), 'gtin', product.gtin, 'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry)
   from stock_item unit join product on product.id = unit.product_id
   where unit.id = implant.injector_item_id and unit.client_id = implant.client_id)`;
+
+const reportedInjector = sql`(
+  select json_build_object(
+    'product', product_json(product), 'gtin', label.gtin, 'serial', label.serial, 'lot', label.lot, 'expiry', label.expiry)
+  from reported_label label join product on product.gtin = label.gtin and product.kind = 'injector'
+  where implant_id = implant.id and not is_guess order by scanned_as desc limit 1)`;
+
+const injector = sql<RegisteredDevice | null>`coalesce(${stockedInjector}, ${reportedInjector})`;
 
 const deliveryNote = sql<RegisterEntry['deliveryNote']>`(
   select json_build_object('id', note.id, 'number', number) from delivery_note note where implant_id = implant.id)`;

@@ -47,6 +47,23 @@ test('an unknown product keeps its label, while free text and unreadable codes s
   expect(JSON.stringify(reports)).not.toContain('ANARUIZ');
 });
 
+test.each(['1034567', '2134567', '40345675'])(
+  "the patient's number %s stays in the clinic, though it reads as part of a label",
+  async (code) => {
+    await reportedImplant(clinic, code);
+
+    expect(await waiting()).toMatchObject([{ lens: { gtin: null, serial: null, lot: null } }]);
+  },
+);
+
+test('a lens whose code lost its separator is registered with its own lot', async () => {
+  const lens = await clinic.stock(undefined, { lot: 'L4', expiry: plusDays(clinic.today(), -1) });
+
+  await reportedImplant(clinic, writeElementString(lens).replace('\u001d', ''));
+
+  expect(await waiting()).toMatchObject([{ lens: { serial: lens.serial, lot: 'L4' } }]);
+});
+
 test('a lens implanted elsewhere stays there, and cannot get a second note until that implant is voided', async () => {
   const { lens, implant } = await confirmedImplant(clinic);
   const { id } = await reportedImplant(clinic, lens.serial);
@@ -157,7 +174,7 @@ test.each([[['LABEL']], [['BOOKS']], [['LABEL', 'BOOKS']]])(
     const lens = await clinic.stock(undefined, { lot: 'BOOKS' });
     const { surgery } = await reportedImplant(clinic, writeElementString({ ...lens, lot: 'LABEL' }));
 
-    const recall = await supplier.call('openRecall', { reference: 'FSCA-9', gtins: [lens.gtin], lots });
+    const recall = await supplier.call('openRecall', { reference: lens.serial, gtins: [lens.gtin], lots });
 
     expect((await clinic.nurse.call('listRecalledSurgeries', recall)).items).toMatchObject([
       { id: surgery.id, devices: [{ serial: lens.serial }] },

@@ -1,12 +1,13 @@
-import { findFailedCheck, type ProductKind, type Scanned, type Unit } from '@iol/domain';
+import { findFailedCheck, possibleLabels, type ProductKind, type Scanned, type Unit } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { identifyAsGiven, keepTypedReason, lockToExplant, recordImplant, restockLens } from '../implants';
-import { changeSurgery, heldUnitIds, lockSurgery } from '../surgeries';
+import { finishSurgery, heldUnitIds, lockSurgery } from '../surgeries';
+import { keepScans } from './keep-scans';
 import { mailReport } from './mail-report';
 import { markReported, wasNeverImplanted } from './mark-reported';
-import { isOnSurgery, readReportedLens, storable } from './reported-lens';
+import { isOnSurgery, readReportedLens } from './reported-lens';
 
 const asLocked = (scanned: Scanned, locked: Map<string, Unit>): Scanned => ({
   ...scanned,
@@ -35,7 +36,11 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   );
   const scans = { lens: asLocked(seenLens, locked), injector: seenInjector ? asLocked(seenInjector, locked) : null };
 
-  const copy = await readReportedLens(scope, input.lens.code, scans.lens.item);
+  const labels = {
+    lens: possibleLabels(input.lens.code, seenLens, scope.today),
+    injector: input.injector && seenInjector ? possibleLabels(input.injector.code, seenInjector, scope.today) : [],
+  };
+  const copy = await readReportedLens(scope, input.lens.code, labels.lens);
   if (await isOnSurgery(scope, input, copy)) return refuse('already_on_surgery');
   const theatre = { today: scope.today, surgery, anotherLens: input.anotherLens };
   const failed = findFailedCheck({ ...scans, overrides: overrideReason ? input.overrides : [] }, theatre);
@@ -50,7 +55,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
     [...locked.values()].filter((unit) => !used.includes(unit)),
     surgeryId,
   );
-  await changeSurgery(scope, surgeryId, { status: 'done' });
+  await finishSurgery(scope, surgery);
 
   const implantId = await recordImplant(scope, {
     surgery,
@@ -61,15 +66,11 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
     replaced: replaced?.value,
     report: { reportReason: failed.reason, reportAbout: failed.about, reportStatus: 'waiting' },
   });
-  const codes = { lensCode: storable(input.lens.code), injectorCode: input.injector && storable(input.injector.code) };
-  await scope.db
-    .insertInto('reportedScan')
-    .values({ ...codes, implantId, clientId: scope.client.id })
-    .execute();
+  await keepScans(scope, implantId, input, labels);
   await keepTypedReason(scope, { implantId, kind: 'report', text: input.reason });
 
   if (lens && (input.restock ?? scope.client.autoRestock))
-    await restockLens(scope, implantId, lens, restockedInjector(lens, injector));
+    await restockLens(scope, surgery, { implantId, lens, injectorProductId: restockedInjector(lens, injector) });
   await mailReport(scope, implantId, failed);
   return accept({ id: implantId });
 }

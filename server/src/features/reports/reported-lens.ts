@@ -1,27 +1,22 @@
-import { glimpse, type Unit } from '@iol/domain';
+import type { ReportedLabel } from '@iol/domain';
 import type { Given } from '../../http/handler';
 import type { ClientScope } from '../../scope';
-import { copyOfLens, type LensCopy } from '../implants';
+import type { LensCopy } from '../implants';
+import { storable } from './keep-scans';
 
-// PostgreSQL cannot store NUL, which a misread code may hold, so its printed symbol stands in.
-export const storable = (code: string): string => code.replaceAll('\0', '␀');
+const unknownLens = { lensItemId: null, productId: null, gtin: null, serial: null, lot: null, expiry: null };
 
-/**
- * What the register keeps of a reported lens. The label wins over the record, which may be what failed the check.
- * Only GS1 fields are copied: the supplier reads them, and free text may name a patient.
- */
-export async function readReportedLens(scope: ClientScope, code: string, item: Unit | null): Promise<LensCopy> {
-  const { gtin = null, serial = null, lot = null, expiry = null } = glimpse(code, [], scope.today);
-  if (item?.product.kind === 'lens')
-    return { ...copyOfLens(item), lot: lot ?? item.lot, expiry: expiry ?? item.expiry };
+/** What the register keeps of a reported lens, and the supplier reads. */
+export async function readReportedLens({ db }: ClientScope, code: string, [label]: ReportedLabel[]): Promise<LensCopy> {
+  // Of a guess, only a GTIN that the code itself holds is certain.
+  if (!label || (label.isGuess && !code.includes(label.gtin))) return unknownLens;
+  const { gtin } = label;
+  const { serial, lot, expiry } = label.isGuess ? unknownLens : label;
 
-  const product = await scope.db
-    .selectFrom('product')
-    .select(['id', 'kind'])
-    .where('gtin', '=', gtin)
-    .executeTakeFirst();
-  if (product?.kind === 'injector')
-    return { lensItemId: null, productId: null, gtin: null, serial: null, lot: null, expiry: null };
+  const product = await db.selectFrom('product').select(['id', 'kind']).where('gtin', '=', gtin).executeTakeFirst();
+  // One patient's number in ten has the check digit of a GTIN.
+  const mayBeNoLabel = !product && !serial && !lot && !expiry;
+  if (mayBeNoLabel || product?.kind === 'injector') return unknownLens;
   return { lensItemId: null, productId: product?.id ?? null, gtin, serial, lot, expiry };
 }
 

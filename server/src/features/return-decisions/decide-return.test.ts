@@ -1,6 +1,6 @@
 import { plusDays } from '@iol/domain';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
-import { moveInLedger } from '../../../../test/support/losses';
+import { reportedImplant } from '../../../../test/support/implants';
 import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
 import { stockMany } from '../../../../test/support/shelf';
@@ -100,7 +100,7 @@ test('of a simultaneous acceptance, rejection and withdrawal, one succeeds', asy
 
 test('a unit reported as implanted leaves its return, and the rest can be decided', async () => {
   const { id, units } = await sendBack({ reason: 'not_needed' }, { reason: 'not_needed' });
-  await moveInLedger(server, units[0], 'reported', 'implanted');
+  await reportedImplant(clinic, units[0].serial);
 
   await admin.call('decideReturn', { id, outcome: 'accepted' });
 

@@ -19,4 +19,4 @@ export const shippingHandlers = {
 export { closeLines, isTravelling, lockLines, type LockedLine } from './close-lines';
 export { enterStock } from './entry/enter-stock';
 export { getShipment, listShipments };
-export { isOpenOrder, owedOf } from './order-progress';
+export { bringsLens, isOpenOrder, owedOf, settleOrders } from './order-progress';

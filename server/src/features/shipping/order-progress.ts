@@ -1,6 +1,6 @@
 import type { OrderToShip } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { anyOf } from '../../db/fragments';
+import { anyOf, isRecalled } from '../../db/fragments';
 import type { Scope } from '../../scope';
 
 // A unit that arrived damaged, or never did, is owed again.
@@ -17,6 +17,11 @@ export function owedOf(product: 'productId' | 'injectorProductId'): RawBuilder<n
 }
 
 export const owesUnits = sql<boolean>`(${owedOf('productId')} + ${owedOf('injectorProductId')} > 0)`;
+
+/** An order also stays open for its injector alone, or for a lens that was recalled on its way. */
+export const bringsLens = sql<boolean>`(${owedOf('productId')} > 0 or exists (
+  select ${servingLines} and line.outcome = 'in_transit' and line.product_id = lens_order.product_id
+    and not ${isRecalled('line')}))`;
 
 /** Orders are locked after units, and read apart from the lock so that a shipment made meanwhile is seen. */
 export async function lockOrders({ db }: Scope, which: RawBuilder<boolean>): Promise<void> {

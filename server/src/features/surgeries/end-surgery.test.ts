@@ -1,5 +1,6 @@
-import { buildClinic } from '../../../../test/support/clinic';
+import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
 import { serverForFile } from '../../../../test/support/server';
+import { newBox, ship } from '../../../../test/support/shipments';
 
 const server = serverForFile();
 
@@ -14,7 +15,7 @@ test.each([
   const backup = { surgeryId: id, productId: clinic.lensProduct.id, planRole: 'backup' };
   await clinic.nurse.call('takeFromShelf', backup);
   const shipped = await clinic.nurse.call('requestLens', backup);
-  await server.db.updateTable('lensOrder').set({ status: 'shipped' }).where('id', '=', shipped.id).execute();
+  await ship(await buildAdministrator(server), clinic, [newBox(clinic)], { orderId: shipped.id });
 
   await clinic.nurse.call(command, await read());
 

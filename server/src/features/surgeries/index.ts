@@ -15,6 +15,7 @@ export const surgeryHandlers = {
   updateSurgery,
 };
 export { changeSurgery, heldUnitIds, lockOpenSurgery, lockSurgery } from './change-surgery';
+export { finishSurgery, reopenIfEmpty } from './follow-implants';
 export { findSurgery, findSurgeryToCheck } from './read-surgeries';
 export { listSurgeons, listSurgeries };
 export { giveUpLenses, releaseUnits } from './give-up-lenses';

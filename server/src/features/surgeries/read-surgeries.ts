@@ -3,7 +3,6 @@ import {
   dayIn,
   instantAt,
   openOrderStatuses,
-  ordersOfLines,
   plusDays,
   readinessOf,
   type PlannedLens,
@@ -16,9 +15,10 @@ import { isRecalled, productOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type ClientScope } from '../../scope';
+import { bringsLens } from '../shipping';
 
 type SurgeryRow = SurgeryHeading & Pick<Surgery, 'status' | 'version' | 'planConfirmed'>;
-type FullRow = Omit<Surgery, 'plan' | 'readiness'> & { plan: Omit<PlanLine, 'onOrder'>[] };
+type FullRow = Omit<Surgery, 'readiness'>;
 type SurgeryQuery<Row> = SelectQueryBuilder<DB, 'surgery' | 'surgeryPatient', Row>;
 type Key = Record<'clientId' | 'id', string>;
 
@@ -26,9 +26,10 @@ const plannedLenses = sql<PlannedLens[]>`(
   select coalesce(json_agg(json_build_object('role', line.role, 'product', ${productOf('line.productId')})), '[]')
   from plan_line line where line.surgery_id = surgery.id)`;
 
-const planWithUnits = sql<Omit<PlanLine, 'onOrder'>[]>`(
+const planWithUnits = sql<PlanLine[]>`(
   select coalesce(json_agg(json_build_object(
     'id', line.id, 'role', line.role, 'product', ${productOf('line.productId')},
+    'onOrder', exists (select from lens_order where plan_line_id = line.id and ${bringsLens}),
     'heldUnit', (
       select json_build_object('id', unit.id, 'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry,
         'recalled', ${isRecalled('unit')}, 'warehouseName', warehouse.name)
@@ -63,8 +64,7 @@ function selectInFull(db: Db, clientId: string): SurgeryQuery<FullRow> {
 }
 
 function withReadiness(row: FullRow, timeZone: string): Surgery {
-  const plan = row.plan.map((line) => ({ ...line, onOrder: ordersOfLines(row.openOrders, [line]).length > 0 }));
-  return { ...row, plan, readiness: readinessOf(plan, dayIn(row.startsAt, timeZone)) };
+  return { ...row, readiness: readinessOf(row.plan, dayIn(row.startsAt, timeZone)) };
 }
 
 const readInFull = compiledOnce((db, { clientId, id }: Key) => selectInFull(db, clientId).where('id', '=', id));
