@@ -39,6 +39,7 @@ create table recall (
   amended_at timestamptz,
   lifted_at timestamptz
 ) with (toast_tuple_target = 8160); -- So that the ids of a whole model stay in the row.
+create unique index one_recall_a_reference on recall (upper(reference));
 grant select on recall to iol_member;
 grant select, insert, update on recall to iol_supplier;
 

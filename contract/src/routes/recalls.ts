@@ -14,7 +14,7 @@ const codes = z.array(text(60)).max(MAX_CODES).nullish().describe('In any case. 
 
 export const recallInput = z
   .object({
-    reference: text(100),
+    reference: text(100).describe('Unique, in any case. Opening the same recall again answers with its id'),
     instruction: optionalText(2000).nullish().describe('What clinics should do. It goes in their mail'),
     gtins: z.array(gtin).max(MAX_CODES).describe('Empty means the whole catalogue, and needs lots or serials'),
     lots: codes,
@@ -64,13 +64,13 @@ export const recalledDeviceShape = deviceShape.extend({
   expiry: day.nullable(),
   status: z.enum(unitStatuses),
   lotUnknown: z.boolean().describe('The recall is by lot, and covers it until its lot is filled in'),
-  reported: z.boolean().describe('A reported implant with no identified unit'),
+  reported: z.boolean().describe('A box of a reported implant, known by its label alone'),
 });
 export type RecalledDevice = z.infer<typeof recalledDeviceShape>;
 
 export const recalledUnitShape = recalledDeviceShape.extend({
   ...ofClient,
-  id: z.guid().describe("The unit's, or the implant's when `reported`"),
+  id: z.guid().describe("The unit's, unless `reported`"),
   warehouseName: z.string().nullable(),
   qty: z.int().describe('Units with no serial that are alike are counted together'),
 });
@@ -163,6 +163,16 @@ export const recallRefusals = defineRefusals({
     status: 422,
     es: 'Hay GTIN que no están en el catálogo',
     pt: 'Há GTIN que não estão no catálogo',
+  },
+  recall_reference_taken: {
+    status: 409,
+    es: 'Ya hay una retirada con esta referencia y otros datos. Modifíquela, o use otra referencia.',
+    pt: 'Já há uma recolha com esta referência e outros dados. Altere-a, ou use outra referência.',
+  },
+  recall_reference_lifted: {
+    status: 409,
+    es: 'La retirada con esta referencia ya se ha levantado. Para abrirla de nuevo, use otra referencia.',
+    pt: 'A recolha com esta referência já foi levantada. Para a abrir de novo, use outra referência.',
   },
   recall_lifted: { status: 409, es: 'Esta retirada ya se ha levantado', pt: 'Esta recolha já foi levantada' },
 });

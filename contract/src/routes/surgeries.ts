@@ -52,7 +52,7 @@ const surgery = surgeryHeadingShape.extend({
   plan: z.array(planLine),
   planConfirmed: z.boolean(),
   readiness: z.enum(readinesses),
-  openOrders: z.array(surgeryOrder).describe('Its orders whose lens is still to come'),
+  openOrders: z.array(surgeryOrder).describe('Its orders with something still to come'),
   hasImplant: z.boolean(),
 });
 export type Surgery = z.infer<typeof surgery>;

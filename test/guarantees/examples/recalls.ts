@@ -1,7 +1,7 @@
 async function criteria(clinic) {
   await clinic.nurse.call('confirmImplant', (await clinic.prepareImplant()).confirmation);
   await clinic.stock();
-  return { reference: 'FSCA-1', gtins: [clinic.lensProduct.gtin] };
+  return { reference: `FSCA-${clinic.code}`, gtins: [clinic.lensProduct.gtin] };
 }
 const opened = async (clinic, { administrator }) => administrator.call('openRecall', await criteria(clinic));
 

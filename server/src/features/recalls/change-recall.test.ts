@@ -12,14 +12,14 @@ const server = serverForFile();
 let admin, clinic;
 beforeEach(async () => ([admin, clinic] = [await buildAdministrator(server), await buildClinic(server)]));
 
-const ofLens = (criteria) => ({ reference: 'FSCA-7', gtins: [clinic.lensProduct.gtin], ...criteria });
+const ofLens = (criteria) => ({ reference: `${clinic.code} FSCA-7`, gtins: [clinic.lensProduct.gtin], ...criteria });
 const recall = (criteria) => admin.call('openRecall', ofLens(criteria));
 const scan = (...units) =>
   Promise.all(
     units.map(async (unit) => (await clinic.nurse.call('checkScan', { code: writeElementString(unit) })).reason),
   );
 const mailsTo = ({ manager }) =>
-  server.inbox.mails.filter(({ to, subject }) => to === manager.email && /FSCA/.test(subject));
+  server.inbox.mails.filter(({ to, subject }) => to === manager.email && /FSCA/i.test(subject));
 
 test('a unit must meet every criterion, in any case, and an unknown lot clears nothing', async () => {
   const expiry = plusDays(clinic.today(), 300);
@@ -109,6 +109,32 @@ test('clinics with a unit implanted or on its way are mailed, with no patient da
   expect(text).not.toContain(surgery.patientRef);
   await takeMail(server, awaiting.nurse.email, /En camino: 1/);
   expect(mailsTo(untouched)).toEqual([]);
+});
+
+test('a recall that is posted again, even at once, is the same recall and mails nobody twice', async () => {
+  await clinic.stock(undefined, { lot: 'AB1' });
+  const bodies = [{ lots: ['AB1', 'AB2'] }, { lots: ['ab2', 'AB1'], reference: ofLens().reference.toLowerCase() }];
+
+  const [first, second] = await Promise.all(bodies.map(recall));
+
+  expect(second).toEqual(first);
+  await admin.call('liftRecall', first);
+  await takeMail(server, clinic.manager.email, /levantada/);
+  await takeMail(server, clinic.manager.email, /Aviso de seguridad/);
+  expect(mailsTo(clinic)).toEqual([]);
+  expect(await admin.refusal('openRecall', ofLens(bodies[0]))).toBe('recall_reference_lifted');
+});
+
+test('a reference that is taken opens no other recall and renames none, but can be previewed', async () => {
+  const unit = await clinic.stock(undefined, { lot: 'AB2' });
+  await recall({ lots: ['AB1'] });
+  const other = await recall({ reference: `${clinic.code} FSCA-8`, lots: ['AB3'] });
+  const wider = ofLens({ lots: ['AB1', 'AB2'] });
+
+  expect(await admin.refusal('openRecall', wider)).toBe('recall_reference_taken');
+  expect(await admin.refusal('amendRecall', { ...wider, ...other })).toBe('recall_reference_taken');
+  expect((await admin.call('previewRecall', wider)).clients).toHaveLength(1);
+  expect(await scan(unit)).toEqual([null]);
 });
 
 test('an amendment mails only the clinics for which something changes', async () => {
