@@ -179,9 +179,25 @@ describe('text files', () => {
     );
   });
 
-  test('an accent far down a long file is read', async () => {
-    const file = iconv.encode(csvOf([...Array(3000).fill('x'.repeat(100)), 'Quirófano']), 'windows-1252');
+  test.each(['windows-1252', 'utf8', 'utf16le'])('an accent far down a long file is read in %s', async (encoding) => {
+    const file = iconv.encode(csvOf([...Array(3000).fill('x'.repeat(100)), 'Quirófano']), encoding);
     expect((await valuesIn(file)).at(-1)).toBe('Quirófano');
+  });
+
+  test.each(['windows-1252', 'utf8'])(
+    'a lone accent is read in %s, wherever a sample would cut it',
+    async (encoding) => {
+      for (const place of [2047, 2048, 4095, 4096]) {
+        const cell = `${'x'.repeat(place - csvOf(['']).length)}ó${'x'.repeat(40_000)}`;
+        expect(await valuesIn(iconv.encode(csvOf([cell]), encoding))).toEqual([cell]);
+      }
+    },
+  );
+
+  test('a file that changes its encoding far down is refused at that row', async () => {
+    const start = Buffer.from(csvOf(Array(3000).fill('Almacén de quirófano')));
+    const { errors } = await read(Buffer.concat([start, iconv.encode('\r\na;b;Coruña', 'windows-1252')]));
+    expect(errors).toMatchObject([{ row: 3002, message: expect.stringContaining('letras dañadas') }]);
   });
 
   test("a report's units, repeated headings, totals and padding are passed over", async () => {
@@ -250,6 +266,22 @@ describe('workbooks', () => {
   test('the table may be on any one sheet', async () => {
     expect(await valuesIn(workbookOf([['Instrucciones']], tableOf(['c']), [['Notas']]))).toEqual(['c']);
     expect(await messagesOf(workbookOf(tableOf(['c']), tableOf(['d'])))).toContain('Varias hojas');
+  });
+
+  test.each([
+    [200_001, 'más de 200.000 filas'],
+    [200_000, 'No es una fecha'],
+  ])('a sheet of %i rows is judged at its first: %s', async (count, cause) => {
+    const rows = [
+      `<x:row>${inline('Título')}</x:row><x:row>${HEADINGS.map(inline).join('')}</x:row>`,
+      '<x:row><x:c r="C"><x:v>1</x:v></x:c></x:row>'.repeat(count),
+      '<x:row><x:c s="1"/><x:c t="str"><x:f>A1</x:f><x:v></x:v></x:c></x:row><x:row/>'.repeat(5),
+    ];
+    const sheet = `<x:worksheet><x:sheetData>${rows.join('')}</x:sheetData></x:worksheet>`;
+
+    const { errors } = await read(handMadeWorkbook('', { parts: { 'xl/worksheets/a.xml': sheet } }), readDay);
+
+    expect(errors[0].message).toContain(cause);
   });
 
   test('one that would unpack too large is refused, whatever size it declares', async () => {

@@ -57,7 +57,7 @@ export async function walkTable(file: Buffer, { kind, findings, onRecord, onProg
 
     if (!headerInUse) checkHeader((headerInUse = header));
     if (headerInUse !== header) throw new Unreadable(fileFaults.severalSheets);
-    if (++records > MAX_IMPORT_ROWS) throw new Unreadable(fileFaults.tooManyRows);
+    if (++records + (row.rowsBelow ?? 0) > MAX_IMPORT_ROWS) throw new Unreadable(fileFaults.tooManyRows);
     onRecord?.(row, header.headings);
   }
 

@@ -24,6 +24,12 @@ interface XmlListener {
 /** Reads nothing without a path. */
 export type ReadPart = (path: string | undefined, listener: XmlListener) => Promise<void>;
 
+interface WorkbookParts {
+  readPart: ReadPart;
+  /** Of a sheet that is still to be read. It parses nothing, and so is many times quicker than reading them. */
+  countFilledRows(path: string | undefined): Promise<number>;
+}
+
 function damaged(): never {
   throw new Unreadable(fileFaults.notATable);
 }
@@ -70,8 +76,23 @@ async function parseXml(chunks: AsyncIterable<string>, { open, close }: XmlListe
   parser.end();
 }
 
+const ROW_END = /<\/(?:\w+:)?row>/;
+const VALUE_END = /[^>]<\/(?:\w+:)?[vt]>/;
+
+async function countRowsWithValues(chunks: AsyncIterable<string>): Promise<number> {
+  let count = 0;
+  let unfinished = '';
+  for await (const chunk of chunks) {
+    const rows = (unfinished + chunk).split(ROW_END);
+    // Empty rows close themselves, so what is unfinished could grow without end.
+    unfinished = rows.pop()?.slice(-chunk.length) ?? '';
+    count += rows.filter((row) => VALUE_END.test(row)).length;
+  }
+  return count;
+}
+
 /** The declared sizes can be trusted, because yauzl stops a part that outgrows its own. */
-export async function openWorkbook(file: Buffer, { onProgress }: TableListener): Promise<ReadPart> {
+export async function openWorkbook(file: Buffer, { onProgress }: TableListener): Promise<WorkbookParts> {
   const zip = await yauzl.fromBufferPromise(file).catch(damaged);
   if (zip.entryCount > MAX_PARTS) tooLarge();
 
@@ -84,23 +105,27 @@ export async function openWorkbook(file: Buffer, { onProgress }: TableListener):
     parts.set(`/${part.fileName.toLowerCase()}`, part);
   }
 
-  async function* unpack(part: yauzl.Entry): AsyncGenerator<string> {
+  async function* unpack(path: string, onChunk?: (bytes: number) => Promise<void>): AsyncGenerator<string> {
+    const part = parts.get(path.toLowerCase()) ?? damaged();
     const stream = await zip.openReadStreamPromise(part).catch(damaged);
     const decoder = new TextDecoder();
     let checksum = 0;
     for await (const chunk of orDamaged<Buffer>(stream)) {
       checksum = crc32(chunk, checksum);
       yield decoder.decode(chunk, { stream: true });
-      await Promise.all([onProgress((done += chunk.length) / total), setImmediate()]);
+      await Promise.all([onChunk?.(chunk.length), setImmediate()]);
     }
     if (checksum !== part.crc32) damaged();
   }
 
-  return async (path, listener) => {
-    if (!path) return;
-    const part = parts.get(path.toLowerCase()) ?? damaged();
-    // Each is read once, however often the workbook names it.
-    parts.delete(path.toLowerCase());
-    await parseXml(unpack(part), listener);
+  return {
+    async readPart(path, listener) {
+      if (!path) return;
+      const chunks = unpack(path, (bytes) => onProgress((done += bytes) / total));
+      await parseXml(chunks, listener);
+      // Each is read once, however often the workbook names it.
+      parts.delete(path.toLowerCase());
+    },
+    countFilledRows: async (path) => (path ? countRowsWithValues(unpack(path)) : 0),
   };
 }

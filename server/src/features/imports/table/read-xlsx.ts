@@ -61,10 +61,11 @@ const columnOf = (address: string): number =>
 
 /** Spreadsheet libraries load a sheet whole or hide its percent formats, so this reads the XML as it unpacks. */
 export async function readXlsx(file: Buffer, listener: TableListener): Promise<void> {
-  const readPart = await openWorkbook(file, listener);
+  const { readPart, countFilledRows } = await openWorkbook(file, listener);
   const workbook = await readWorkbook(readPart);
 
   for (const [sheet, path] of workbook.visibleSheets.entries()) {
+    let rowsBelow = await countFilledRows(path);
     let number = 0;
     let column = -1;
     let cells: Cell[] = [];
@@ -81,8 +82,11 @@ export async function readXlsx(file: Buffer, listener: TableListener): Promise<v
         else if (name === 'v' && (text || cell.t === 'str')) stored = text;
         else if (isShownText(name, parent)) stored += text;
         else if (name === 'c' && stored && column < MAX_COLUMNS) cells[column] = toCell(cell, stored, workbook);
-        else if (name === 'row')
-          listener.onRow({ sheet, number, cells: Array.from(cells, (each) => each ?? ''), mayBeShifted: false });
+        else if (name === 'row') {
+          if (cells.length > 0) rowsBelow--;
+          const withBlanks = Array.from(cells, (each) => each ?? '');
+          listener.onRow({ sheet, number, cells: withBlanks, mayBeShifted: false, rowsBelow });
+        }
       },
     });
   }

@@ -8,6 +8,8 @@ export interface TableRow {
   cells: Cell[];
   /** In a text file, a stray separator moves the later cells to the right. */
   mayBeShifted: boolean;
+  /** In a workbook, its sheet has at least this many more rows that are not empty. */
+  rowsBelow?: number;
 }
 
 export interface TableListener {

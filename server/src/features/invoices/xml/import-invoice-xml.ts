@@ -1,5 +1,5 @@
 import { fieldErrorsIn, issuedInvoiceShape } from '@iol/contract';
-import type { IssuedInvoice } from '@iol/domain';
+import { MAX_IMPORT_ERRORS, type IssuedInvoice } from '@iol/domain';
 import { anyOf } from '../../../db/fragments';
 import type { Scope } from '../../../scope';
 import { savePdfs } from '../original-pdf';
@@ -9,8 +9,6 @@ import type { InvoiceDraft, InvoiceFile } from './invoice-draft';
 import { XmlRefusal } from './parse-xml';
 import { readInvoiceXml } from './read-invoice-xml';
 import { strings } from './strings';
-
-const MAX_ERRORS = 100;
 
 interface XmlOptions {
   /** The client's code. Without it, the buyer's tax id finds the client. */
@@ -28,7 +26,7 @@ interface XmlError {
 
 type XmlImport = { ok: true; invoices: StoredInvoice[] } | { ok: false; errors: XmlError[] };
 
-const refused = (errors: XmlError[]): XmlImport => ({ ok: false, errors: errors.slice(0, MAX_ERRORS) });
+const refused = (errors: XmlError[]): XmlImport => ({ ok: false, errors: errors.slice(0, MAX_IMPORT_ERRORS) });
 
 /** The same file again must not undo a PDF attached since. */
 async function withPdfs(
@@ -81,7 +79,7 @@ async function storeFile(scope: Scope, { buyerTaxId, drafts }: InvoiceFile, opti
 /** Stores every invoice of a Facturae or UBL file, or none. */
 export async function importInvoiceXml(scope: Scope, text: string, options: XmlOptions = {}): Promise<XmlImport> {
   try {
-    return await storeFile(scope, readInvoiceXml(text), options);
+    return await storeFile(scope, await readInvoiceXml(text), options);
   } catch (error) {
     if (!(error instanceof XmlRefusal)) throw error;
     return refused([{ row: error.line, column: '', message: strings[scope.language][error.fault] }]);

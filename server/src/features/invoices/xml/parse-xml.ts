@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import sax, { type Tag } from 'sax';
 import { XmlElement } from './xml-element';
 
@@ -5,7 +6,7 @@ export const MAX_XML_MEGABYTES = 20;
 const MAX_NODES = 750_000;
 const MAX_DEPTH = 50;
 const MAX_TAG_LENGTH = 8192;
-// The parser checks the size of its own buffers only between writes.
+// The parser checks the size of its own buffers only between writes, when other requests also get their turn.
 const CHUNK = 65_536;
 
 export class XmlRefusal extends Error {
@@ -20,7 +21,7 @@ export class XmlRefusal extends Error {
 }
 
 /** The document, whose one child is the root. Throws an `XmlRefusal` at the first fault, before memory runs away. */
-export function parseXml(text: string): XmlElement {
+export async function parseXml(text: string): Promise<XmlElement> {
   const options = { position: true, strictEntities: true };
   const parser = sax.parser(true, options);
   const document = new XmlElement('');
@@ -55,7 +56,10 @@ export function parseXml(text: string): XmlElement {
   };
 
   if (text.length > MAX_XML_MEGABYTES * 2 ** 20) stop('too_large');
-  for (let start = 0; start < text.length; start += CHUNK) parser.write(text.slice(start, start + CHUNK));
+  for (let start = 0; start < text.length; start += CHUNK) {
+    parser.write(text.slice(start, start + CHUNK));
+    await setImmediate();
+  }
   parser.close();
   return document;
 }

@@ -13,8 +13,8 @@ const countParts = ({ name, children }: XmlElement): number =>
   children.reduce((count, child) => count + countParts(child), Number(PART.test(name)));
 
 /** Throws an `XmlRefusal`. A signature, inside the invoice or around it, is passed over: the sender is already known. */
-export function readInvoiceXml(text: string): InvoiceFile {
-  const document = parseXml(text);
+export async function readInvoiceXml(text: string): Promise<InvoiceFile> {
+  const document = await parseXml(text);
   if (countParts(document) > MAX_PARTS) throw new XmlRefusal('too_complex');
 
   const [facturae] = document.all('Facturae', 'Signature/Object/Facturae');
