@@ -1,4 +1,5 @@
 import { listCatalogue } from './list-catalogue';
 
 export const catalogueHandlers = { listCatalogue };
-export { findProduct } from './find-product';
+export { findProduct, productColumns } from './find-product';
+export { packagingsOf } from './packagings';

@@ -1,5 +1,5 @@
 import { plusDays } from '@iol/domain';
-import { buildClinic } from '../../../../test/support/clinic';
+import { buildClinic, buildProduct } from '../../../../test/support/clinic';
 import { serverForFile } from '../../../../test/support/server';
 
 const server = serverForFile();
@@ -32,4 +32,19 @@ test('of two surgeries that want the last lens, one gets it', async () => {
   );
 
   expect(refusals.sort()).toEqual(['none_on_shelf', undefined]);
+});
+
+test('a box in a retired packaging is offered and reserved as the same lens, and a toric one is not', async () => {
+  const clinic = await buildClinic(server);
+  const { id: productId, model } = clinic.lensProduct;
+  const retired = (fields) => buildProduct(server, { model, retiredAt: 'now', ...fields });
+  const oldBox = await clinic.stock(await retired());
+  await clinic.stock(await retired({ cylinder: '1.50' }), { expiry: plusDays(clinic.today(), 5) });
+  const { id } = await clinic.schedule();
+
+  const { items } = await clinic.nurse.call('listCatalogue');
+  await clinic.nurse.call('takeFromShelf', { surgeryId: id, productId });
+
+  expect(items.filter(({ available }) => available > 0)).toMatchObject([{ id: productId, available: 1 }]);
+  expect((await clinic.nurse.call('getSurgery', { id })).plan).toMatchObject([{ heldUnit: { id: oldBox.id } }]);
 });

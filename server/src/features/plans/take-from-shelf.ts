@@ -1,8 +1,9 @@
 import { laterOf } from '@iol/domain';
+import { sql } from 'kysely';
 import type { Answer, Given } from '../../http/handler';
-import { isAvailable, moveUnits, selectUnits } from '../../ledger';
+import { holdUnits, isAvailable, selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { findProduct } from '../catalogue';
+import { findProduct, packagingsOf } from '../catalogue';
 import { addToPlan } from './add-to-plan';
 
 export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromShelf'>): Answer<'takeFromShelf'> {
@@ -14,7 +15,7 @@ export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromSh
   const { planLineId, surgeryDay } = planned.value;
 
   const unit = await selectUnits(scope)
-    .where('unit.productId', '=', product.id)
+    .where('unit.productId', '=', sql<string>`any(array(select id from ${packagingsOf(product.id)}))`)
     .where(isAvailable(laterOf(surgeryDay, scope.today)))
     .orderBy('unit.expiry')
     .limit(1)
@@ -23,10 +24,6 @@ export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromSh
     .executeTakeFirst();
   if (!unit) return refuse('none_on_shelf');
 
-  await moveUnits(scope, [unit], {
-    event: 'reserved',
-    to: 'reserved',
-    hold: { surgeryId: input.surgeryId, planLineId },
-  });
+  await holdUnits(scope, [{ id: unit.id, surgeryId: input.surgeryId, planLineId }]);
   return accept({ id: planLineId });
 }
