@@ -5,7 +5,7 @@ import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
 
 const invoiceWhere = (noteLine: RawBuilder<unknown>): RawBuilder<string | null> => sql`(
-  select invoice.number from billed_unit billed
+  select invoice.issuer_number from billed_unit billed
     join invoice on invoice.id = billed.invoice_id
     join delivery_note_line line on line.id = billed.note_line_id
   where billed.stock_item_id = loss.stock_item_id and ${noteLine})`;

@@ -24,7 +24,7 @@ function readNotes({ db }: Scope, unitId: string): Promise<TracedNote[]> {
     .innerJoin('deliveryNote as note', 'note.id', 'line.deliveryNoteId')
     .leftJoin('billedUnit', 'billedUnit.noteLineId', 'line.id')
     .leftJoin('invoice', 'invoice.id', 'billedUnit.invoiceId')
-    .select(['note.id', 'note.number', 'note.voidedAt', 'invoice.number as invoiceNumber'])
+    .select(['note.id', 'note.number', 'note.voidedAt', 'invoice.issuerNumber as invoiceNumber'])
     .where('line.stockItemId', '=', unitId)
     .orderBy('note.createdAt', 'desc')
     .execute();
