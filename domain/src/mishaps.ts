@@ -2,7 +2,7 @@ import { checkAgainstPlan, type SurgeryToCheck } from './implants/check-implant'
 import type { OverridableReason } from './implants/verdict';
 import { translations } from './language';
 import type { Product } from './product';
-import { isSameEye, type Eye } from './surgery';
+import { isSameEye, type OperatedEye } from './surgery';
 
 export const implantStatuses = ['live', 'void', 'explanted'] as const;
 export type ImplantStatus = (typeof implantStatuses)[number];
@@ -22,14 +22,6 @@ export const packStates = ['sealed', 'opened'] as const;
 
 /** Where a lens is, once the one booked in its place turns out not to have been implanted. */
 export const replacedLensStates = ['in_the_eye', 'explanted'] as const;
-
-interface OperatedEye {
-  patientRef: string;
-  eye: Eye;
-}
-
-export const isOtherEye = (one: OperatedEye, other: OperatedEye): boolean =>
-  one.patientRef === other.patientRef && one.eye !== other.eye;
 
 /** What a typed reason must cover for a lens to move to that surgery. An unknown lens cannot be compared. */
 export const overridesToMove = (product: Product | null, to: SurgeryToCheck): OverridableReason[] =>

@@ -18,14 +18,21 @@ export const PATIENT_REF_MAX_LENGTH = 20;
 
 export const mightBeName = (patientRef: string): boolean => /\s\p{L}/u.test(patientRef.trim());
 
-interface OperatedEye {
+export interface OperatedEye {
   patientRef: string;
   eye: Eye;
 }
 
+// Phones capitalise what is typed, and desks do not.
+const isSamePatient = (one: OperatedEye, other: OperatedEye): boolean =>
+  one.patientRef.toUpperCase() === other.patientRef.toUpperCase();
+
 /** A lens is calculated for one eye of one patient, and its plan holds for no other. */
 export const isSameEye = (one: OperatedEye, other: OperatedEye): boolean =>
-  one.patientRef === other.patientRef && one.eye === other.eye;
+  isSamePatient(one, other) && one.eye === other.eye;
+
+export const isOtherEye = (one: OperatedEye, other: OperatedEye): boolean =>
+  isSamePatient(one, other) && one.eye !== other.eye;
 
 /** What the user had in view when choosing a lens. */
 export interface SeenSurgery extends OperatedEye {

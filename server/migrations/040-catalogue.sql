@@ -30,6 +30,7 @@ create table recall (
   reference text not null,
   instruction text,
   product_ids uuid[] not null,
+  of_any_product boolean not null default false, -- It named no GTIN, so each new product joins the list.
   lots text[], -- Null means any, as it does for the serials and the dates.
   few_lots text[] generated always as (upper_if_few(lots)) stored, -- Quicker to read whole than to look up.
   serials text[],

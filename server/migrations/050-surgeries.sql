@@ -35,10 +35,12 @@ create table surgery_patient (
   surgery_id uuid primary key,
   client_id uuid not null,
   patient_ref text not null check (char_length(patient_ref) <= 20),
+  -- Case tells no two patients apart. A column, since row security would not use an index on the expression.
+  patient_key text not null generated always as (upper(patient_ref)) stored,
   notes text not null,
   foreign key (client_id, surgery_id) references surgery (client_id, id)
 );
-create index on surgery_patient (client_id, patient_ref) include (surgery_id);
+create index on surgery_patient (client_id, patient_key) include (surgery_id);
 call patient_table('surgery_patient', 'select, insert, update');
 
 create table plan_line (

@@ -57,7 +57,10 @@ call tenant_table(
 -- A recall by lot must find the patient, also when the supplier fills in the lot after the surgery.
 create function follow_corrected_label() returns trigger language plpgsql as $$
 begin
-  update public.implant set lot = new.lot, expiry = new.expiry where lens_item_id = new.id and status <> 'void';
+  update public.implant
+  set lot = case when new.lot is distinct from old.lot then new.lot else lot end,
+    expiry = case when new.expiry <> old.expiry then new.expiry else expiry end
+  where lens_item_id = new.id and status <> 'void';
   return null;
 end $$;
 create trigger follow_corrected_label after update of lot, expiry on stock_item for each row

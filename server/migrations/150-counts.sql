@@ -32,3 +32,4 @@ create table count_scan (
   foreign key (client_id, count_id) references stock_count (client_id, id)
 );
 call tenant_table('count_scan', 'select, insert, update (code, qty, changed_at)', 'select');
+revoke select on count_scan from iol_supplier; -- A stray code could be a patient's label.

@@ -153,6 +153,11 @@ export const mishapRefusals = defineRefusals({
     es: 'Solo se puede registrar como abierta una unidad en stock o asignada',
     pt: 'Só é possível registar como aberta uma unidade em stock ou atribuída',
   },
+  box_spoiled: {
+    status: 409,
+    es: 'Esta unidad ya constaba como dañada o no apta, y no puede volver al stock',
+    pt: 'Esta unidade já constava como danificada ou imprópria, e não pode voltar ao stock',
+  },
   waste_closed: {
     status: 409,
     es: 'Este registro ya está anulado, o el proveedor ya ha recogido la unidad',

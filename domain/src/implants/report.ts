@@ -4,6 +4,7 @@ import { readLabel } from '../labels/read-label';
 import type { Language } from '../language';
 import { describeProduct, type Product, type ProductKind } from '../product';
 import { registerWords } from '../register';
+import type { Unit } from '../stock/unit';
 import { nameUnit } from '../stock/unit-words';
 import { checkImplant, checkLens, type ImplantToCheck, type Theatre } from './check-implant';
 import type { OverridableReason, Reason } from './verdict';
@@ -37,6 +38,12 @@ export interface ReportedLabel {
   isGuess: boolean;
 }
 
+/** By its serial, or else its lot: a box may bear a serial though its stock was entered by lot. */
+export function isLabelOf(label: Partial<Pick<ReportedLabel, 'serial' | 'lot'>>, unit: Unit): boolean {
+  const key = unit.serial === null ? 'lot' : 'serial';
+  return label[key]?.toUpperCase() === unit[key]?.toUpperCase();
+}
+
 const labelOf = (
   { gtin, serial = null, lot = null, expiry = null }: Partial<ReportedLabel> & { gtin: string },
   isGuess: boolean,
@@ -49,8 +56,7 @@ const labelOf = (
 export function possibleLabels(code: string, { item, candidates }: Identification, today: Day): ReportedLabel[] {
   const { readings } = readLabel(code, today);
   if (item) {
-    const key = item.serial === null ? 'lot' : 'serial';
-    const printed = readings.find((reading) => reading[key]?.toUpperCase() === item[key]?.toUpperCase());
+    const printed = readings.find((reading) => isLabelOf(reading, item));
     return [labelOf({ ...item, lot: printed?.lot ?? item.lot, expiry: printed?.expiry ?? item.expiry }, false)];
   }
   const read = readings.flatMap(({ gtin, guessed, ...fields }) => (gtin ? labelOf({ gtin, ...fields }, guessed) : []));

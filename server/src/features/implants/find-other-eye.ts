@@ -15,7 +15,7 @@ export async function findOtherEyeWith(
     .innerJoin('planLine', 'planLine.surgeryId', 'surgery.id')
     .select(['surgery.id', 'startsAt', 'room', 'patientRef', 'eye', productOf('planLine.productId').as('product')])
     .where('surgeryPatient.clientId', '=', client.id)
-    .where('patientRef', '=', patientRef)
+    .where('patientKey', '=', (eb) => eb.fn('upper', [eb.val(patientRef)]))
     .where('eye', '<>', eye)
     .where('status', '<>', 'cancelled')
     .orderBy('startsAt', 'desc')

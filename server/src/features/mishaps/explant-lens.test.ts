@@ -6,10 +6,10 @@ import { serverForFile } from '../../../../test/support/server';
 const server = serverForFile();
 const inDays = (clinic, days) => instantAt(plusDays(clinic.today(), days), '09:00', clinic.timeZone).toISOString();
 
-test('a later surgery on the same eye lists the lens and explants it; no other surgery can', async () => {
+test('a later surgery on the same eye, in any letter case, lists the lens and explants it; no other surgery can', async () => {
   const clinic = await buildClinic(server);
   const { implant, surgery, lens, note } = await confirmedImplant(clinic);
-  const sameEye = { patientRef: surgery.patientRef, startsAt: inDays(clinic, 7) };
+  const sameEye = { patientRef: surgery.patientRef.toLowerCase(), startsAt: inDays(clinic, 7) };
   const explantAt = ({ id }) =>
     clinic.nurse.refusal('explantLens', { id: implant.id, atSurgeryId: id, reason: 'Opacidad' });
 

@@ -21,7 +21,7 @@ function readImplants({ db, client }: ClientScope, at: SurgeryHeading): Promise<
     select implant.id from surgery_patient patient
       join surgery on surgery.id = patient.surgery_id
       join implant on implant.surgery_id = surgery.id
-    where patient.client_id = ${client.id} and patient_ref = ${at.patientRef} and eye = ${at.eye}
+    where patient.client_id = ${client.id} and patient_key = upper(${at.patientRef}) and eye = ${at.eye}
       and starts_at <= ${at.startsAt} and implant.status = 'live'))`;
   return db
     .selectFrom('implant')

@@ -33,7 +33,7 @@ export async function voidImplant(
   const units = await lockUnits(scope, unitIds);
   await giveBackOrder(scope, id, { isLensUsed: lens === 'opened' });
   for (const unit of units) {
-    const isUsable = packs[unit.product.kind] === 'sealed' && !(reportStatus && (await wasSpoiled(scope, unit)));
+    const isUsable = packs[unit.product.kind] === 'sealed' && !(await wasSpoiled(scope, unit));
     if (isUsable) await moveUnits(scope, [unit], { event: 'voided', to: 'in_stock' });
     else await wasteVoided(scope, locked.value, unit);
   }

@@ -4,12 +4,11 @@ import type { ClientScope } from '../../scope';
 /** A report takes a unit in any state, and voiding it must not make a damaged or opened box usable. */
 export async function wasSpoiled({ db }: ClientScope, { id }: Unit): Promise<boolean> {
   const { fromStatus, saleable } = await db
-    .selectFrom('stockEvent as report')
-    .innerJoin('stockItem', 'stockItem.id', 'report.stockItemId')
+    .selectFrom('stockEvent as implanting')
+    .innerJoin('stockItem', 'stockItem.id', 'stockItemId')
     .select(['fromStatus', 'saleable'])
-    .where('report.stockItemId', '=', id)
-    .where('type', '=', 'reported')
-    .orderBy('report.id', 'desc')
+    .where((event) => event.and({ stockItemId: id, toStatus: 'implanted' }))
+    .orderBy('implanting.id', 'desc')
     .executeTakeFirstOrThrow();
   return !saleable || fromStatus === 'damaged' || fromStatus === 'wasted';
 }

@@ -39,6 +39,7 @@ async function lockAndFindUsed(db: Db, ids: string[]): Promise<Set<string>> {
   await sql`select from product where id = any(${ids}) order by id for update`.execute(db);
   const { rows } = await sql<{ id: string }>`
     select product_id as id from stock_item where product_id = any(${ids})
+    union select product_id from implant where product_id = any(${ids}) and report_status is not null
     union select product_id from plan_line where product_id = any(${ids})
     union select product_id from lens_order where product_id = any(${ids})
     union select injector_product_id from lens_order where injector_product_id = any(${ids})`.execute(db);

@@ -5,6 +5,7 @@ import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
+import { productColumns } from '../catalogue';
 
 const order = sql`model, coalesce(dioptre, 0), coalesce(cylinder, 0), id`;
 const powers = sql`concat_ws(' ', to_char(dioptre, 'FMS90.00'), to_char(cylinder, 'FMS90.00'))`;
@@ -16,7 +17,7 @@ const PART_OF_GTIN = /^\d{5,}$/;
 function selectProducts({ db }: Scope): SelectQueryBuilder<DB, 'product', ListedProduct> {
   return db
     .selectFrom('product')
-    .select(['id', 'gtin', 'kind', 'model', 'dioptre', 'cylinder', 'preloaded', 'injectorIds'])
+    .select(productColumns)
     .select(sql<ListedProduct['status']>`case when retired_at is null then 'active' else 'retired' end`.as('status'))
     .orderBy(order);
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { ProductRow } from '@iol/contract';
 import type { Product } from '@iol/domain';
+import { sql } from 'kysely';
 import { changedRecords, mergeRows, refuseRows, storedAs, type Stored } from '../../db/batch';
 import { anyOf } from '../../db/fragments';
 import { takeTurn, upsert } from '../../db/upsert';
 import type { Scope } from '../../scope';
+import { productColumns } from '../catalogue';
 import { checkProducts } from './check-products';
 
 const twoDecimals = (power: ProductRow['dioptre']): ProductRow['dioptre'] => power && Number(power).toFixed(2);
@@ -19,6 +21,16 @@ const tidy = (row: ProductRow): ProductRow => ({
 
 const blank = { dioptre: null, cylinder: null, preloaded: false, injectorIds: [] };
 
+/** A recall of lots or serials that named no product covers those added since. */
+async function joinRecalls({ db }: Scope, productIds: string[]): Promise<void> {
+  if (productIds.length === 0) return;
+  await db
+    .updateTable('recall')
+    .set({ productIds: sql`product_ids || ${productIds}::uuid[]` })
+    .where((recall) => recall.and({ ofAnyProduct: true, liftedAt: null }))
+    .execute();
+}
+
 /** Stores products by GTIN. A lens may name injectors that come anywhere in the same batch. */
 export async function storeProducts(scope: Scope, rows: ProductRow[]): Promise<Stored> {
   const { db, language } = scope;
@@ -28,7 +40,7 @@ export async function storeProducts(scope: Scope, rows: ProductRow[]): Promise<S
   const gtins = new Set(merged.flatMap(({ row }) => [row.gtin, ...(row.injectors ?? [])]));
   const known = await db
     .selectFrom('product')
-    .select(['id', 'gtin', 'kind', 'model', 'dioptre', 'cylinder', 'preloaded', 'injectorIds'])
+    .select(productColumns)
     .where('gtin', '=', anyOf([...gtins]))
     .execute();
   const byGtin = new Map<string, Product>(
@@ -51,5 +63,7 @@ export async function storeProducts(scope: Scope, rows: ProductRow[]): Promise<S
   const faults = [...contradictions, ...(await checkProducts(scope, revisions))];
   if (faults.length > 0) return refuseRows(faults);
   await upsert(db, 'product', ['id'], changedRecords<Product>(revisions));
+  const newIds = revisions.flatMap(({ before, after }) => (before ? [] : after.id));
+  await joinRecalls(scope, newIds);
   return storedAs(rows, revisions);
 }

@@ -48,6 +48,19 @@ test('thousands of serials can be previewed, which blocks nothing, and then reca
   expect(await scan(listed, sound)).toEqual(['recalled', null]);
 });
 
+test('a recall that names no product covers one that is added later', async () => {
+  const serials = [`${clinic.code}-X1`];
+  await recall({ gtins: [], serials });
+
+  const product = { gtin: exampleGtin(8), kind: 'lens', model: 'Nueva', dioptre: '20', preloaded: true };
+  const unit = await clinic.stock(
+    { ...product, ...(await admin.call('createProduct', product)) },
+    { serial: serials[0] },
+  );
+
+  expect(await scan(unit)).toEqual(['recalled']);
+});
+
 test('an unknown GTIN, crossed dates and a recall of everything are refused', async () => {
   const unit = await clinic.stock();
   const errorsOf = async (criteria) => (await admin.send('openRecall', ofLens(criteria))).body.errors;

@@ -53,7 +53,7 @@ function isMatch(clientId: string, text: string, today: Day): RawBuilder<boolean
   // A box that was never identified has its serial and lot only somewhere inside its raw code.
   return sql`(${hasLabel}
     or surgery_id in (
-      select surgery_id from surgery_patient where client_id = ${clientId} and upper(patient_ref) ^@ upper(${text}))
+      select surgery_id from surgery_patient where client_id = ${clientId} and patient_key ^@ upper(${text}))
     or injector_item_id in (select id from stock_item where client_id = ${clientId} and ${hasLabel})
     or id in (
       select implant_id from reported_scan

@@ -64,6 +64,38 @@ test('a lens whose code lost its separator is registered with its own lot', asyn
   expect(await waiting()).toMatchObject([{ lens: { serial: lens.serial, lot: 'L4' } }]);
 });
 
+test.each([({ gtin, serial }) => `01${gtin}10L421${serial}`, ({ gtin, serial }) => `01${gtin}21${serial}10L4`])(
+  'settling gives a code that lost its separator the reading that fits its unit (%#)',
+  async (codeOf) => {
+    const borrowed = await (await buildClinic(server)).stock(clinic.lensProduct);
+    const { id } = await reportedImplant(clinic, codeOf(borrowed));
+
+    await supplier.call('settleReport', { id, withNote: true, lensItemId: borrowed.id });
+
+    const { lens } = await clinic.nurse.call('getRegisterEntry', { id });
+    expect(lens).toMatchObject({ serial: borrowed.serial, lot: 'L4' });
+  },
+);
+
+test("a corrected expiry leaves the register the label's lot", async () => {
+  const lens = await clinic.stock(undefined, { lot: 'BOOKS' });
+  await reportedImplant(clinic, writeElementString({ ...lens, lot: 'LABEL' }));
+  const expiry = plusDays(lens.expiry, 1);
+
+  await supplier.call('correctUnit', { id: lens.id, expiry, reason: 'Según el fabricante' });
+
+  expect(await waiting()).toMatchObject([{ lens: { lot: 'LABEL', expiry } }]);
+});
+
+test('a product that only a report names keeps its power', async () => {
+  const { id, gtin, kind, model } = clinic.lensProduct;
+  await reportedImplant(clinic, gtin);
+
+  const { body } = await supplier.send('editProduct', { id, kind, model, dioptre: '30' });
+
+  expect(body.errors).toMatchObject([{ field: 'dioptre' }]);
+});
+
 test('a lens implanted elsewhere stays there, and cannot get a second note until that implant is voided', async () => {
   const { lens, implant } = await confirmedImplant(clinic);
   const { id } = await reportedImplant(clinic, lens.serial);
@@ -166,6 +198,9 @@ test.each([
   await clinic.nurse.call('voidImplant', { id, surgeryId: surgery.id, reason: 'No se usó', lens: 'sealed' });
 
   expect(await clinic.statusOf(lens)).toBe(status);
+  const { wastes } = await usagesOf(clinic, surgery);
+  const refusals = await Promise.all(wastes.map((waste) => clinic.nurse.refusal('voidWaste', { id: waste.id })));
+  expect(refusals).toEqual(status === 'wasted' ? ['box_spoiled'] : []);
 });
 
 test.each([[['LABEL']], [['BOOKS']], [['LABEL', 'BOOKS']]])(

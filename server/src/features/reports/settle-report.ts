@@ -1,9 +1,9 @@
-import { productKinds, type ProductKind, type Unit } from '@iol/domain';
+import { isLabelOf, productKinds, type ProductKind, type Unit } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits, transferUnits } from '../../ledger';
 import { accept, refuse, type Outcome, type Scope } from '../../scope';
 import { raiseDeliveryNote } from '../delivery-notes';
-import { copyOfLens, lockImplant, type LockedImplant } from '../implants';
+import { copyOfLens, lockImplant, type LensCopy, type LockedImplant } from '../implants';
 import { markReported, wasNeverImplanted } from './mark-reported';
 
 /** A box may have reached the clinic while the books still had it on another client's shelf. */
@@ -16,20 +16,29 @@ async function bringToClient(scope: Scope, unit: Unit, clientId: string): Promis
   return true;
 }
 
-/** The supplier may fill in what the box's code left out, but not change what the clinic's register says of it. */
-function contradictsLabel(unit: Unit, label: LockedImplant): boolean {
-  // A box may bear a serial though its stock was entered by lot.
-  const key = unit.serial === null ? 'lot' : 'serial';
-  return (
-    (label.gtin ?? unit.gtin) !== unit.gtin || (label[key] ?? unit[key])?.toUpperCase() !== unit[key]?.toUpperCase()
-  );
+type Label = Pick<LensCopy, 'gtin' | 'serial' | 'lot' | 'expiry'>;
+
+/** A code that lost its separators has several readings, and the unit tells which was the right one. */
+async function labelOfLens({ db }: Scope, implant: LockedImplant, unit: Unit): Promise<Label> {
+  const readings = await db
+    .selectFrom('reportedLabel')
+    .select(['gtin', 'serial', 'lot', 'expiry'])
+    .where((label) => label.and({ implantId: implant.id, scannedAs: 'lens', gtin: unit.gtin }))
+    .orderBy('reading')
+    .execute();
+  return readings.find((reading) => isLabelOf(reading, unit)) ?? implant;
 }
+
+/** The supplier may fill in what the box's code left out, but not change what the clinic's register says of it. */
+const contradictsLabel = (unit: Unit, { gtin, serial, lot }: Label): boolean =>
+  (gtin ?? unit.gtin) !== unit.gtin || !isLabelOf({ serial: serial ?? unit.serial, lot: lot ?? unit.lot }, unit);
 
 /** Gives the implant a locked unit that the clinic's scan could not identify. */
 async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKind, unit: Unit): Promise<Outcome<null>> {
   const scannedId = kind === 'lens' ? implant.lensItemId : implant.injectorItemId;
   if (scannedId === unit.id) return accept(null);
-  if (scannedId || (kind === 'lens' && contradictsLabel(unit, implant)) || unit.product.kind !== kind)
+  const read = await labelOfLens(scope, implant, unit);
+  if (scannedId || (kind === 'lens' && contradictsLabel(unit, read)) || unit.product.kind !== kind)
     return refuse('report_unit_differs');
   if (!(await wasNeverImplanted(scope, unit)) || !(await bringToClient(scope, unit, implant.clientId)))
     return refuse('report_unit_taken');
@@ -37,11 +46,7 @@ async function assignUnit(scope: Scope, implant: LockedImplant, kind: ProductKin
   await markReported(scope, [unit]);
   if (kind === 'lens' && implant.status === 'explanted')
     await moveUnits(scope, [{ id: unit.id, status: 'implanted' }], { event: 'explanted', to: 'explanted' });
-  const label = {
-    serial: unit.serial ?? implant.serial,
-    lot: implant.lot ?? unit.lot,
-    expiry: implant.expiry ?? unit.expiry,
-  };
+  const label = { serial: unit.serial ?? read.serial, lot: read.lot ?? unit.lot, expiry: read.expiry ?? unit.expiry };
   await scope.db
     .updateTable('implant')
     .set(kind === 'lens' ? { ...copyOfLens(unit), ...label } : { injectorItemId: unit.id })
