@@ -1,4 +1,5 @@
 import { buffer, text } from 'node:stream/consumers';
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { writeCsv } from './write-csv';
@@ -82,4 +83,15 @@ test('XLSX goes on in another sheet when one is full, and never adds an empty on
 test('a table with no rows keeps its headings', async () => {
   expect(await text(writeCsv(notes()))).toBe('note\r\n');
   expect(await sheetsOf(notes())).toEqual([{ sheet: 'Existencias', data: [['Nota']] }]);
+});
+
+test('XLSX formats its text columns as text from top to bottom, so that a typed serial keeps its zeros', async () => {
+  const parts = unzipSync(await buffer(writeXlsx(lenses())));
+  const formats = strFromU8(parts['xl/styles.xml'])
+    .split('<cellXfs')[1]
+    .match(/<xf\b[^>]*>/g);
+  const columns = strFromU8(parts['xl/worksheets/sheet1.xml']).matchAll(/<col [^>]*style="(\d+)"/g);
+
+  const areText = [...columns].map(([, style]) => formats[style].includes('numFmtId="49"'));
+  expect(areText).toEqual([true, true, false, false, false, true]);
 });

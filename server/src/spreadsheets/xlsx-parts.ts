@@ -22,11 +22,12 @@ ${[49, 164, 165, 166].map((format) => `<xf numFmtId="${format}" applyNumberForma
 export const escapeXml = (text: string): string =>
   text.replace(/[&<>"\p{Cc}\uFFFE\uFFFF]/gu, (sign) => ('&<>"\t\n\r'.includes(sign) ? `&#${sign.charCodeAt(0)};` : ''));
 
-/** The first row stays in view. */
+/** The first row stays in view, and what is typed into a text column stays text. */
 export function sheetStart(columns: Column[]): string {
   const widths = columns.map(({ heading, type }, index) => {
     const width = Math.max(heading.length + 3, type && type !== 'instant' ? 12 : 22);
-    return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
+    const style = type ? styleOf.number : styleOf.text;
+    return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1" style="${style}"/>`;
   });
   return `${DECLARATION}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">
 <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>

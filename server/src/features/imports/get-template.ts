@@ -1,9 +1,11 @@
+import { Readable } from 'node:stream';
+import { spreadsheetTypes } from '@iol/contract';
 import { importColumnsOf, importHeadings, importKindWords, type ImportColumn } from '@iol/domain';
-import writeExcelFile from 'write-excel-file/universal';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
+import { spreadsheet, type Column } from '../../spreadsheets';
 
-const FORMATTED_ROWS = 1000;
+// In the other columns, formatted as text, Excel keeps leading zeros and long numbers.
 const notText: ImportColumn[] = [
   'dioptre',
   'cylinder',
@@ -17,28 +19,22 @@ const notText: ImportColumn[] = [
 ];
 
 export async function getImportTemplate(
-  { language }: Scope,
+  { language, settings }: Scope,
   { kind, format }: Given<'getImportTemplate'>,
 ): Answer<'getImportTemplate'> {
-  const columns = importColumnsOf(kind).map(({ column }) => column);
-  const headings = columns.map((column) => importHeadings[column][language]);
-  const fileName = `${importKindWords[language][kind].toLowerCase()}.${format}`;
+  const columns = importColumnsOf(kind).map(({ column }): Column => ({
+    name: column,
+    heading: importHeadings[column][language],
+    type: notText.includes(column) ? 'number' : undefined,
+  }));
+  const title = importKindWords[language][kind];
+  const name = title.toLowerCase();
+
   if (format === 'csv') {
     // Without the byte-order mark, Excel would misread the accents.
-    return accept({
-      fileName,
-      mediaType: 'text/csv; charset=utf-8',
-      body: Buffer.from(`\uFEFF${headings.join(';')}\r\n`),
-    });
+    const body = Buffer.from(`\uFEFF${columns.map(({ heading }) => heading).join(';')}\r\n`);
+    return accept({ fileName: `${name}.csv`, mediaType: spreadsheetTypes.csv, body });
   }
-
-  // In cells formatted as text, Excel keeps leading zeros and long numbers.
-  const emptyRow = columns.map((column) => (notText.includes(column) ? null : { type: String, format: '@' }));
-  const sheet = [
-    headings.map((value) => ({ value, fontWeight: 'bold' as const })),
-    ...Array.from({ length: FORMATTED_ROWS }, () => emptyRow),
-  ];
-  const widths = headings.map(({ length }) => ({ width: Math.max(18, length + 4) }));
-  const workbook = await writeExcelFile(sheet, { columns: widths, stickyRowsCount: 1 }).toBlob();
-  return accept({ fileName, body: Buffer.from(await workbook.arrayBuffer()) });
+  const empty = { title, columns, timeZone: settings.SUPPLIER_TIME_ZONE, batches: Readable.from([]) };
+  return accept(spreadsheet(name, format, empty));
 }
