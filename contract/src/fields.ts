@@ -22,7 +22,13 @@ export const created = z.object({ id: z.guid() });
 
 export const after = z.guid().optional().describe("The previous page's `next`");
 
+/** The input of a list that spans clients, and what each of its items says of its client. */
+export const acrossClients = z.object({ clientId: idOf('client').optional(), after });
+export const ofClient = { clientId: z.guid(), clientName: z.string() };
+
 export const pageOf = <Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), next: z.string().nullable() });
+
+export const pdfFile = { mediaType: 'application/pdf' };

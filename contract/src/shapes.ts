@@ -13,12 +13,21 @@ export const productShape = z.object({
   injectorIds: z.array(z.guid()),
 }) satisfies z.ZodType<Product>;
 
+export const opticsShape = productShape.pick({ model: true, dioptre: true, cylinder: true });
+
 /** What a box's label says. Documents keep a copy, because the unit may later move to another client. */
 export const deviceShape = z.object({
   product: productShape,
   serial: z.string().nullable(),
   lot: z.string().nullable(),
   expiry: day,
+});
+
+/** A reported box may be known by as little as its code gave. */
+export const partlyKnownDeviceShape = deviceShape.extend({
+  product: productShape.nullable(),
+  gtin: z.string().nullable(),
+  expiry: day.nullable(),
 });
 
 export const unitShape = deviceShape.extend({

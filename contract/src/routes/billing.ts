@@ -1,18 +1,25 @@
 import { noteBillingStates } from '@iol/domain';
 import * as z from 'zod';
-import { after, created, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import {
+  acrossClients,
+  created,
+  day,
+  idOf,
+  instant,
+  nothing,
+  ofClient,
+  optionalText,
+  pageOf,
+  pdfFile,
+  text,
+} from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { deviceShape } from '../shapes';
 import { invoiceFilterShape, invoiceHeadingShape, invoiceShape, issuedInvoiceShape } from './invoices';
 
 export const MAX_INVOICE_PDF_MEGABYTES = 20;
 
-const ofClient = { clientId: z.guid(), clientName: z.string() };
 const anInvoice = z.object({ id: idOf('invoice') });
-const listing = z.object({
-  clientId: idOf('client').optional(),
-  after,
-});
 const { status, type, number } = invoiceFilterShape.shape;
 
 const billingNote = z.object({
@@ -33,7 +40,7 @@ export const billingRoutes = defineRoutes({
     path: '/admin/invoices',
     summary: "Every client's invoices and credit notes, newest first",
     access: 'supplier',
-    input: listing.extend({ from: day.optional(), to: day.optional(), status, type, number }),
+    input: acrossClients.extend({ from: day.optional(), to: day.optional(), status, type, number }),
     output: pageOf(invoiceHeadingShape.extend({ ...ofClient, hasOriginalPdf: z.boolean() })),
   },
   publishInvoice: {
@@ -66,7 +73,7 @@ export const billingRoutes = defineRoutes({
     summary: 'The PDF that the client gets',
     access: 'supplier',
     input: anInvoice,
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
   attachInvoicePdf: {
     method: 'PUT',
@@ -118,7 +125,7 @@ export const billingRoutes = defineRoutes({
     path: '/admin/delivery-notes',
     summary: "Every client's delivery notes, newest first, with the invoice that bills each",
     access: 'supplier',
-    input: listing.extend({
+    input: acrossClients.extend({
       state: z.enum(noteBillingStates).optional(),
       search: optionalText(60).optional().describe('Any part of the number or the purchase order'),
     }),

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { pageOf } from '../fields';
+import { acrossClients, ofClient, pageOf, pdfFile } from '../fields';
 import { defineRoutes } from '../route';
 import { countRoutes } from './counts';
-import { acrossClients, ofClient } from './stock';
 
 const { input: theCount, output: countReport } = countRoutes.getCountReport;
 const clientCount = countReport.extend(ofClient);
@@ -30,6 +29,6 @@ export const clientCountRoutes = defineRoutes({
     summary: "The report of any client's closed count, to print",
     access: 'supplier',
     input: theCount,
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
 });

@@ -8,16 +8,15 @@ import {
   type CountScan,
 } from '@iol/domain';
 import * as z from 'zod';
-import { after, created, idOf, instant, nothing, pageOf, text } from '../fields';
+import { after, created, idOf, instant, nothing, pageOf, pdfFile, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
-import { productShape, unitShape } from '../shapes';
+import { opticsShape, unitShape } from '../shapes';
 import { repStockRoutes } from './rep-stock';
 
 export const MAX_SCANS_A_BATCH = 500;
 const MAX_COUNTED_QTY = 5000;
 
 const theCount = z.object({ id: idOf('stock_count') });
-const optics = productShape.pick({ model: true, dioptre: true, cylinder: true });
 
 export const countScanShape = z.object({
   box: text(100).describe('`GTIN serial SERIAL`, or `GTIN lot LOT` for units with no serial'),
@@ -34,7 +33,7 @@ const difference = unitShape.pick({ gtin: true, serial: true, lot: true }).exten
   key: z.string(),
   kind: z.enum(countDifferenceKinds),
   qty: z.int(),
-  product: optics.nullable(),
+  product: opticsShape.nullable(),
   status: z.enum(unitStatuses).nullable(),
   otherWarehouse: z.string().nullable(),
 }) satisfies z.ZodType<CountDifference>;
@@ -54,7 +53,7 @@ export type CountHeading = z.infer<typeof countHeading>;
 
 const countSheet = countHeading.extend({
   products: z.array(
-    optics.extend({
+    opticsShape.extend({
       gtin: z.string(),
       boxes: z.array(
         unitShape.pick({ id: true, serial: true, lot: true, expiry: true, status: true }).extend({ qty: z.int() }),
@@ -158,7 +157,7 @@ export const countRoutes = defineRoutes({
     summary: "A closed count's report, to print",
     access: permissions.inventory,
     input: theCount,
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
 });
 

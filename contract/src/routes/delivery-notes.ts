@@ -1,6 +1,6 @@
 import { overridableReasons, permissions } from '@iol/domain';
 import * as z from 'zod';
-import { after, day, idOf, instant, nothing, pageOf, text } from '../fields';
+import { after, day, idOf, instant, nothing, pageOf, pdfFile, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { deviceShape, postalAddressShape } from '../shapes';
 import { invoiceHeadingShape } from './invoices';
@@ -70,7 +70,7 @@ export const deliveryNoteRoutes = defineRoutes({
     ...aNote,
     path: '/delivery-notes/:id/pdf',
     summary: 'A delivery note with no prices and no patient data',
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
   setPurchaseOrder: {
     method: 'POST',

@@ -2,6 +2,7 @@ import { importKinds, MAX_IMPORT_BYTES } from '@iol/domain';
 import * as z from 'zod';
 import { day, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
+import { spreadsheetTypes } from './exports';
 import { issuedInvoiceShape } from './invoices';
 
 export const stockRow = z.object({
@@ -70,7 +71,7 @@ export const importRoutes = defineRoutes({
     summary: "An empty file with a kind's headings, in the caller's language",
     access: 'supplier',
     input: z.object({ kind, format: z.enum(['xlsx', 'csv']).default('xlsx') }),
-    output: { mediaType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet' },
+    output: { mediaType: spreadsheetTypes.xlsx },
   },
 });
 

@@ -10,7 +10,7 @@ import {
 } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { after, day, decimal, idOf, nothing, optionalText, pageOf, text } from '../fields';
+import { after, day, decimal, idOf, nothing, optionalText, pageOf, pdfFile, text } from '../fields';
 import { defineRoutes } from '../route';
 
 const NUMBER_MAX_LENGTH = 60;
@@ -142,6 +142,6 @@ export const invoiceRoutes = defineRoutes({
     summary: "The issuer's PDF, or else one marked as a copy",
     access: permissions.invoices,
     input: z.object({ id: idOf('invoice') }),
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
 });

@@ -1,9 +1,9 @@
 import { lossKinds, lossSettlements, lossStatuses } from '@iol/domain';
 import * as z from 'zod';
-import { idOf, instant, nothing, pageOf } from '../fields';
+import { acrossClients, idOf, instant, nothing, ofClient, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { deviceShape } from '../shapes';
-import { acrossClients, clientUnitShape, ofClient } from './stock';
+import { clientUnitShape } from './stock';
 
 export const MAX_LOSSES_AT_ONCE = 200;
 

@@ -1,6 +1,6 @@
 import { permissions } from '@iol/domain';
 import * as z from 'zod';
-import { day, idOf } from '../fields';
+import { day, idOf, pdfFile } from '../fields';
 import { defineRoutes } from '../route';
 
 export const pickListRoutes = defineRoutes({
@@ -10,6 +10,6 @@ export const pickListRoutes = defineRoutes({
     summary: "The lenses and injectors to fetch for a day's open surgeries",
     access: permissions.surgeries,
     input: z.object({ day, surgeonId: idOf('surgeon').optional() }),
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
 });

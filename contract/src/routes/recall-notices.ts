@@ -1,9 +1,8 @@
 import { permissions } from '@iol/domain';
 import * as z from 'zod';
-import { created, nothing, pageOf } from '../fields';
+import { after, created, nothing, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { oneRecall, recalledDeviceShape, recalledUnitShape, recallShape, recallTally } from './recalls';
-import { acrossClients } from './stock';
 import { surgeryHeadingShape } from './surgeries';
 
 const recallNotice = recallShape.extend({ tally: recallTally });
@@ -11,7 +10,7 @@ export type RecallNotice = z.infer<typeof recallNotice>;
 
 const recalledSurgery = surgeryHeadingShape.extend({ devices: z.array(recalledDeviceShape) });
 
-const pageOfRecall = oneRecall.extend({ after: acrossClients.shape.after });
+const pageOfRecall = oneRecall.extend({ after });
 
 // A recall is a matter of safety, so none of these needs a module.
 export const recallNoticeRoutes = defineRoutes({

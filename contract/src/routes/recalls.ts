@@ -1,10 +1,21 @@
 import { toGtin14, unitStatuses } from '@iol/domain';
 import * as z from 'zod';
 import { saying } from '../field-errors';
-import { created, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import {
+  acrossClients,
+  after,
+  created,
+  day,
+  idOf,
+  instant,
+  nothing,
+  ofClient,
+  optionalText,
+  pageOf,
+  text,
+} from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
-import { deviceShape, productShape } from '../shapes';
-import { acrossClients, ofClient } from './stock';
+import { deviceShape, opticsShape } from '../shapes';
 
 const MAX_CODES = 50_000;
 const maxBodyBytes = 8 * 1024 * 1024;
@@ -35,8 +46,6 @@ export const recallInput = z
   );
 export type RecallInput = z.infer<typeof recallInput>;
 
-const optics = productShape.pick({ model: true, dioptre: true, cylinder: true });
-
 export const oneRecall = z.object({ id: idOf('recall') });
 
 export const recallTally = z.partialRecord(z.enum(unitStatuses), z.int());
@@ -45,7 +54,7 @@ export const recallShape = z.object({
   id: z.guid(),
   reference: z.string(),
   instruction: z.string().nullable(),
-  products: z.array(optics).describe('A whole model comes once, with no power'),
+  products: z.array(opticsShape).describe('A whole model comes once, with no power'),
   lots: z.array(z.string()),
   serialCount: z.int(),
   expiryFrom: day.nullable(),
@@ -118,7 +127,7 @@ export const recallRoutes = defineRoutes({
     path: '/admin/recalls',
     summary: 'Recalls, the open ones first and then the newest',
     access: 'supplier',
-    input: acrossClients.pick({ after: true }),
+    input: z.object({ after }),
     output: pageOf(recallShape),
   },
   countRecalledStock: {
@@ -135,7 +144,7 @@ export const recallRoutes = defineRoutes({
     summary: 'Every product, retired ones too, by model and power',
     access: 'supplier',
     input: nothing,
-    output: z.object({ items: z.array(optics.extend({ gtin: z.string() })) }),
+    output: z.object({ items: z.array(opticsShape.extend({ gtin: z.string() })) }),
   },
   getRecall: {
     method: 'GET',

@@ -1,17 +1,12 @@
 import { MAX_CODE_LENGTH, permissions, reasons, registerStates } from '@iol/domain';
 import * as z from 'zod';
-import { after, day, idOf, instant, optionalText, pageOf } from '../fields';
+import { after, idOf, instant, optionalText, pageOf, pdfFile } from '../fields';
 import { defineRoutes } from '../route';
-import { deviceShape, productShape } from '../shapes';
+import { partlyKnownDeviceShape } from '../shapes';
 import { periodShape, spreadsheetTypes } from './exports';
 import { surgeryHeadingShape } from './surgeries';
 
-const registeredDevice = deviceShape.extend({
-  product: productShape.nullable(),
-  gtin: z.string().nullable(),
-  expiry: day.nullable(),
-});
-export type RegisteredDevice = z.infer<typeof registeredDevice>;
+export type RegisteredDevice = z.infer<typeof partlyKnownDeviceShape>;
 
 const registerEntry = z.object({
   id: z.guid(),
@@ -20,8 +15,8 @@ const registerEntry = z.object({
   surgery: surgeryHeadingShape,
   surgeonName: z.string().nullable(),
   scannedByName: z.string(),
-  lens: registeredDevice.describe('Of a reported lens, only as much as its code gave'),
-  injector: registeredDevice.nullable(),
+  lens: partlyKnownDeviceShape.describe('Of a reported lens, only as much as its code gave'),
+  injector: partlyKnownDeviceShape.nullable(),
   reportReason: z.enum(reasons).nullable().describe('The check that it failed, if it was reported'),
   lensCode: z.string().nullable().describe("A report's raw scan"),
   injectorCode: z.string().nullable(),
@@ -70,6 +65,6 @@ export const registerRoutes = defineRoutes({
     ...anEntry,
     path: '/register/:id/pdf',
     summary: "An implant record, with its devices' GS1 DataMatrix codes",
-    output: { mediaType: 'application/pdf' },
+    output: pdfFile,
   },
 });

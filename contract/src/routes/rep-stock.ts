@@ -1,6 +1,6 @@
 import { findings, permissions } from '@iol/domain';
 import * as z from 'zod';
-import { idOf, nothing, optionalText, text } from '../fields';
+import { idOf, nothing, ofClient, optionalText, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 
 const MAX_COMMENT_LENGTH = 500;
@@ -15,7 +15,7 @@ export type StockLine = z.output<typeof stockLine>;
 const lines = z.array(stockLine).min(1).max(MAX_STOCK_LINES);
 const unitCount = z.object({ count: z.int() });
 
-const repWarehouse = z.object({ id: z.guid(), name: z.string(), clientId: z.guid(), clientName: z.string() });
+const repWarehouse = z.object({ id: z.guid(), name: z.string(), ...ofClient });
 export type RepWarehouse = z.infer<typeof repWarehouse>;
 
 const visit = z.object({

@@ -1,9 +1,8 @@
 import { reportStatuses } from '@iol/domain';
 import * as z from 'zod';
-import { idOf, instant, nothing, pageOf } from '../fields';
+import { acrossClients, idOf, instant, nothing, ofClient, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { implantedDevices, reportSummaryShape } from './reports';
-import { acrossClients, ofClient } from './stock';
 
 const reportedImplant = z.object({
   ...ofClient,

@@ -1,20 +1,13 @@
 import { permissions, productKinds, reasons, reportStatuses } from '@iol/domain';
 import * as z from 'zod';
-import { created, day } from '../fields';
+import { created } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
-import { deviceShape, productShape } from '../shapes';
+import { deviceShape, partlyKnownDeviceShape } from '../shapes';
 import { implantFields, typedReason } from './implants';
 import { scannedCode } from './scans';
 
 export const implantedDevices = {
-  lens: deviceShape
-    .extend({
-      stockItemId: z.guid().nullable(),
-      product: productShape.nullable(),
-      gtin: z.string().nullable(),
-      expiry: day.nullable(),
-    })
-    .describe('A report with no identified unit has only what its code gave'),
+  lens: partlyKnownDeviceShape.extend({ stockItemId: z.guid().nullable() }),
   injector: deviceShape.extend({ stockItemId: z.guid() }).nullable(),
 };
 

@@ -1,9 +1,8 @@
 import { returnDecisions } from '@iol/domain';
 import * as z from 'zod';
-import { idOf, nothing, optionalText, pageOf } from '../fields';
+import { acrossClients, idOf, nothing, ofClient, optionalText, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { MAX_RETURN_LINES, returnLineShape, returnShape } from './returns';
-import { acrossClients, ofClient } from './stock';
 
 const lineToDecide = returnLineShape.omit({ reasonText: true }).extend({
   id: z.guid(),

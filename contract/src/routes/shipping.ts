@@ -1,6 +1,6 @@
 import { MAX_LOT_QTY, receivingDifferenceKinds } from '@iol/domain';
 import * as z from 'zod';
-import { after, created, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import { acrossClients, created, day, idOf, instant, nothing, ofClient, optionalText, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { productShape } from '../shapes';
 import { orderShape } from './orders';
@@ -22,8 +22,7 @@ const supplierOrderViews = [
 export type SupplierOrderView = (typeof supplierOrderViews)[number];
 
 const supplierOrder = orderShape.omit({ surgeryId: true }).extend({
-  clientId: z.guid(),
-  clientName: z.string(),
+  ...ofClient,
   forSurgery: z.boolean(),
   owed: z.int().describe('Units of the product still to ship'),
   injectorsOwed: z.int(),
@@ -48,7 +47,6 @@ const receivingDifference = z.object({
   reviewedAt: instant.nullable(),
 });
 
-const listInput = z.object({ clientId: idOf('client').optional(), after });
 const search = optionalText(100).optional();
 const anOrder = z.object({ id: idOf('order') });
 const aShipment = z.object({ id: idOf('shipment') });
@@ -67,7 +65,7 @@ export const shippingRoutes = defineRoutes({
     path: '/admin/orders',
     summary: "Every client's orders: open ones by delivery date, the others newest first",
     access: 'supplier',
-    input: listInput.extend({
+    input: acrossClients.extend({
       view: z.enum(supplierOrderViews).default('open'),
       search: search.describe("An order's number, or part of a model, GTIN or client"),
     }),
@@ -122,7 +120,7 @@ export const shippingRoutes = defineRoutes({
     path: '/admin/shipments',
     summary: "Every client's shipments, newest first",
     access: 'supplier',
-    input: listInput.extend({
+    input: acrossClients.extend({
       view: z.enum(['in_transit', 'all']).default('all'),
       search: search.describe('Part of a document'),
     }),
@@ -157,7 +155,7 @@ export const shippingRoutes = defineRoutes({
     path: '/admin/receiving-differences',
     summary: 'Short, damaged and unexpected units that clinics reported, newest first',
     access: 'supplier',
-    input: listInput.extend({ view: z.enum(['to_review', 'all']).default('to_review') }),
+    input: acrossClients.extend({ view: z.enum(['to_review', 'all']).default('to_review') }),
     output: pageOf(receivingDifference),
   },
   reviewReceivingDifference: {

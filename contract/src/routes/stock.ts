@@ -1,15 +1,8 @@
 import { stockEventTypes, unitStatuses } from '@iol/domain';
 import * as z from 'zod';
-import { after, day, idOf, instant, nothing, optionalText, pageOf, text } from '../fields';
+import { acrossClients, day, idOf, instant, nothing, ofClient, optionalText, pageOf, text } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
 import { unitShape } from '../shapes';
-
-/** The input of a list that spans clients. */
-export const acrossClients = z.object({
-  clientId: idOf('client').optional(),
-  after,
-});
-export const ofClient = { clientId: z.guid(), clientName: z.string() };
 
 export const clientUnitShape = unitShape.extend({ ...ofClient, saleable: z.boolean(), updatedAt: instant });
 export type ClientUnit = z.infer<typeof clientUnitShape>;
