@@ -1,7 +1,7 @@
 import type { Address } from '@iol/contract';
-import type { AddressKind } from '@iol/domain';
+import { unshippedOrderStatuses, type AddressKind } from '@iol/domain';
 import type { Db } from '../../db/database';
-import { defaultAddressOf } from '../../db/fragments';
+import { anyOf, defaultAddressOf } from '../../db/fragments';
 
 /** A member's scope, or the supplier's with the client that it acts on. */
 export interface AddressScope {
@@ -51,6 +51,6 @@ export async function settleAddresses({ db, client }: AddressScope): Promise<voi
     .set({ address: defaultAddressOf(client.id, 'shipping') })
     .where('clientId', '=', client.id)
     .where('address', 'is', null)
-    .where('status', 'in', ['submitted', 'confirmed'])
+    .where('status', '=', anyOf(unshippedOrderStatuses))
     .execute();
 }

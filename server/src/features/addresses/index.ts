@@ -4,3 +4,4 @@ import { editAddress } from './edit-address';
 import { listAddresses } from './list-addresses';
 
 export const addressHandlers = { listAddresses, addAddress, editAddress, deleteAddress };
+export { readAddresses } from './address-book';

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { hasWords } from '../../db/has-words';
 import type { Answer, Given } from '../../http/handler';
-import { accept, refuse, type Scope } from '../../scope';
-import { addressHandlers } from '../addresses';
+import { accept, found, type Scope } from '../../scope';
+import { readAddresses } from '../addresses';
 
 const warehouses = jsonArrayFrom(
   sql<ClientDetails['warehouses'][number]>`(select id, name from warehouse where client_id = client.id order by name)`,
@@ -37,7 +37,5 @@ export async function getClient({ db }: Scope, { clientId }: Given<'getClient'>)
     .$narrowType<{ modules: Module[] }>()
     .where('id', '=', clientId)
     .executeTakeFirst();
-  if (!client) return refuse('not_found');
-  const addresses = await addressHandlers.listAddresses({ db, client });
-  return addresses.ok ? accept({ ...client, addresses: addresses.value.items }) : addresses;
+  return found(client && { ...client, addresses: await readAddresses({ db, client }) });
 }

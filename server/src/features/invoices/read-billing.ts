@@ -1,6 +1,7 @@
 import { invoiceKey, type BillableNote, type BillingDocument, type IssuedInvoice, type Numbered } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
+import { takeTurn } from '../../db/upsert';
 
 type Key = Pick<IssuedInvoice, 'clientId' | 'number'>;
 type Citing = Key & Pick<IssuedInvoice, 'replaces' | 'corrects'>;
@@ -19,9 +20,7 @@ const namedKeys = (documents: Citing[]): Key[] =>
   );
 
 /** An invoice bears on others that may not exist yet, so there is no row to lock. */
-export async function lockInvoices(db: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('iol.invoices'))`.execute(db);
-}
+export const lockInvoices = (db: Db): Promise<void> => takeTurn(db, 'invoice');
 
 /** The invoices of any year that have, or cite, a number that these have or cite, with or without its year. */
 export async function readNamesakes(db: Db, issued: IssuedInvoice[]): Promise<Numbered[]> {

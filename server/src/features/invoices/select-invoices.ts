@@ -1,6 +1,7 @@
 import type { InvoiceFilter, InvoiceHeading } from '@iol/contract';
 import type { InvoiceStatus } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { clientToday } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import type { Scope } from '../../scope';
 
@@ -18,7 +19,7 @@ export const isVisibleIn = ({ client }: Scope): RawBuilder<boolean> =>
 export function selectInvoices(scope: Scope): SelectQueryBuilder<DB, 'invoice', InvoiceHeading> {
   const today = scope.client
     ? scope.today
-    : sql`(select (${scope.now}::timestamptz at time zone time_zone)::date from client where id = invoice.client_id)`;
+    : sql`(select ${clientToday(scope.now)} from client where id = invoice.client_id)`;
   const status = sql<InvoiceStatus>`case
     when status = 'open' and type = 'invoice' and due_at < ${today} and not ${isFullyCredited}
     then 'overdue' else status end`;

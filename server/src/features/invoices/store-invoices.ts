@@ -11,6 +11,7 @@ import {
   type InvoiceFault,
   type IssuedInvoice,
 } from '@iol/domain';
+import type { Change } from '../../db/batch';
 import type { Scope } from '../../scope';
 import {
   lockInvoices,
@@ -24,7 +25,7 @@ import { writeBilling, writeInvoices, writeTargets, type InvoiceToWrite } from '
 
 export interface StoredInvoice {
   id: string;
-  change: 'created' | 'updated' | 'unchanged';
+  change: Change;
 }
 
 interface InvoiceRefusal {

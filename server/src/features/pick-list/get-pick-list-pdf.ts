@@ -2,7 +2,7 @@ import { formatDay, formatInstant, words } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { drawPdf } from '../../pdf';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { listSurgeons, listSurgeries } from '../surgeries';
+import { readSurgeons, readSurgeries } from '../surgeries';
 import { injectorColumns, lensColumns, lensRows } from './columns';
 import { injectorNeeds, readInjectors } from './injector-needs';
 import { strings } from './strings';
@@ -12,12 +12,11 @@ export async function getPickListPdf(
   { day, surgeonId }: Given<'getPickListPdf'>,
 ): Answer<'getPickListPdf'> {
   const { language, client, now } = scope;
-  const [ofTheDay, surgeons] = await Promise.all([listSurgeries(scope, { from: day, to: day }), listSurgeons(scope)]);
-  const surgeon = surgeons.ok ? surgeons.value.items.find(({ id }) => id === surgeonId) : undefined;
-  if (!ofTheDay.ok) return ofTheDay;
+  const [ofTheDay, surgeons] = await Promise.all([readSurgeries(scope, { from: day, to: day }), readSurgeons(scope)]);
+  const surgeon = surgeons.find(({ id }) => id === surgeonId);
   if (surgeonId && !surgeon) return refuse('not_found');
 
-  const surgeries = ofTheDay.value.items.filter(
+  const surgeries = ofTheDay.filter(
     (surgery) => surgery.status === 'scheduled' && (!surgeonId || surgery.surgeonId === surgeonId),
   );
   const injectors = await readInjectors(scope, surgeries, day);

@@ -2,14 +2,14 @@ import { possibleFindings, statusAfter, unitStatuses } from '@iol/domain';
 import type { Answer, Given } from '../../http/handler';
 import { moveUnits } from '../../ledger';
 import { accept, type ClientScope } from '../../scope';
-import { lockLines, refuseUnit } from './lock-lines';
+import { lockNamedUnits, refuseUnit } from './lock-named-units';
 
 export async function adjustStock(
   scope: ClientScope,
   { lines, finding, comment }: Given<'adjustStock'>,
 ): Answer<'adjustStock'> {
   const adjustable = unitStatuses.filter((status) => possibleFindings({ status }).includes(finding));
-  const units = await lockLines(scope, lines, adjustable);
+  const units = await lockNamedUnits(scope, lines, adjustable);
   if (!units.ok) return units;
 
   const stuck = units.value.find((unit) => !adjustable.includes(unit.status));

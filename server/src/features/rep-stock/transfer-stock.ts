@@ -3,7 +3,7 @@ import type { Answer, Given } from '../../http/handler';
 import { moveUnits, transferUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { findRepWarehouses } from './list-rep-warehouses';
-import { lockLines, refuseUnit } from './lock-lines';
+import { lockNamedUnits, refuseUnit } from './lock-named-units';
 
 export async function transferStock(
   scope: ClientScope,
@@ -11,7 +11,7 @@ export async function transferStock(
 ): Answer<'transferStock'> {
   const destination = (await findRepWarehouses(scope)).find(({ id }) => id === warehouseId);
   if (!destination) return refuse('not_found');
-  const units = await lockLines(scope, lines, ['in_stock']);
+  const units = await lockNamedUnits(scope, lines, ['in_stock']);
   if (!units.ok) return units;
 
   const toOtherClient = destination.clientId !== scope.client.id;

@@ -16,6 +16,6 @@ export const surgeryHandlers = {
 };
 export { changeSurgery, heldUnitIds, lockOpenSurgery, lockSurgery } from './change-surgery';
 export { finishSurgery, reopenIfEmpty } from './follow-implants';
-export { findSurgery, findSurgeryToCheck } from './read-surgeries';
-export { listSurgeons, listSurgeries };
+export { findSurgery, findSurgeryToCheck, readSurgeries } from './read-surgeries';
+export { readSurgeons } from './surgeons';
 export { giveUpLenses, releaseUnits } from './give-up-lenses';

@@ -1,17 +1,10 @@
 import type { PlanLine, Surgery, SurgeryHeading, SurgeryOrder } from '@iol/contract';
-import {
-  dayIn,
-  instantAt,
-  openOrderStatuses,
-  plusDays,
-  readinessOf,
-  type PlannedLens,
-  type SurgeryToCheck,
-} from '@iol/domain';
+import { dayIn, openOrderStatuses, readinessOf, type PlannedLens, type SurgeryToCheck } from '@iol/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once';
 import type { Db } from '../../db/database';
 import { isRecalled, productOf } from '../../db/fragments';
+import { inPeriod } from '../../db/period';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type ClientScope } from '../../scope';
@@ -91,13 +84,15 @@ export async function getSurgery(scope: ClientScope, { id }: Given<'getSurgery'>
   return found(await findSurgery(scope, id));
 }
 
-export async function listSurgeries(scope: ClientScope, { from, to }: Given<'listSurgeries'>): Answer<'listSurgeries'> {
-  const startOf = (day: string): string => instantAt(day, '00:00', scope.client.timeZone).toISOString();
-  const rows = await selectInFull(scope.db, scope.client.id)
-    .where('startsAt', '>=', startOf(from))
-    .where('startsAt', '<', startOf(plusDays(to, 1)))
+export async function readSurgeries({ db, client }: ClientScope, days: Given<'listSurgeries'>): Promise<Surgery[]> {
+  const rows = await selectInFull(db, client.id)
+    .where(inPeriod('startsAt', days, client.timeZone))
     .orderBy('startsAt')
     .orderBy('room')
     .execute();
-  return accept({ items: rows.map((row) => withReadiness(row, scope.client.timeZone)) });
+  return rows.map((row) => withReadiness(row, client.timeZone));
+}
+
+export async function listSurgeries(scope: ClientScope, days: Given<'listSurgeries'>): Answer<'listSurgeries'> {
+  return accept({ items: await readSurgeries(scope, days) });
 }

@@ -2,7 +2,7 @@ import type { Surgeon } from '@iol/contract';
 import type { Answer } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
 
-function readSurgeons({ db, client }: ClientScope): Promise<Surgeon[]> {
+export function readSurgeons({ db, client }: ClientScope): Promise<Surgeon[]> {
   return db
     .selectFrom('membership')
     .innerJoin('appUser', 'appUser.id', 'membership.userId')

@@ -11,7 +11,7 @@ export const refuseUnit = (code: RefusalCode, unit: Unit): Refusal =>
  * Locks the units that the lines mean. A repeated serial counts once. A unit with no serial is made up to its quantity
  * with twins from its warehouse, and gives way to one if it is in none of the `wanted` statuses.
  */
-export async function lockLines(
+export async function lockNamedUnits(
   scope: ClientScope,
   lines: StockLine[],
   wanted: readonly UnitStatus[],
