@@ -42,26 +42,16 @@ create index on membership (client_id);
 create function acting_user() returns uuid language sql stable
 return nullif(current_setting('iol.actor', true), '')::uuid;
 
--- These run as the owner, so that membership's own policy can use them without recursing.
-create function member_clients() returns uuid[]
-language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
-begin
-  return array(select client_id from public.membership where user_id = public.acting_user());
-end $$;
+-- It reads as its owner, so that membership's own policy can use it without recursing.
+create view own_membership with (security_barrier) as select client_id, role from membership where user_id = acting_user();
+grant select on own_membership to iol_member;
 
-create function staff_clients() returns uuid[]
-language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
-begin
-  return array(select client_id from public.membership where user_id = public.acting_user() and role <> 'rep');
-end $$;
-revoke execute on function member_clients, staff_clients from public;
-grant execute on function member_clients, staff_clients to iol_member;
-
--- The sub-select makes PostgreSQL call the function once a query, not once a row.
+-- As an array, the memberships are read once a query and can lead into an index.
 create procedure tenant_table(name regclass, member_may text, supplier_may text) language plpgsql as $$
 begin
   execute format('alter table %s enable row level security', name);
-  execute format('create policy member on %s to iol_member using (client_id = any ((select member_clients())::uuid[]))', name);
+  execute format('create policy member on %s to iol_member
+    using (client_id = any (array(select client_id from own_membership)))', name);
   execute format('create policy supplier on %s to iol_supplier using (true)', name);
   execute format('grant %s on %s to iol_member', member_may, name);
   execute format('grant %s on %s to iol_supplier', supplier_may, name);
@@ -71,14 +61,15 @@ end $$;
 create procedure patient_table(name regclass, staff_may text) language plpgsql as $$
 begin
   execute format('alter table %s enable row level security', name);
-  execute format('create policy staff on %s to iol_member using (client_id = any ((select staff_clients())::uuid[]))', name);
+  execute format('create policy staff on %s to iol_member
+    using (client_id = any (array(select client_id from own_membership where role <> ''rep'')))', name);
   execute format('grant %s on %s to iol_member', staff_may, name);
 end $$;
 
 call tenant_table('membership', 'select', 'select, insert, update, delete');
 
 alter table client enable row level security;
-create policy member on client to iol_member using (id = any ((select member_clients())::uuid[]));
+create policy member on client to iol_member using (id = any (array(select client_id from own_membership)));
 create policy supplier on client to iol_supplier using (true);
 grant select, update (auto_restock) on client to iol_member;
 grant select, insert, update on client to iol_supplier;

@@ -39,7 +39,7 @@ create index on stock_item (client_id, product_id, lot);
 -- The inventory tree is counted from this index alone, in its order.
 create index on_the_shelf on stock_item (client_id, product_id, warehouse_id, expiry, status) include (lot, serial)
   where status in ('in_stock', 'reserved', 'pending_return');
-create index missing_or_damaged on stock_item (client_id) where status in ('missing', 'damaged');
+create index set_aside on stock_item (client_id) where status in ('pending_return', 'missing', 'damaged');
 -- For the supplier's lists and searches across clients.
 create index shelves_by_expiry on stock_item (expiry, coalesce(serial, lot), status)
   where status in ('in_stock', 'reserved');

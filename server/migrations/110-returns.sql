@@ -50,4 +50,4 @@ create table return_reason_text (
 call patient_table('return_reason_text', 'select, insert');
 -- A rep may return units too, and so writes here without being able to read.
 create policy member_writes on return_reason_text for insert to iol_member
-  with check (client_id = any ((select member_clients())::uuid[]));
+  with check (client_id = any (array(select client_id from own_membership)));

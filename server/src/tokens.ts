@@ -16,7 +16,12 @@ export interface TokenIssuer {
 
 export function createTokenIssuer(key: string, clock: Clock): TokenIssuer {
   // The library would judge expiry by the system's clock.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: true,
+  });
   return {
     sign: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
     verify(token) {

@@ -17,7 +17,15 @@ test('no table that names a client, or that members may read, lacks row security
         or exists (select from pg_attribute where attrelid = pg_class.oid and attname = 'client_id'))
     order by relname`.execute(server.db);
 
-  expect(rows.map(({ relname }) => relname)).toEqual(sharedTables);
+  expect(rows.map(({ relname }) => relname)).toEqual([...sharedTables, 'own_membership'].sort());
+});
+
+test("the view behind the policies shows a member nobody else's membership", async () => {
+  const [clinic] = [await buildClinic(server), await buildClinic(server)];
+
+  expect(await rowsSeenBy(server, 'iol_member', clinic.nurse, sql`select * from own_membership`)).toEqual([
+    { clientId: clinic.id, role: 'nurse' },
+  ]);
 });
 
 test("a query that forgets its filter still sees only the member's clients", async () => {

@@ -1,4 +1,5 @@
-import { lastOfMonth, type Day } from '../dates';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import type { Day } from '../dates';
 import { fitsFormat, leadingIdentifier } from './application-identifiers';
 import { toGtin14 } from './gtin';
 
@@ -18,10 +19,9 @@ function readDate(yymmdd: string, today: Day): Day | null {
   const earliestYear = Number(today.slice(0, 4)) - 49;
   const year = earliestYear + ((Number(yymmdd.slice(0, 2)) - (earliestYear % 100) + 100) % 100);
 
-  const lastDay = lastOfMonth(`${year}-${month}-01`);
-  const day = `${year}-${month}-${yymmdd.slice(4)}`;
-  if (day.endsWith('-00')) return lastDay;
-  return day <= lastDay ? day : null;
+  const lastDay = String(getDaysInMonth(new Date(year, Number(month) - 1)));
+  const day = yymmdd.endsWith('00') ? lastDay : yymmdd.slice(4);
+  return day <= lastDay ? `${year}-${month}-${day}` : null;
 }
 
 /** One GS1 element: null when it breaks the rules, and empty when it is valid but of no use to us. */

@@ -16,6 +16,8 @@ export const unitStatuses = [
 export type UnitStatus = (typeof unitStatuses)[number];
 
 export const shelfStatuses = ['in_stock', 'reserved'] as const satisfies UnitStatus[];
+/** A unit that is being returned is still in its warehouse. */
+export const warehouseStatuses = [...shelfStatuses, 'pending_return'] as const satisfies UnitStatus[];
 
 /** One physical lens or injector. */
 export interface Unit {
@@ -38,3 +40,7 @@ export const isOnShelf = (unit: Pick<Unit, 'status'>): boolean =>
 
 /** A unit may still be used on its expiry date. */
 export const isExpired = (unit: Pick<Unit, 'expiry'>, today: Day): boolean => unit.expiry < today;
+
+/** Units with no serial are told apart by their lot alone, so it is kept in one spelling. */
+export const storedLot = ({ serial, lot }: Pick<Unit, 'serial' | 'lot'>): string | null =>
+  lot && serial === null ? lot.toUpperCase() : lot;

@@ -3,7 +3,8 @@ import type { Db } from './database';
 
 /**
  * For the queries that a nurse waits on, which take longer to build than to run.
- * `build` is called once, with a symbol in place of each value, so it may only pass the values on.
+ * `build` is called once, with a symbol in place of each value, so it may only pass the values on, and every call
+ * must name the same values.
  */
 export function compiledOnce<Values extends Record<string, unknown>, Row>(
   build: (db: Db, values: Values) => { compile(db: Db): CompiledQuery<Row> },

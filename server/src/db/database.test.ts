@@ -39,3 +39,22 @@ test('a read keeps nothing, reports its failure, and frees its connection', asyn
   await expect(read((db) => sql`select 1 / 0`.execute(db))).rejects.toThrow('division by zero');
   expect(await tokensNamed(server.db, 'read')).toEqual([]);
 });
+
+test('a statement that nobody waited for fails the commit, with its own error', async () => {
+  const writing = server.runtime.database.transact(async (db, send) => {
+    await addToken(db, 'undone');
+    send('select 1 / 0').catch(() => undefined);
+  });
+
+  await expect(writing).rejects.toThrow('division by zero');
+  expect(await tokensNamed(server.db, 'undone')).toEqual([]);
+});
+
+test("names come in camel case, also inside JSON, and users' text that looks like JSON stays as it is", async () => {
+  const text = '{"a_b": 1, "c_d" : 2},';
+  const nested = sql`json_build_object('outer_key', json_build_array(json_build_object('x', ${text}::text, 'inner_key', 1)))`;
+  const { rows } = await sql`select ${nested} as as_json, ${nested}::jsonb as as_jsonb`.execute(server.db);
+
+  const value = { outerKey: [{ x: text, innerKey: 1 }] };
+  expect(rows).toEqual([{ asJson: value, asJsonb: value }]);
+});

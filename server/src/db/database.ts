@@ -4,11 +4,12 @@ import type { Logger } from 'pino';
 import { kyselyOver } from './dialect';
 import { openPool } from './pool';
 import type { DB } from './schema.generated';
+import { sendingTo, type Send } from './statement';
 import { getTypeParser } from './type-parsers';
 
 export type Db = Kysely<DB>;
 
-type Work<Result> = (db: Db) => Promise<Result>;
+type Work<Result> = (db: Db, send: Send) => Promise<Result>;
 
 /** A transaction's statements run in the order that they were started, so `Promise.all` saves their round trips. */
 export interface Database {
@@ -26,26 +27,38 @@ const ALREADY_FAILED = '25P02';
 const MAX_ATTEMPTS = 3;
 
 /** Statements that are started together leave in one packet: each write to the socket costs about as much as a look-up. */
-function send(client: pg.PoolClient, statement: string | pg.QueryConfig): Promise<pg.QueryResult> {
-  const { stream } = client.connection;
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (stream.writableCorked) return;
   stream.cork();
   process.nextTick(() => stream.uncork());
-  return client.query(statement);
 }
 
-async function begin<Result>(client: pg.PoolClient, work: Work<Result>): Promise<Result> {
-  let open = true;
+async function runTransaction<Result>(
+  client: pg.PoolClient,
+  work: Work<Result>,
+  shouldCommit: (result: Result) => boolean,
+): Promise<Result> {
   let cause: pg.DatabaseError | undefined;
   // Statements sent behind a failed one fail too, and any of them may be heard first.
   function throwCause(error: pg.DatabaseError): never {
     if (error.code !== ALREADY_FAILED) cause = error;
     throw cause ?? error;
   }
+  const send: Send = (text, values) => {
+    gatherWrites(client);
+    return sendingTo(client)<never>(text, values).catch(throwCause);
+  };
+
+  let open = true;
   // A statement that came late would run outside the transaction, with the owner's rights.
-  const db = kyselyOver((statement) =>
-    open ? send(client, statement).catch(throwCause) : Promise.reject(new Error('The transaction is over')),
-  );
-  const [, result] = await Promise.all([send(client, 'begin'), work(db)]).finally(() => (open = false));
+  const sendWhileOpen: Send = (text, values) =>
+    open ? send(text, values) : Promise.reject(new Error('The transaction is over'));
+  const working = Promise.all([send('BEGIN'), work(kyselyOver(sendWhileOpen), sendWhileOpen)]);
+  const [, result] = await working.finally(() => (open = false));
+
+  const ending = shouldCommit(result) ? 'COMMIT' : 'ROLLBACK';
+  // PostgreSQL answers a commit with ROLLBACK when a statement that nobody waited for has failed.
+  if ((await send(ending)).command !== ending) throw cause ?? new Error('The transaction had already failed');
   return result;
 }
 
@@ -56,11 +69,7 @@ export function openDatabase(url: string, size: number, log: Logger): Database {
     const client = await pool.connect();
     let broken = false;
     try {
-      const result = await begin(client, work);
-      const ending = shouldCommit(result) ? 'COMMIT' : 'ROLLBACK';
-      // PostgreSQL answers a commit with ROLLBACK when a statement's error was swallowed.
-      if ((await send(client, ending)).command !== ending) throw new Error('The transaction had already failed');
-      return result;
+      return await runTransaction(client, work, shouldCommit);
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));
       throw error;
@@ -80,13 +89,13 @@ export function openDatabase(url: string, size: number, log: Logger): Database {
   };
 
   return {
-    db: kyselyOver((statement) => pool.query(statement)),
+    db: kyselyOver(sendingTo(pool)),
     transact,
     read: (work) =>
       new Promise(
         (answer, fail) =>
           void transact(
-            (db) => work(db).then(answer),
+            (db, send) => work(db, send).then(answer),
             () => false,
           ).catch(fail),
       ),

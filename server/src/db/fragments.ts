@@ -1,8 +1,12 @@
-import type { AddressKind, Day, Permission, PostalAddress, Product } from '@iol/domain';
+import type { AddressKind, Day, Permission, PostalAddress, Product, UnitStatus } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 /** `= any($1)` keeps one statement for lists of every length, where `in` would make one for each. */
 export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql<Value>`any(${values})`;
+
+/** In literals, because a partial index cannot be matched against a parameter. */
+export const hasStatus = (statuses: readonly UnitStatus[]): RawBuilder<boolean> =>
+  sql`unit.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
 /** The product that a column such as `line.productId` names, as the API sends it. */
 export const productOf = (idColumn: string): RawBuilder<Product> =>

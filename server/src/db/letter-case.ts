@@ -1,20 +1,22 @@
-import { CamelCasePlugin, PostgresQueryCompiler, type PluginTransformQueryArgs, type RootOperationNode } from 'kysely';
+import { CamelCasePlugin, PostgresQueryCompiler } from 'kysely';
 
-/** The plugin would copy each query's whole tree to rename its identifiers, so the compiler renames them instead. */
-class CamelCaseRows extends CamelCasePlugin {
-  override transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
-    return node;
-  }
-
+/** As a plugin it would copy each query's tree and each row to rename them, so we take only its spelling rules. */
+class LetterCase extends CamelCasePlugin {
   override snakeCase(name: string): string {
     return super.snakeCase(name);
   }
+
+  override camelCase(name: string): string {
+    return super.camelCase(name);
+  }
 }
 
-export const camelCaseRows = new CamelCaseRows();
+const letterCase = new LetterCase();
 
 export class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string): string {
-    return super.sanitizeIdentifier(camelCaseRows.snakeCase(name));
+    return super.sanitizeIdentifier(letterCase.snakeCase(name));
   }
 }
+
+export const camelCase = (name: string): string => letterCase.camelCase(name);

@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { accept, refuse, type Outcome } from '../scope';
 import type { TokenIssuer } from '../tokens';
-import type { Caller } from './enter-scope';
+import type { Caller } from './identify-caller';
 
 const id = z.guid();
 

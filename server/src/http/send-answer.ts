@@ -32,9 +32,12 @@ const UNFIT_VALUE = /^22...$/;
 const DATABASE_GONE = /^(08...|53...|57P..|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
 const CONNECTION_LOST = /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
-export function refusalFor({ code = '', statusCode = 500, message }: Partial<FastifyError> & Error): RefusalCode {
+type Fault = Partial<FastifyError> & Error & { constraint?: string };
+
+export function refusalFor({ code = '', statusCode = 500, message, constraint = '' }: Fault): RefusalCode {
   if (statusCode === 413) return 'too_large';
   if (statusCode < 500 || UNFIT_VALUE.test(code)) return 'invalid_input';
-  if (code === UNIQUE_VIOLATION) return 'already_exists';
+  // The indexes named one_… stand behind a command's own checks, so only a bug of ours can reach them.
+  if (code === UNIQUE_VIOLATION && !constraint.startsWith('one_')) return 'already_exists';
   return DATABASE_GONE.test(code) || CONNECTION_LOST.test(message) ? 'unavailable' : 'internal_error';
 }

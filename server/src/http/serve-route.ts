@@ -1,15 +1,17 @@
-import { isFileOutput, isForSupplier, isWrite, type Access, type Route } from '@iol/contract';
+import { isFileOutput, isForSupplier, isWrite, type Route } from '@iol/contract';
 import { languageOf, type Language } from '@iol/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { logged } from '../change-log/logged';
-import type { Db } from '../db/database';
+import type { Send } from '../db/statement';
 import { refuse, type Outcome, type Runtime, type Scope } from '../scope';
-import { enterScope, type Caller } from './enter-scope';
+import { inScopeOf } from './enter-scope';
 import type { FileAnswer, PublicScope } from './handler';
-import { inTurn, spool } from './long-read';
+import type { Caller } from './identify-caller';
+import { inTurn } from './in-turn';
 import { readCaller, readInput } from './read-request';
 import { repeatably } from './repeatable-write';
 import { sendFile, sendRefusal } from './send-answer';
+import { spool } from './spool';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -57,7 +59,12 @@ function handleAndLog(
   return logged(scope, { action: route.name, by: 'sessionId' in scope ? 'person' : 'token', input, isEdit }, handle);
 }
 
-async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequest): Promise<Outcome<unknown>> {
+async function runInScope(
+  scope: Scope,
+  send: Send,
+  route: ServedRoute,
+  request: FastifyRequest,
+): Promise<Outcome<unknown>> {
   const input = readInput(request, route, scope.language);
   if (!input.ok) return input;
 
@@ -67,20 +74,15 @@ async function runInScope(scope: Scope, route: ServedRoute, request: FastifyRequ
   const key = request.headers['idempotency-key'];
   if (!key || !isWrite(route) || route.secretAnswer) return run();
   if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) return refuse('invalid_input');
-  return repeatably(scope, { key: String(key), routeName: route.name, input: input.value, file }, run);
+  return repeatably(scope, send, { key: String(key), routeName: route.name, input: input.value, file }, run);
 }
 
 function runAs(caller: Caller, runtime: Runtime, route: ServedRoute, reply: FastifyReply): Promise<Outcome<unknown>> {
-  const access = route.access as Exclude<Access, 'public'>;
-  async function work(db: Db): Promise<Outcome<unknown>> {
-    const scope = await enterScope(runtime, db, { name: route.name, access }, caller);
-    if (!scope.ok) return scope;
-    reply.request.language = scope.value.language;
-
-    const outcome = await runInScope(scope.value, route, reply.request);
+  return inScopeOf({ runtime, route, caller }, async (scope, send) => {
+    reply.request.language = scope.language;
+    const outcome = await runInScope(scope, send, route, reply.request);
     return outcome.ok && route.longRead ? spool(outcome.value as FileAnswer, reply) : outcome;
-  }
-  return isWrite(route) ? runtime.database.transact(work, ({ ok }) => ok) : runtime.database.read(work);
+  });
 }
 
 export function serveRoute(api: FastifyInstance, runtime: Runtime, route: ServedRoute): void {
@@ -97,7 +99,7 @@ export function serveRoute(api: FastifyInstance, runtime: Runtime, route: Served
     async handler({ caller }, reply) {
       const run = (): Promise<Outcome<unknown>> =>
         caller ? runAs(caller, runtime, route, reply) : runPublicly(runtime, route, reply);
-      const outcome = await (route.longRead ? inTurn(runtime, reply, run) : run());
+      const outcome = await inTurn(runtime, route, reply, run);
       if (!outcome.ok) return sendRefusal(reply, outcome);
       if (isFileOutput(route.output)) return sendFile(reply, outcome.value as FileAnswer, route.output.mediaType);
       return reply.code(route.status ?? 200).send(outcome.value);

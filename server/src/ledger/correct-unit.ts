@@ -1,4 +1,4 @@
-import type { CorrectableLabel, Unit } from '@iol/domain';
+import { storedLot, type CorrectableLabel, type Unit } from '@iol/domain';
 import { sql } from 'kysely';
 import type { Scope } from '../scope';
 
@@ -13,7 +13,9 @@ export async function correctUnits(
 ): Promise<void> {
   await sql`
     with corrected as (
-      update stock_item set lot = ${lot}, expiry = ${expiry}, updated_at = ${now}
+      update stock_item
+      set lot = case when serial is null then ${storedLot({ serial: null, lot })} else ${lot} end,
+        expiry = ${expiry}, updated_at = ${now}
       where id = any(${units.map(({ id }) => id)})
       returning *
     ), shipped as (

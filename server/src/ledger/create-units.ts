@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import type { Day } from '@iol/domain';
+import { storedLot, type Day } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { newId } from '../db/new-id';
 import type { Scope } from '../scope';
 
 export interface NewUnit {
@@ -19,13 +19,13 @@ const firstEvents = { in_stock: 'received', in_transit: 'shipped' } as const;
 function tableOf(ids: string[], units: NewUnit[]): RawBuilder<unknown> {
   const column = (field: keyof NewUnit): (string | null)[] => units.map((unit) => unit[field] ?? null);
   return sql`select * from unnest(${ids}::uuid[], ${column('clientId')}::uuid[], ${column('warehouseId')}::uuid[],
-    ${column('productId')}::uuid[], ${column('serial')}::text[], ${column('lot')}::text[], ${column('expiry')}::date[],
+    ${column('productId')}::uuid[], ${column('serial')}::text[], ${units.map(storedLot)}::text[], ${column('expiry')}::date[],
     ${column('document')}::text[]) as unit (id, client_id, warehouse_id, product_id, serial, lot, expiry, document)`;
 }
 
 /** Enters units with their first event. The ids come back in the order given. */
 export async function createUnits(scope: Scope, units: NewUnit[], status: keyof typeof firstEvents): Promise<string[]> {
-  const ids = units.map(() => randomUUID());
+  const ids = units.map(newId);
   await sql`
     with given as (${tableOf(ids, units)}), created as (
       insert into stock_item (id, client_id, warehouse_id, product_id, serial, lot, expiry, status, updated_at)

@@ -31,7 +31,7 @@ interface TwinSearch {
   except?: string[];
 }
 
-/** Other units without a serial of the same product and lot, those in the same warehouse first. */
+/** Other units without a serial of the same product and lot, those of the same expiry and warehouse first. */
 export function lockTwins(
   scope: Scope,
   unit: Unit,
@@ -47,6 +47,7 @@ export function lockTwins(
       .where('unit.serial', 'is', null)
       .where('unit.status', '=', status)
       .where((eb) => eb.not(eb('unit.id', '=', anyOf([unit.id, ...except]))))
+      .orderBy((eb) => eb('unit.expiry', '=', unit.expiry), 'desc')
       .orderBy((eb) => eb('unit.warehouseId', '=', unit.warehouseId), 'desc')
       .limit(count)
       // These locks come out of id order, so they must never wait.

@@ -1,6 +1,7 @@
 import type { ExpiryCounts } from '@iol/contract';
-import { expiryWindowDays, expiryWindows, type Day, type ExpiryWindow } from '@iol/domain';
+import { expiryWindowDays, expiryWindows, shelfStatuses, type Day, type ExpiryWindow } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { hasStatus } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
 import { byExpiry, readEntries } from '../inventory';
@@ -8,7 +9,7 @@ import { byExpiry, readEntries } from '../inventory';
 type Today = Day | Expression<Day>;
 
 const expiresBy = (window: ExpiryWindow, today: Today): RawBuilder<boolean> =>
-  sql`status in ('in_stock', 'reserved') and expiry <= ${today}::date + ${sql.lit(expiryWindowDays[window])}`;
+  sql`${hasStatus(shelfStatuses)} and expiry <= ${today}::date + ${sql.lit(expiryWindowDays[window])}`;
 
 export const isInWindow = (window: ExpiryWindow, today: Today): RawBuilder<boolean> =>
   window === 'expired' ? expiresBy(window, today) : sql`${expiresBy(window, today)} and expiry >= ${today}`;
@@ -20,7 +21,7 @@ export function expiryCountsOf(clientId: string | Expression<string>, today: Tod
       'returnable', count(*) filter (where ${isInWindow(window, today)} and (status = 'in_stock' or expiry < ${today})))`,
   );
   return sql`(select json_build_object(${sql.join(counts)})
-    from stock_item where client_id = ${clientId} and ${expiresBy('within180', today)})`;
+    from stock_item unit where client_id = ${clientId} and ${expiresBy('within180', today)})`;
 }
 
 export async function countExpiring({ db, client, today }: ClientScope): Answer<'countExpiring'> {

@@ -10,7 +10,7 @@ export async function returnExpiring(
   { window, units: agreed }: Given<'returnExpiring'>,
 ): Answer<'returnExpiring'> {
   const { db, client, today } = scope;
-  const listed = db.selectFrom('stockItem').select('id').where('clientId', '=', client.id);
+  const listed = db.selectFrom('stockItem as unit').select('id').where('clientId', '=', client.id);
   const ids = (await listed.where(isInWindow(window, today)).execute()).map(({ id }) => id);
 
   const units = (await lockUnits(scope, ids))

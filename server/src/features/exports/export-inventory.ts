@@ -1,6 +1,6 @@
-import { words } from '@iol/domain';
+import { words, warehouseStatuses } from '@iol/domain';
 import { sql } from 'kysely';
-import { isRecalled } from '../../db/fragments';
+import { hasStatus, isRecalled } from '../../db/fragments';
 import type { Answer } from '../../http/handler';
 import { selectUnits } from '../../ledger';
 import { accept, type ClientScope } from '../../scope';
@@ -16,7 +16,7 @@ export async function exportInventory(scope: ClientScope): Answer<'exportInvento
   const units = selectUnits(scope)
     .clearSelect()
     .select([...ofProduct, 'warehouse.name as warehouse', 'serial', 'lot', 'expiry', 'status', warning.as('warning')])
-    .where(sql<boolean>`status in ('in_stock', 'reserved', 'pending_return')`)
+    .where(hasStatus(warehouseStatuses))
     .orderBy(sql`warehouse.name, product.kind, model, dioptre, cylinder, expiry, serial`);
   const rows = exported(scope, units, ['warehouse', ...labelColumns, 'status', 'warning'], {
     status: unitStatus,

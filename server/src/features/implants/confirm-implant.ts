@@ -1,4 +1,5 @@
 import { checkImplant } from '@iol/domain';
+import { newId } from '../../db/new-id';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, moveUnits, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
@@ -34,8 +35,10 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
   const used = injector?.item ? [lens.item, injector.item] : [lens.item];
   const unused = [...locked.values()].filter((unit) => !used.includes(unit));
   const override = { refusals: verdict.overridable, reason: input.overrideReason };
-  const [implantId] = await Promise.all([
+  const [implantId, restock] = [newId(), input.restock ?? scope.client.autoRestock];
+  const booked = Promise.all([
     recordImplant(scope, {
+      id: implantId,
       surgery,
       lens: copyOfLens(lens.item),
       injector: injector?.item,
@@ -46,9 +49,12 @@ export async function confirmImplant(scope: ClientScope, input: Given<'confirmIm
     moveUnits(scope, used, { event: 'implanted', to: 'implanted' }),
     releaseHolds(scope, unused, surgery.id),
     finishSurgery(scope, surgery),
+    restock &&
+      restockLens(scope, surgery, { implantId, lens: lens.item, injectorProductId: injector?.item?.product.id }),
   ]);
-  if (input.restock ?? scope.client.autoRestock)
-    await restockLens(scope, surgery, { implantId, lens: lens.item, injectorProductId: injector?.item?.product.id });
-  const deliveryNoteId = await raiseDeliveryNote(scope, { clientId: scope.client.id, implantId, units: used });
+  // The note must come last, and a restock takes several round trips.
+  if (restock) await booked;
+  const note = raiseDeliveryNote(scope, { clientId: scope.client.id, implantId, units: used });
+  const [deliveryNoteId] = await Promise.all([note, booked]);
   return accept({ ok: true, reason: null, deliveryNoteId });
 }

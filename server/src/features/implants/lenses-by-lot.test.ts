@@ -55,3 +55,19 @@ test('a reported serial is settled with a unit of its lot, and stays in the regi
 
   expect((await clinic.nurse.call('getRegisterEntry', { id })).lens).toMatchObject({ serial: 'S77', lot: 'L9' });
 });
+
+test('a lot that was entered in two spellings is one lot', async () => {
+  await clinic.stock(undefined, { serial: null, lot: 'l9' });
+
+  expect(await clinic.nurse.call('checkScan', { code })).toMatchObject({ ok: true, item: { lot: 'L9' } });
+  expect(await clinic.nurse.call('getUnitToReturn', { id: twins[0].id })).toMatchObject({ returnable: 3 });
+});
+
+test('a return of several boxes takes those with the expiry of the one in hand first', async () => {
+  const expired = () => clinic.stock(undefined, { serial: null, lot: 'L9', expiry: '2020-01-31' });
+  const boxes = [await expired(), await expired()];
+
+  await clinic.nurse.call('requestReturn', { lines: [{ stockItemId: boxes[0].id, reason: 'expired', qty: 2 }] });
+
+  expect(await Promise.all(boxes.map(clinic.statusOf))).toEqual(['pending_return', 'pending_return']);
+});

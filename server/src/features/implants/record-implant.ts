@@ -1,6 +1,7 @@
 import type { Surgery } from '@iol/contract';
 import { timeOfImplant, type OverridableReason, type Unit } from '@iol/domain';
 import type { Insertable } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
 import { recordExplant } from './explant';
@@ -28,6 +29,7 @@ export async function keepTypedReason(
 }
 
 interface NewImplant {
+  id: string;
   surgery: Surgery;
   lens: LensCopy;
   injector?: Unit | null;
@@ -38,30 +40,31 @@ interface NewImplant {
   report?: Pick<LockedImplant, 'reportReason' | 'reportAbout' | 'reportStatus'>;
 }
 
+const notReported = { reportReason: null, reportAbout: null, reportStatus: null };
+
+const insertImplant = compiledOnce((db, row: Insertable<DB['implant']>) => db.insertInto('implant').values(row));
+
 export async function recordImplant(
   scope: ClientScope,
-  { surgery, lens, injector, scannedAt = scope.now, override, replaced, report }: NewImplant,
-): Promise<string> {
-  if (replaced) await recordExplant(scope, replaced, surgery.id);
-  const { id } = await scope.db
-    .insertInto('implant')
-    .values({
-      ...lens,
-      ...report,
+  { id, surgery, lens, injector, scannedAt = scope.now, override, replaced, report = notReported }: NewImplant,
+): Promise<void> {
+  const { refusals, reason } = override;
+  await Promise.all([
+    insertImplant(scope.db, {
+      id,
       clientId: scope.client.id,
       surgeryId: surgery.id,
       injectorItemId: injector?.id ?? null,
       replacesId: replaced?.id ?? null,
-      overrides: override.refusals,
+      overrides: refusals,
       surgeonName: surgery.surgeonName,
       scannedBy: scope.actor.id,
       scannedByName: scope.actor.name,
       implantedAt: timeOfImplant({ scannedAt, startsAt: surgery.startsAt, now: scope.now }),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-
-  if (override.refusals.length > 0 && override.reason)
-    await keepTypedReason(scope, { implantId: id, kind: 'override', text: override.reason });
-  return id;
+      ...lens,
+      ...report,
+    }),
+    replaced && recordExplant(scope, replaced, surgery.id),
+    refusals.length > 0 && reason && keepTypedReason(scope, { implantId: id, kind: 'override', text: reason }),
+  ]);
 }

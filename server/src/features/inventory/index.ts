@@ -3,5 +3,5 @@ import { getUnit } from './get-unit';
 import { listMissingOrDamaged, listUnitsOfPower, searchInventory } from './list-units';
 
 export const inventoryHandlers = { getInventory, getUnit, listMissingOrDamaged, listUnitsOfPower, searchInventory };
-export { stockCountsOf } from './count-stock';
 export { byExpiry, readEntries } from './list-units';
+export { markedStockOf } from './marked-stock';

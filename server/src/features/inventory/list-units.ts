@@ -1,5 +1,7 @@
 import type { Output } from '@iol/contract';
+import { warehouseStatuses } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { hasStatus } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { selectUnits } from '../../ledger';
@@ -28,7 +30,7 @@ export function readEntries(
     select id, qty, row_number() over (order by ${order}, id) as place
     from (
       select min(id::text collate "C")::uuid as id, count(*)::int as qty, expiry, serial, lot
-      from stock_item where client_id = ${scope.client.id} and (${matching})
+      from stock_item unit where client_id = ${scope.client.id} and (${matching})
       group by expiry, serial, lot, product_id, warehouse_id, status
     ) grouped ${pastCursor}
     order by ${order}, id limit ${sql.lit(limit)})`;
@@ -47,7 +49,7 @@ export async function listUnitsOfPower(
   { warehouseId, productId, after }: Given<'listUnitsOfPower'>,
 ): Answer<'listUnitsOfPower'> {
   // A new packaging gives the same lens a second GTIN, and the tree shows both as one power.
-  const matching = sql`warehouse_id = ${warehouseId} and status in ('in_stock', 'reserved', 'pending_return')
+  const matching = sql`warehouse_id = ${warehouseId} and ${hasStatus(warehouseStatuses)}
     and product_id = any(array(
       select alike.id from product join product alike using (kind, model)
       where product.id = ${productId} and alike.dioptre is not distinct from product.dioptre
@@ -67,7 +69,7 @@ export async function listMissingOrDamaged(
   scope: ClientScope,
   { after }: Given<'listMissingOrDamaged'>,
 ): Answer<'listMissingOrDamaged'> {
-  return accept(await readEntries(scope, { matching: sql`status in ('missing', 'damaged')`, order: byLabel, after }));
+  return accept(await readEntries(scope, { matching: hasStatus(['missing', 'damaged']), order: byLabel, after }));
 }
 
 export async function searchInventory(

@@ -1,10 +1,11 @@
 import { collectableStatuses, isCollectable } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
+import { hasStatus } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits, moveUnits } from '../../ledger';
 import { accept, refuse, type Scope } from '../../scope';
-import { hasStatus, selectClientUnits } from '../stock';
+import { selectClientUnits } from '../stock';
 
 export async function listUnitsToCollect(
   scope: Scope,

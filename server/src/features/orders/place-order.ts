@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { plusDays, type Day } from '@iol/domain';
 import { sql, type InsertObject, type InsertQueryBuilder, type InsertResult } from 'kysely';
 import { defaultAddressOf } from '../../db/fragments';
+import { newId } from '../../db/new-id';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
 import { mailNewOrders, newsColumns } from './mail-new-orders';
@@ -16,10 +16,7 @@ async function place(scope: ClientScope, insert: InsertQueryBuilder<DB, 'lensOrd
   await mailNewOrders(scope, await insert.returning(newsColumns).execute());
 }
 
-export async function placeOrder(
-  scope: ClientScope,
-  { id = randomUUID(), ...order }: NewOrder,
-): Promise<{ id: string }> {
+export async function placeOrder(scope: ClientScope, { id = newId(), ...order }: NewOrder): Promise<{ id: string }> {
   const { db, client, now } = scope;
   await place(scope, db.insertInto('lensOrder').values({ ...order, id, clientId: client.id, createdAt: now }));
   return { id };
@@ -42,14 +39,13 @@ export async function orderRestock(
   scope: ClientScope,
   used: Pick<NewOrder, 'implantId' | 'wasteId'> & { productId: string; injectorProductId?: string | null },
 ): Promise<void> {
-  const [productId, injectorProductId] = await stillOffered(
-    scope,
-    [used.productId, used.injectorProductId ?? []].flat(),
-  );
+  const [[productId, injectorProductId]] = await Promise.all([
+    stillOffered(scope, [used.productId, used.injectorProductId ?? []].flat()),
+    // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
+    scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute(),
+  ]);
   if (!productId) return;
 
-  // Takes turns with a change of addresses, or neither would see the other and the order would wait for good.
-  await scope.db.selectFrom('client').select('id').where('id', '=', scope.client.id).forKeyShare().execute();
   const address = defaultAddressOf(scope.client.id, 'shipping');
   await placeOrder(scope, {
     ...used,

@@ -1,4 +1,5 @@
 import type { ReachedClient } from '@iol/contract';
+import type { UnitStatus } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope } from '../../scope';
 
@@ -37,16 +38,19 @@ export function reachOf(recallId: string | Expression<unknown>, clientId?: strin
       order by device.id, reading))`;
 }
 
+/** A tally comes as pairs, because the statuses would be turned to camel case if they were keys. */
+export type TallyPairs = [UnitStatus, number][];
+
 export async function readReachedClients({ db }: Scope, recallId: string): Promise<ReachedClient[]> {
-  const { rows } = await sql<ReachedClient>`
-    select client.id, name, json_object_agg(status, units) as tally, sum(lot_unknown)::int as "lotUnknown"
+  const { rows } = await sql<Omit<ReachedClient, 'tally'> & { tally: TallyPairs }>`
+    select client.id, name, json_agg(json_build_array(status, units)) as tally, sum(lot_unknown)::int as lot_unknown
     from (
       select client_id, status, count(*) as units, count(*) filter (where lot_unknown) as lot_unknown
       from ${reachOf(recallId)} reach group by client_id, status
     ) counted join client on client.id = client_id
     group by client.id order by name
-  `.execute(db.withoutPlugins());
-  return rows;
+  `.execute(db);
+  return rows.map((client) => ({ ...client, tally: Object.fromEntries(client.tally) }));
 }
 
 /** Each client's id, with the ids of what the recall covers there. */

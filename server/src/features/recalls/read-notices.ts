@@ -1,14 +1,13 @@
 import type { RecallNotice } from '@iol/contract';
-import { isAffected, type UnitStatus } from '@iol/domain';
+import { isAffected } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type ClientScope } from '../../scope';
-import { reachOf } from './reach';
+import { reachOf, type TallyPairs } from './reach';
 import { selectRecalls } from './read-recalls';
 
 async function readNotices(scope: ClientScope, which: RawBuilder<boolean>): Promise<RecallNotice[]> {
-  // As pairs, because the statuses would be turned to camel case if they were keys.
-  const counts = sql<[UnitStatus, number][]>`to_json(array(
+  const counts = sql<TallyPairs>`to_json(array(
     select json_build_array(status, count(*)) from ${reachOf(sql.ref('recall.id'), scope.client.id)} reach group by status))`;
   const recalls = await selectRecalls(scope)
     .select(counts.as('tally'))

@@ -1,11 +1,11 @@
 import type { Recall } from '@iol/contract';
 import { shelfStatuses, type Optics } from '@iol/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { hasStatus } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type Scope } from '../../scope';
-import { hasStatus } from '../stock';
 import { reachOf, readReachedClients } from './reach';
 
 const itsProducts = sql`product where product.id in (select unnest(product_ids))`;

@@ -1,10 +1,10 @@
 import { isOnShelf, shelfStatuses } from '@iol/domain';
 import { sql } from 'kysely';
+import { hasStatus } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits } from '../../ledger';
 import { refuse, type ClientScope } from '../../scope';
 import { returnHandlers } from '../returns';
-import { hasStatus } from '../stock';
 import { reachOf } from './reach';
 
 export async function returnRecalledUnits(

@@ -1,11 +1,14 @@
 import type { Visit } from '@iol/contract';
-import { byNeedOfVisit, permissions, type Day } from '@iol/domain';
-import { sql } from 'kysely';
+import { byNeedOfVisit, permissions, type Day, type StockMark } from '@iol/domain';
+import { sql, type RawBuilder } from 'kysely';
 import { clientToday, grants } from '../../db/fragments';
 import type { Answer } from '../../http/handler';
 import { accept, type UserScope } from '../../scope';
-import { stockCountsOf } from '../inventory';
+import { markedStockOf } from '../inventory';
 import { unitsShort } from '../targets';
+
+const unitsThatAre = (mark: StockMark): RawBuilder<number> =>
+  sql`coalesce(sum(units) filter (where mark = ${sql.lit(mark)}), 0)::int as ${sql.ref(mark)}`;
 
 export async function listVisits({ db, actor, now }: UserScope): Answer<'listVisits'> {
   const [clientId, today] = [sql.ref<string>('assigned.id'), sql.ref<Day>('assigned.today')];
@@ -19,9 +22,8 @@ export async function listVisits({ db, actor, now }: UserScope): Answer<'listVis
       (select assigned.today - (max(closed_at) at time zone assigned.time_zone)::date
         from stock_count where client_id = assigned.id) as days_since_count
     from assigned, lateral (
-      select coalesce(sum(recalled), 0)::int as recalled, coalesce(sum(expired), 0)::int as expired,
-        coalesce(sum(expiring), 0)::int as expiring
-      from ${stockCountsOf(clientId, today)} counted
+      select ${unitsThatAre('recalled')}, ${unitsThatAre('expired')}, ${unitsThatAre('expiring')}
+      from ${markedStockOf(clientId, today)} counted
     ) marked
     order by assigned.name
   `.execute(db);

@@ -1,4 +1,5 @@
 import { findFailedCheck, possibleLabels, type ProductKind, type Scanned, type Unit } from '@iol/domain';
+import { newId } from '../../db/new-id';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
@@ -57,7 +58,9 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   );
   await finishSurgery(scope, surgery);
 
-  const implantId = await recordImplant(scope, {
+  const implantId = newId();
+  await recordImplant(scope, {
+    id: implantId,
     surgery,
     lens: { ...copy, lensItemId: lens?.id ?? null },
     injector,

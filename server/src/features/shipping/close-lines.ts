@@ -32,7 +32,9 @@ export async function lockLines(scope: Scope, filter: LineFilter): Promise<Locke
     )
     .select(['line.clientId', 'shipmentId', 'document', 'stockItemId', 'orderId', 'surgeryId', 'outcome'])
     .select(['gtin', 'line.serial', 'line.lot', 'unit.status as unitStatus'])
-    .where((line) => line.and({ ...filter, ...(client && { 'line.clientId': client.id }) }));
+    .where((line) => line.and({ ...filter, ...(client && { 'line.clientId': client.id }) }))
+    // A unit's earlier journeys do not matter, and no index would find them.
+    .$if('stockItemId' in filter, (all) => all.where('outcome', '=', sql.lit('in_transit')));
 
   const open = (await lines.execute()).filter(({ outcome }) => outcome === 'in_transit');
   const surgeryIds = open.flatMap(({ surgeryId }) => surgeryId ?? []);

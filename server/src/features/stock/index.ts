@@ -3,4 +3,4 @@ import { countExpiringStock, listStock, listStockModels } from './list-stock';
 import { traceUnit } from './trace-unit';
 
 export const stockHandlers = { correctUnit, countExpiringStock, listStock, listStockModels, traceUnit };
-export { hasStatus, selectClientUnits } from './select-client-units';
+export { selectClientUnits } from './select-client-units';

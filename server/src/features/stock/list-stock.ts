@@ -1,11 +1,11 @@
 import type { StockAlert } from '@iol/contract';
 import { expiringUntil, shelfStatuses, type Day } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { isRecalled } from '../../db/fragments';
+import { hasStatus, isRecalled } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
-import { hasStatus, selectClientUnits } from './select-client-units';
+import { selectClientUnits } from './select-client-units';
 
 type Filter = Given<'listStock'>;
 type Condition = RawBuilder<unknown>;

@@ -1,6 +1,5 @@
 import type { ClientUnit } from '@iol/contract';
-import type { UnitStatus } from '@iol/domain';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB } from '../../db/schema.generated';
 import { selectUnits } from '../../ledger';
 import type { Scope } from '../../scope';
@@ -11,7 +10,3 @@ export const selectClientUnits = (scope: Scope): ClientUnitQuery =>
   selectUnits(scope)
     .select(['unit.clientId', 'unit.saleable', 'unit.updatedAt'])
     .select(sql<string>`(select name from client where id = unit.client_id)`.as('clientName'));
-
-/** In literals, because a partial index cannot be matched against a parameter. */
-export const hasStatus = (statuses: readonly UnitStatus[]): RawBuilder<boolean> =>
-  sql`unit.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;

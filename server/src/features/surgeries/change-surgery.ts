@@ -1,13 +1,18 @@
 import type { PlanLine, Surgery } from '@iol/contract';
 import { sql, type Updateable } from 'kysely';
+import { compiledOnce } from '../../db/compiled-once';
 import type { DB } from '../../db/schema.generated';
 import { accept, refuse, type ClientScope, type Outcome } from '../../scope';
 import { findSurgery } from './read-surgeries';
 
+const lockById = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate(),
+);
+
 /** The first lock of any command on a surgery: units come after it, and the note counter last. */
 export async function lockSurgery(scope: ClientScope, id: string): Promise<Surgery | undefined> {
   const [, surgery] = await Promise.all([
-    scope.db.selectFrom('surgery').select('id').where('id', '=', id).forNoKeyUpdate().execute(),
+    lockById(scope.db, { id }),
     // Read apart from the lock: a statement that had to wait would still see the old plan.
     findSurgery(scope, id),
   ]);

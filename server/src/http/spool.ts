@@ -3,23 +3,8 @@ import { open, unlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { FastifyReply } from 'fastify';
-import pLimit, { type Limit } from 'p-limit';
-import { accept, refuse, type Outcome, type Runtime } from '../scope';
+import { accept, refuse, type Outcome } from '../scope';
 import type { FileAnswer } from './handler';
-
-const SHARE_OF_POOL = 0.2;
-const queues = new WeakMap<Runtime, Limit>();
-
-/** Long reads wait here without a connection, so that however many are asked for, the pool stays free for scans. */
-export function inTurn<Value>(
-  runtime: Runtime,
-  reply: FastifyReply,
-  read: () => Promise<Outcome<Value>>,
-): Promise<Outcome<Value>> {
-  const queue = queues.get(runtime) ?? pLimit(Math.ceil(runtime.settings.DATABASE_POOL_SIZE * SHARE_OF_POOL));
-  queues.set(runtime, queue);
-  return queue(() => (reply.raw.destroyed ? refuse('unavailable') : read()));
-}
 
 /**
  * Drains the answer to disk at the database's pace, so that a slow reader holds no connection, and a failure half way
