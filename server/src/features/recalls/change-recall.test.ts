@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { exampleGtin } from '../../../../dev/seed/records';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
 import { eventually } from '../../../../test/support/eventually';
+import { confirmedImplant, reportedImplant } from '../../../../test/support/implants';
 import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
 import { addMember } from '../../../../test/support/shelf';
@@ -50,7 +51,8 @@ test('thousands of serials can be previewed, which blocks nothing, and then reca
 
 test('a recall that names no product covers one that is added later', async () => {
   const serials = [`${clinic.code}-X1`];
-  await recall({ gtins: [], serials });
+  const opened = await recall({ gtins: [], serials });
+  await admin.call('amendRecall', { ...(await admin.call('getRecall', opened)), instruction: 'Apártela' });
 
   const product = { gtin: exampleGtin(8), kind: 'lens', model: 'Nueva', dioptre: '20', preloaded: true };
   const unit = await clinic.stock(
@@ -148,6 +150,30 @@ test('a reference that is taken opens no other recall and renames none, but can 
   expect(await admin.refusal('amendRecall', { ...wider, ...other })).toBe('recall_reference_taken');
   expect((await admin.call('previewRecall', wider)).clients).toHaveLength(1);
   expect(await scan(unit)).toEqual([null]);
+});
+
+describe('a clinic is mailed when an implant comes under a recall that is already open,', () => {
+  const ways = {
+    'by a report': () => reportedImplant(clinic, writeElementString(newBox(clinic, undefined, { lot: 'AB1' }))),
+    async 'by a correction'({ lens }) {
+      await admin.call('correctUnit', { id: lens.id, lot: 'AB1', reason: 'Según el fabricante' });
+    },
+    async 'by the settling of an unreadable one'() {
+      const [{ id }, other] = [await reportedImplant(clinic, 'BORROSA'), await buildClinic(server)];
+      const unit = await other.stock(clinic.lensProduct, { lot: 'AB1' });
+      await admin.call('settleReport', { id, withNote: false, lensItemId: unit.id });
+    },
+  };
+
+  test.each(Object.keys(ways))('%s', async (way) => {
+    const sound = await confirmedImplant(clinic);
+    await admin.call('correctUnit', { id: sound.lens.id, lot: 'AB2', reason: 'Según la caja' });
+    await recall({ lots: ['AB1'] });
+
+    await ways[way](sound);
+
+    expect((await takeMail(server, clinic.surgeon.email, /FSCA-7/)).text).toContain('Usadas en cirugía: 1');
+  });
 });
 
 test('an amendment mails only the clinics for which something changes', async () => {

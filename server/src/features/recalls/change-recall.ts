@@ -58,10 +58,10 @@ export async function previewRecall(scope: Scope, input: Given<'previewRecall'>)
 export async function amendRecall(scope: Scope, input: Given<'amendRecall'>): Answer<'amendRecall'> {
   const { id } = input;
   await lockStockEntry(scope);
-  const was = await lockOpenRecall(scope, id);
-  if (!was.ok) return was;
   const terms = await readTerms(scope, input);
   if (!terms.ok) return terms;
+  const was = await lockOpenRecall(scope, id);
+  if (!was.ok) return was;
   const namesake = await findByReference(scope, input.reference);
   if (namesake && namesake.id !== id) return refuse('recall_reference_taken');
 

@@ -21,3 +21,4 @@ export const recallHandlers = {
   previewRecall,
   returnRecalledUnits,
 };
+export { watchRecalls } from './watch-recalls';

@@ -41,12 +41,12 @@ export function reachOf(recallId: string | Expression<unknown>, clientId?: strin
 /** A tally comes as pairs, because the statuses would be turned to camel case if they were keys. */
 export type TallyPairs = [UnitStatus, number][];
 
-export async function readReachedClients({ db }: Scope, recallId: string): Promise<ReachedClient[]> {
+export async function readReachedClients({ db }: Scope, recallId: string, clientId?: string): Promise<ReachedClient[]> {
   const { rows } = await sql<Omit<ReachedClient, 'tally'> & { tally: TallyPairs }>`
     select client.id, name, json_agg(json_build_array(status, units)) as tally, sum(lot_unknown)::int as lot_unknown
     from (
       select client_id, status, count(*) as units, count(*) filter (where lot_unknown) as lot_unknown
-      from ${reachOf(recallId)} reach group by client_id, status
+      from ${reachOf(recallId, clientId)} reach group by client_id, status
     ) counted join client on client.id = client_id
     group by client.id order by name
   `.execute(db);

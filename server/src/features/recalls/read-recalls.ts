@@ -39,7 +39,11 @@ export async function listRecalls(scope: Scope, { after }: Given<'listRecalls'>)
 
 export async function getRecall(scope: Scope, { id }: Given<'getRecall'>): Answer<'getRecall'> {
   const recall = await selectRecalls(scope)
-    .select(sql<string[]>`array(select gtin from ${itsProducts} order by model, dioptre, cylinder)`.as('gtins'))
+    .select(
+      sql<string[]>`array(select gtin from ${itsProducts} and not of_any_product order by model, dioptre, cylinder)`.as(
+        'gtins',
+      ),
+    )
     .select(sql<string[]>`coalesce(serials, '{}')`.as('serials'))
     .where('id', '=', id)
     .executeTakeFirst();

@@ -39,10 +39,19 @@ export async function readTerms({ db }: Scope, input: RecallInput): Promise<Outc
   });
 }
 
-const meaningOf = ({ instruction, expiryFrom, expiryTo, productIds, lots, serials }: RecallTerms): unknown[] => [
+const meaningOf = ({
   instruction,
   expiryFrom,
   expiryTo,
+  ofAnyProduct,
+  productIds,
+  lots,
+  serials,
+}: RecallTerms): unknown[] => [
+  instruction,
+  expiryFrom,
+  expiryTo,
+  ofAnyProduct,
   ...[productIds, lots, serials].map((list) => new Set(list?.map((code) => code.toUpperCase()))),
 ];
 

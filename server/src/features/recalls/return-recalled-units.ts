@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { hasStatus } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { lockUnits } from '../../ledger';
-import { refuse, type ClientScope } from '../../scope';
-import { returnHandlers } from '../returns';
+import { accept, refuse, type ClientScope } from '../../scope';
+import { openReturn } from '../returns';
 import { reachOf } from './reach';
 
 export async function returnRecalledUnits(
@@ -22,7 +22,6 @@ export async function returnRecalledUnits(
   const units = (await lockUnits(scope, ids)).filter(isOnShelf);
   if (units.length === 0) return refuse('no_recalled_units');
 
-  return returnHandlers.requestReturn(scope, {
-    lines: units.map((unit) => ({ stockItemId: unit.id, reason: 'recalled', qty: 1 })),
-  });
+  const recalled = units.map((unit) => ({ ...unit, reason: 'recalled' as const }));
+  return accept(await openReturn(scope, recalled));
 }

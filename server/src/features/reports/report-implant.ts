@@ -4,6 +4,7 @@ import type { Answer, Given } from '../../http/handler';
 import { lockUnitsOrTwins, releaseHolds } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
 import { identifyAsGiven, keepTypedReason, lockToExplant, recordImplant, restockLens } from '../implants';
+import { watchRecalls } from '../recalls';
 import { finishSurgery, heldUnitIds, lockSurgery } from '../surgeries';
 import { keepScans } from './keep-scans';
 import { mailReport } from './mail-report';
@@ -47,6 +48,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   const failed = findFailedCheck({ ...scans, overrides: overrideReason ? input.overrides : [] }, theatre);
   if (!failed) return refuse('nothing_to_report');
 
+  const mailNewlyRecalled = await watchRecalls(scope, scope.client.id);
   const lens = await unitToTake(scope, scans.lens, 'lens');
   const injector = await unitToTake(scope, scans.injector, 'injector');
   const used = [lens, injector].filter((unit) => unit !== null);
@@ -75,6 +77,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
   if (lens && (input.restock ?? scope.client.autoRestock))
     await restockLens(scope, surgery, { implantId, lens, injectorProductId: restockedInjector(lens, injector) });
   await mailReport(scope, implantId, failed);
+  await mailNewlyRecalled();
   return accept({ id: implantId });
 }
 

@@ -4,6 +4,7 @@ import { lockUnits, moveUnits, transferUnits } from '../../ledger';
 import { accept, refuse, type Outcome, type Scope } from '../../scope';
 import { raiseDeliveryNote } from '../delivery-notes';
 import { copyOfLens, lockImplant, type LensCopy, type LockedImplant } from '../implants';
+import { watchRecalls } from '../recalls';
 import { markReported, wasNeverImplanted } from './mark-reported';
 
 /** A box may have reached the clinic while the books still had it on another client's shelf. */
@@ -68,11 +69,13 @@ export async function settleReport(scope: Scope, input: Given<'settleReport'>): 
     scope,
     Object.values(ids).filter((unitId) => unitId !== null),
   );
+  const mailNewlyRecalled = await watchRecalls(scope, clientId);
   for (const kind of productKinds.filter((each) => ids[each])) {
     const unit = units.find((each) => each.id === ids[kind]);
     const assigned = unit ? await assignUnit(scope, locked.value, kind, unit) : refuse('not_found');
     if (!assigned.ok) return assigned;
   }
+  await mailNewlyRecalled();
 
   await scope.db
     .updateTable('implant')

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Answer, Given } from '../../http/handler';
 import { correctUnits, lockUnits } from '../../ledger';
 import { accept, refuse, type Scope } from '../../scope';
+import { watchRecalls } from '../recalls';
 
 async function idsOfLot({ db }: Scope, unitId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
@@ -24,6 +25,13 @@ export async function correctUnit(scope: Scope, input: Given<'correctUnit'>): An
 
   // Someone else may have corrected one of the lot before its lock was ours.
   const alike = locked.filter(({ lot, expiry }) => lot === unit.lot && expiry === unit.expiry);
+  const { clientId } = await scope.db
+    .selectFrom('stockItem')
+    .select('clientId')
+    .where('id', '=', unit.id)
+    .executeTakeFirstOrThrow();
+  const mailNewlyRecalled = await watchRecalls(scope, clientId);
   await correctUnits(scope, alike, { ...label, note: [...changes, input.reason].join(' · ') });
+  await mailNewlyRecalled();
   return accept({ count: alike.length });
 }
