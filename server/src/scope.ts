@@ -30,6 +30,9 @@ export interface UserScope extends Scope {
   sessionId: string;
 }
 
+/** An API token has no session. */
+export const isInPerson = (scope: Scope): boolean => 'sessionId' in scope;
+
 export interface ClientScope extends UserScope {
   role: Role;
   client: { id: string; name: string; timeZone: string; modules: Module[]; autoRestock: boolean };

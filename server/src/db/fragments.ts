@@ -1,3 +1,4 @@
+import type { SurgeryHeading } from '@iol/contract';
 import type { AddressKind, Day, Permission, PostalAddress, Product, UnitStatus } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
@@ -11,6 +12,11 @@ export const hasStatus = (statuses: readonly UnitStatus[]): RawBuilder<boolean> 
 /** The product that a column such as `line.productId` names, as the API sends it. */
 export const productOf = (idColumn: string): RawBuilder<Product> =>
   sql<Product>`(select product_json(p) from product p where p.id = ${sql.ref(idColumn)})`;
+
+/** The same for a surgery. It holds the patient's reference, so only a clinic's staff can read it. */
+export const surgeryHeadingOf = (idColumn: string): RawBuilder<SurgeryHeading> => sql`(
+  select json_build_object('id', s.id, 'startsAt', s.starts_at, 'room', s.room, 'patientRef', patient_ref, 'eye', s.eye)
+  from surgery s join surgery_patient patient on patient.surgery_id = s.id where s.id = ${sql.ref(idColumn)})`;
 
 /** Whether a live recall covers a row that has `product_id`, `lot`, `serial` and `expiry`. */
 export function isRecalled(alias: string): RawBuilder<boolean> {

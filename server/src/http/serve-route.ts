@@ -3,7 +3,7 @@ import { languageOf, type Language } from '@iol/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { logged } from '../change-log/logged';
 import type { Send } from '../db/statement';
-import { refuse, type Outcome, type Runtime, type Scope } from '../scope';
+import { isInPerson, refuse, type Outcome, type Runtime, type Scope } from '../scope';
 import { inScopeOf } from './enter-scope';
 import type { FileAnswer, PublicScope } from './handler';
 import type { Caller } from './identify-caller';
@@ -56,7 +56,7 @@ function handleAndLog(
   const handle = (): Promise<Outcome<unknown>> => route.handle(scope, file ? { ...input, file } : input);
   if (!isForSupplier(route.access) || !isWrite(route) || input.dryRun) return handle();
   const isEdit = route.method === 'PUT' || route.method === 'PATCH';
-  return logged(scope, { action: route.name, by: 'sessionId' in scope ? 'person' : 'token', input, isEdit }, handle);
+  return logged(scope, { action: route.name, by: isInPerson(scope) ? 'person' : 'token', input, isEdit }, handle);
 }
 
 async function runInScope(

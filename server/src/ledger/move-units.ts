@@ -7,7 +7,6 @@ interface Move {
   to: UnitStatus;
   /** Another warehouse of the same client. */
   warehouseId?: string;
-  hold?: { surgeryId: string; planLineId: string };
   unsaleable?: boolean;
   /** Reps and the supplier read it. */
   note?: string;
@@ -23,7 +22,7 @@ export async function moveUnits(scope: Scope, units: Pick<Unit, 'id' | 'status'>
     with moved as (
       update stock_item unit
       set status = ${move.to}, warehouse_id = coalesce(${move.warehouseId ?? null}, unit.warehouse_id),
-        held_for = ${move.hold?.surgeryId ?? null}, plan_line_id = ${move.hold?.planLineId ?? null},
+        held_for = null, plan_line_id = null,
         saleable = unit.saleable and ${!move.unsaleable}, updated_at = ${scope.now}
       from stock_item was
       where unit.id = any(${units.map((unit) => unit.id)}) and was.id = unit.id

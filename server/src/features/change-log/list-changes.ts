@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import { inPeriod } from '../../db/period';
 import type { Answer, Given } from '../../http/handler';
-import { accept, type Scope } from '../../scope';
+import { accept, isInPerson, type Scope } from '../../scope';
 
 // A token may not list tokens or administrators, here or anywhere.
 const hiddenFromTokens = Object.entries<Route>(routes).flatMap(([name, { access }]) =>
@@ -18,7 +18,7 @@ export async function listChanges(scope: Scope, filter: Given<'listChanges'>): A
     .where(inPeriod('at', filter, scope.settings.SUPPLIER_TIME_ZONE))
     .orderBy('id', 'desc');
 
-  if (!('sessionId' in scope)) changes = changes.where('action', 'not in', hiddenFromTokens);
+  if (!isInPerson(scope)) changes = changes.where('action', 'not in', hiddenFromTokens);
   if (clientId) changes = changes.where(sql<boolean>`client_ids @> array[${clientId}::uuid]`);
   if (action) changes = changes.where('action', '=', action);
   if (search) {

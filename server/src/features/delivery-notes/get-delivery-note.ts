@@ -1,6 +1,7 @@
 import type { InvoiceHeading } from '@iol/contract';
 import { checkAccess, permissions } from '@iol/domain';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { surgeryHeadingOf } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { found, type ClientScope } from '../../scope';
 import { selectInvoices } from '../invoices';
@@ -20,12 +21,7 @@ export async function getDeliveryNote(scope: ClientScope, { id }: Given<'getDeli
     .leftJoin('implant', 'implant.id', 'note.implantId')
     .select(['note.parties', 'implant.surgeonName', 'implant.scannedByName', 'implant.overrides'])
     .select(({ selectFrom }) => [
-      jsonObjectFrom(
-        selectFrom('surgery')
-          .innerJoin('surgeryPatient', 'surgeryPatient.surgeryId', 'surgery.id')
-          .select(['surgery.id', 'startsAt', 'room', 'patientRef', 'eye'])
-          .whereRef('surgery.id', '=', 'implant.surgeryId'),
-      ).as('surgery'),
+      surgeryHeadingOf('implant.surgeryId').as('surgery'),
       selectFrom('typedReason')
         .select('text')
         .whereRef('typedReason.implantId', '=', 'implant.id')

@@ -55,3 +55,13 @@ test('a cartridge is found by its lot, and half of its label only offers it', as
   expect(await check(writeElementString(cartridge))).toMatchObject({ ok: true, warnings: [], item: label });
   expect(await check(']C11740053110FAB1')).toMatchObject({ reason: 'ambiguous', candidates: [label] });
 });
+
+test("a lens planned for the patient's other eye says so, in whatever case the reference was typed", async () => {
+  const clinic = await buildClinic(server);
+  const { lens, surgery: right } = await clinic.prepareImplant({ patientRef: 'HC-7' });
+  const left = await clinic.schedule({ patientRef: 'hc-7', eye: 'OS' });
+
+  const { plannedForOtherEye } = await clinic.nurse.call('checkScan', { code: lens.serial, surgeryId: left.id });
+
+  expect(plannedForOtherEye).toMatchObject({ id: right.id });
+});

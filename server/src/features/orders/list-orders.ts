@@ -1,13 +1,8 @@
-import type { SurgeryHeading } from '@iol/contract';
 import { sql } from 'kysely';
-import { productOf } from '../../db/fragments';
+import { productOf, surgeryHeadingOf } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
-
-const itsSurgery = sql<SurgeryHeading | null>`(
-  select json_build_object('id', s.id, 'startsAt', s.starts_at, 'room', s.room, 'patientRef', p.patient_ref, 'eye', s.eye)
-  from surgery s join surgery_patient p on p.surgery_id = s.id where s.id = lens_order.surgery_id)`;
 
 export async function listOrders(
   { db, client }: ClientScope,
@@ -19,7 +14,7 @@ export async function listOrders(
     .select([
       productOf('productId').as('product'),
       productOf('injectorProductId').as('injector'),
-      itsSurgery.as('surgery'),
+      surgeryHeadingOf('lensOrder.surgeryId').as('surgery'),
     ])
     .where('clientId', '=', client.id)
     .where((order) => order.between('deliveryDate', from, to))

@@ -2,7 +2,7 @@ import { instantAt, plusDays } from '@iol/domain';
 import { buildClinic, buildProduct } from '../../../../test/support/clinic';
 import { pdfText } from '../../../../test/support/pdf';
 import { serverForFile } from '../../../../test/support/server';
-import { recallSerials } from '../../../../test/support/shelf';
+import { addMember, recallSerials } from '../../../../test/support/shelf';
 
 const server = serverForFile();
 let clinic, day;
@@ -65,4 +65,13 @@ test("one surgeon's list leaves out the others, and a recalled lens is never sho
   expect(text).toMatch(/Retirada del mercado.*Sin stock/);
   expect(text).not.toMatch(/Lista(?! de)/);
   expect(text).not.toContain(others.patientRef);
+});
+
+test("a nurse of two clinics is not sent to the other one's injectors", async () => {
+  const other = await buildClinic(server);
+  await addMember(server, other, clinic.nurse, 'nurse');
+  await other.stock(clinic.injectorProduct);
+  await scheduleAt('09:10', { plan: clinic.lensProduct });
+
+  expect(await pickList()).toContain('Sin stock');
 });

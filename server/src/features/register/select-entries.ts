@@ -1,7 +1,7 @@
-import type { RegisteredDevice, RegisterEntry, RegisterFilter, SurgeryHeading } from '@iol/contract';
+import type { RegisteredDevice, RegisterEntry, RegisterFilter } from '@iol/contract';
 import { readLabel, type Day, type Reason, type RegisterState } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { productOf } from '../../db/fragments';
+import { productOf, surgeryHeadingOf } from '../../db/fragments';
 import { inPeriod } from '../../db/period';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
@@ -9,10 +9,6 @@ import type { ClientScope } from '../../scope';
 const state = sql<RegisterState>`case
   when implant.status <> 'live' then implant.status::text
   when implant.report_reason is null then 'implanted' else 'reported' end`;
-
-const surgery = sql<SurgeryHeading>`(
-  select json_build_object('id', s.id, 'startsAt', starts_at, 'room', room, 'patientRef', patient_ref, 'eye', eye)
-  from surgery s join surgery_patient patient on patient.surgery_id = s.id where s.id = implant.surgery_id)`;
 
 const lens = sql<RegisteredDevice>`json_build_object(
   'product', ${productOf('implant.productId')}, 'gtin', gtin, 'serial', serial, 'lot', lot, 'expiry', expiry)`;
@@ -67,7 +63,12 @@ export function selectEntries(
   const entries = db
     .selectFrom('implant')
     .select(['id', 'implantedAt', 'surgeonName', 'scannedByName', 'endedAt', 'endedByName', state.as('state')])
-    .select([surgery.as('surgery'), lens.as('lens'), injector.as('injector'), deliveryNote.as('deliveryNote')])
+    .select([
+      surgeryHeadingOf('implant.surgeryId').as('surgery'),
+      lens.as('lens'),
+      injector.as('injector'),
+      deliveryNote.as('deliveryNote'),
+    ])
     .select(sql<Reason | null>`report_reason`.as('reportReason'))
     .select([reported('lensCode').as('lensCode'), reported('injectorCode').as('injectorCode')])
     .where('clientId', '=', client.id)

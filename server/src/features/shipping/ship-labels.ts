@@ -60,7 +60,7 @@ export async function shipLabels(scope: Scope, input: Given<'shipLabels'>): Answ
   const entry = await enterStock(scope, 'shipments', lines);
   if (!entry.ok) return refuseLabels(entry.refusals.map(({ index, message }) => ({ ...lines[index], message })));
   // A file may repeat old news, but a box in the packer's hand must never be left out in silence.
-  const known = lines.filter((_, index) => !entry.isNew[index]);
+  const known = lines.filter((_, index) => entry.changes[index] === 'unchanged');
   const message = shippingWords[scope.language].labelFault.already_entered;
   if (known.length > 0) return refuseLabels(known.map(({ position }) => ({ position, message })));
 

@@ -5,8 +5,7 @@ import { hasWords } from '../../db/has-words';
 import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
-import { accept, found, type Scope } from '../../scope';
-import { isInPerson } from './lock-account';
+import { accept, found, isInPerson, type Scope } from '../../scope';
 
 // Sessions end, but the language that a first sign-in sets stays.
 const status = sql<UserAccount['status']>`case

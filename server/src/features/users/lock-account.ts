@@ -1,10 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { DB } from '../../db/schema.generated';
 import { takeTurn } from '../../db/upsert';
-import { found, refuse, type Outcome, type Scope } from '../../scope';
-
-/** An API token has no session. */
-export const isInPerson = (scope: Scope): boolean => 'sessionId' in scope;
+import { found, isInPerson, refuse, type Outcome, type Scope } from '../../scope';
 
 /** Starts every command on one person's account. */
 export async function lockAccount(scope: Scope, id: string): Promise<Outcome<Selectable<DB['appUser']>>> {

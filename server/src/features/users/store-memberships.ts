@@ -5,8 +5,7 @@ import { changedRecords, isChanged, mergeRows, refuseRows, storedAs, type Stored
 import { anyOf } from '../../db/fragments';
 import { takeTurn, upsert } from '../../db/upsert';
 import { languageOfCountry } from '../../jobs/notify';
-import type { Scope } from '../../scope';
-import { isInPerson } from './lock-account';
+import { isInPerson, type Scope } from '../../scope';
 import { mailInvitations, mailManagers } from './mails';
 
 const unknownClient = { es: 'No hay ningún cliente con este código', pt: 'Não há nenhum cliente com este código' };

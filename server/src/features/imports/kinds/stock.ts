@@ -1,5 +1,6 @@
 import { stockRow, type StockRow } from '@iol/contract';
 import type { StockEntryKind } from '@iol/domain';
+import { refuseRows } from '../../../db/batch';
 import type { Scope } from '../../../scope';
 import { enterStock } from '../../shipping';
 import { readDay } from '../cells/days';
@@ -50,12 +51,8 @@ export async function stockImporter(scope: Scope, kind: StockEntryKind): Promise
         };
       });
       const entry = await enterStock(scope, kind, lines, onProgress);
-      return entry.ok
-        ? { ok: true, changes: entry.isNew.map((isNew) => (isNew ? 'created' : 'unchanged')) }
-        : {
-            ok: false,
-            faults: entry.refusals.map(({ index, column, message }) => ({ index, field: column, message })),
-          };
+      if (entry.ok) return entry;
+      return refuseRows(entry.refusals.map(({ index, column, message }) => ({ index, field: column, message })));
     },
   };
 }

@@ -25,8 +25,10 @@ test('the same lines count once, across both kinds and when entered at the same 
   const lines = [lens, { ...lot, warehouse: 'CENTRAL' }];
   const results = await Promise.all([enter('shipments', lines), enter('shipments', lines)]);
 
-  expect(results.map(({ created }) => created).sort()).toEqual([0, 2]);
-  expect(await enter('stock', [lens, { ...lot, lot: 'l1', warehouse: 'Otro' }])).toMatchObject({ unchanged: 2 });
+  expect(results.map(({ changes }) => changes.join()).sort()).toEqual(['created,created', 'unchanged,unchanged']);
+  expect(await enter('stock', [lens, { ...lot, lot: 'l1', warehouse: 'Otro' }])).toMatchObject({
+    changes: ['unchanged', 'unchanged'],
+  });
   const units = await unitsOf(clinic);
   expect(units.map(({ status }) => status)).toEqual(Array(4).fill('in_transit'));
   expect(new Set(units.map(({ warehouseId }) => warehouseId)).size).toBe(1);
@@ -36,7 +38,7 @@ test('a lot may be split between warehouses, but its quantity cannot change afte
   const { clinic, lot } = await prepare();
   await enter('stock', [lot, { ...lot, warehouse: 'Otro', qty: 2 }]);
 
-  expect(await enter('stock', [lot])).toMatchObject({ unchanged: 1 });
+  expect(await enter('stock', [lot])).toMatchObject({ changes: ['unchanged'] });
   expect(await reasons('stock', [{ ...lot, qty: 9 }])).toEqual([[0, 'qty_changed']]);
   expect(await unitsOf(clinic)).toHaveLength(5);
 });
@@ -74,7 +76,7 @@ test('a known unit is never revived, relabelled or taken from its client', async
   await enter('stock', [lens]);
   await setUnits(clinic, { status: 'implanted' });
 
-  expect(await enter('shipments', [{ ...lens, document: 'A-2' }])).toMatchObject({ unchanged: 1 });
+  expect(await enter('shipments', [{ ...lens, document: 'A-2' }])).toMatchObject({ changes: ['unchanged'] });
   expect(await reasons('stock', [{ ...lens, clientId: other.id }])).toEqual([[0, 'other_client']]);
   expect(await reasons('stock', [{ ...lens, expiry: '2099-01-01' }])).toEqual([[0, 'other_expiry']]);
   expect(await unitsOf(clinic)).toMatchObject([{ status: 'implanted', expiry: lens.expiry }]);
@@ -86,10 +88,12 @@ test('a returned unit ships again only under a new document, and only if it is s
   await enter('shipments', [lens]);
   await setUnits(clinic, { status: 'returned' });
 
-  expect(await enter('shipments', [lens])).toMatchObject({ unchanged: 1 });
-  expect(await enter('stock', [{ ...lens, document: 'A-2' }])).toMatchObject({ unchanged: 1 });
-  expect(await enter('shipments', [{ ...lens, clientId: other.id, document: 'A-2' }])).toMatchObject({ created: 1 });
-  expect(await enter('shipments', [lens])).toMatchObject({ unchanged: 1 });
+  expect(await enter('shipments', [lens])).toMatchObject({ changes: ['unchanged'] });
+  expect(await enter('stock', [{ ...lens, document: 'A-2' }])).toMatchObject({ changes: ['unchanged'] });
+  expect(await enter('shipments', [{ ...lens, clientId: other.id, document: 'A-2' }])).toMatchObject({
+    changes: ['created'],
+  });
+  expect(await enter('shipments', [lens])).toMatchObject({ changes: ['unchanged'] });
   expect(await unitsOf(other)).toMatchObject([{ serial: 'S1', status: 'in_transit' }]);
 
   await setUnits(other, { status: 'returned', saleable: false });

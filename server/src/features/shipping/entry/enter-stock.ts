@@ -5,6 +5,7 @@ import {
   type StockLineColumn,
   type StockLineFault,
 } from '@iol/domain';
+import type { Change } from '../../../db/batch';
 import { lockStockEntry } from '../../../ledger';
 import type { Scope } from '../../../scope';
 import { judgeLines, toCreate } from './judge-lines';
@@ -19,9 +20,8 @@ interface StockLineRefusal {
   message: string;
 }
 
-/** `created` and `unchanged` count lines, and `isNew` says which each one was. */
-export type StockEntryResult =
-  { ok: true; created: number; unchanged: number; isNew: boolean[] } | { ok: false; refusals: StockLineRefusal[] };
+/** One change for each line, in their order. */
+export type StockEntryResult = { ok: true; changes: Change[] } | { ok: false; refusals: StockLineRefusal[] };
 
 /**
  * The only way in for units, with the supplier's scope and the ids of real clients and products. If any line is
@@ -44,6 +44,5 @@ export async function enterStock(
 
   const created = toCreate(judged);
   if (created.length > 0) await writeLines(scope, kind, created, onProgress);
-  const isNew = judged.map(({ verdict }) => verdict === 'created');
-  return { ok: true, created: created.length, unchanged: lines.length - created.length, isNew };
+  return { ok: true, changes: judged.map(({ verdict }) => (verdict === 'created' ? verdict : 'unchanged')) };
 }
