@@ -43,10 +43,10 @@ export function useRead<Name extends ReadName>(name: Name, input: Input<Name> | 
 
 interface Page {
   items: unknown[];
-  next: string | null;
+  next?: string | null;
 }
 
-/** For a route that takes `after` and answers `{ items, next }`. The data is the first page, with every page's items. */
+/** A list, which stays on screen while a new filter is read. The data is the first page, with every page's items. */
 export function usePages<Name extends ReadName>(name: Name, input: Input<Name>): Read<Output<Name>> {
   const { backend, language } = useSession();
   const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -63,7 +63,7 @@ export function usePages<Name extends ReadName>(name: Name, input: Input<Name>):
 }
 
 export interface Attempt<Given = never, Value = unknown> {
-  run(given: Given, onDone?: (value: Value) => unknown): void;
+  run(given: Given, onDone?: (value: Value) => unknown, onFailure?: (failure: Failure) => void): void;
   value: Value | undefined;
   isPending: boolean;
   failure: Failure | undefined;
@@ -72,9 +72,8 @@ export interface Attempt<Given = never, Value = unknown> {
 
 export function useAttempt<Given, Value>(act: (given: Given) => Promise<Value>): Attempt<Given, Value> {
   const { mutateAsync, data, error, isPending, reset } = useMutation({ mutationFn: act });
-  // The rejection is shown through `failure`.
-  const run: Attempt<Given, Value>['run'] = (given, onDone) =>
-    void (isPending || mutateAsync(given).then(onDone, () => undefined));
+  const run: Attempt<Given, Value>['run'] = (given, onDone, onFailure) =>
+    void (isPending || mutateAsync(given).then(onDone, (thrown) => onFailure?.(failureOf(thrown))));
   return { run, value: data, isPending, failure: error ? failureOf(error) : undefined, reset };
 }
 

@@ -1,6 +1,6 @@
 import { AppShell, Burger, Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Route, Routes } from 'react-router';
 import { useRead, useSession, useWrite } from '../api';
 import { useCommonStrings, useWords } from '../i18n';
@@ -9,21 +9,17 @@ import { features } from './features';
 import { Recoverable } from './recoverable';
 import { SideMenu } from './side-menu';
 
-const pages = features
-  .flatMap((feature) => feature.pages)
-  .map((page) => ({ ...page, Component: lazy(async () => ({ default: await page.load() })) }));
+const pages = features.flatMap((feature) => feature.pages);
 
 function Pages(): ReactNode {
   return (
     <Recoverable>
-      <Suspense>
-        <Routes>
-          {pages.map(({ path, Component }) => (
-            <Route key={path} path={path} Component={Component} />
-          ))}
-          <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
-        </Routes>
-      </Suspense>
+      <Routes>
+        {pages.map(({ path, Component }) => (
+          <Route key={path} path={path} Component={Component} />
+        ))}
+        <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
+      </Routes>
     </Recoverable>
   );
 }

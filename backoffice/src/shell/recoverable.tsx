@@ -11,7 +11,7 @@ const strings = translations({
   pt: { title: 'Não foi possível mostrar esta página', hint: 'O que já estava guardado não se perdeu.' },
 });
 
-/** Trying again reloads, because the usual cause is a page's script that an upgrade has replaced. */
+/** Trying again reloads, because a page left open through an upgrade may not understand the new server. */
 export function Recoverable({ children }: { children: ReactNode }): ReactNode {
   const t = useStrings(strings);
   const { monitor } = useSession();

@@ -1,18 +1,16 @@
 import { Select, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { useCommonStrings } from '../i18n';
 import { useFilterLook } from './use-filter-look';
+import type { Field } from './use-filters';
 
-interface Props<Value extends string> extends Pick<
-  SelectProps,
-  'error' | 'description' | 'placeholder' | 'searchable'
-> {
+interface Props<Value extends string>
+  extends Field<Value>, Pick<SelectProps, 'error' | 'description' | 'placeholder' | 'searchable'> {
   label: string;
   /** Each value's words, in the order shown. */
   options: Record<Value, string>;
   /** A list's filter, which can be cleared. */
   filter?: boolean;
-  value?: Value;
-  onChange(value: Value | undefined): void;
 }
 
 export function Choice<Value extends string>({
@@ -29,6 +27,7 @@ export function Choice<Value extends string>({
       {...field}
       {...(filter ? asFilter : { label })}
       allowDeselect={false}
+      nothingFoundMessage={useCommonStrings().noMatch}
       data={Object.entries<string>(options).map(([option, words]) => ({ value: option, label: words }))}
       value={value ?? null}
       onChange={(chosen) => onChange((chosen as Value | null) ?? undefined)}

@@ -1,25 +1,28 @@
+import { describeFailure } from '@iol/contract';
 import { Select, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useRead } from '../api';
-import { useCommonStrings } from '../i18n';
+import { useCommonStrings, useLanguage } from '../i18n';
 import { useFilterLook } from './use-filter-look';
+import type { Field } from './use-filters';
 
-interface Props extends Pick<SelectProps, 'label' | 'error' | 'disabled'> {
-  value?: string;
-  onChange(clientId: string | undefined): void;
-}
+type Props = Field<string> & Pick<SelectProps, 'label' | 'error' | 'disabled'>;
 
 /** A form's field when it has a label, and otherwise a list's filter. */
 export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
-  const asFilter = { ...useFilterLook(useCommonStrings().client), w: 240 };
-  const clients = useRead('listClients', {}).data?.items ?? [];
+  const [t, language] = [useCommonStrings(), useLanguage()];
+  const asFilter = { ...useFilterLook(t.client), w: 240 };
+  const { data, failure } = useRead('listClients', {});
+  const whyNone = failure ? describeFailure(failure, language) : t.loading;
   return (
     <Select
       {...field}
       {...(!field.label && asFilter)}
       searchable
       limit={50}
-      data={clients.map(({ id, code, name }) => ({ value: id, label: `${name} (${code})` }))}
+      allowDeselect={false}
+      nothingFoundMessage={data ? t.noMatch : whyNone}
+      data={data?.items.map(({ id, code, name }) => ({ value: id, label: `${name} (${code})` }))}
       value={value ?? null}
       onChange={(id) => onChange(id ?? undefined)}
     />

@@ -1,14 +1,15 @@
 import { Button, Center, Group, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Read } from '../api';
 import { useCommonStrings } from '../i18n';
 import { Loaded } from './loaded';
 
 /** On a narrow screen the table scrolls, rather than break at every word. */
 const MIN_COLUMN_WIDTH = 130;
+const ROWS_AT_A_TIME = 50;
 
 interface Props<Row> {
-  read: Read<{ items: Row[] }>;
+  read: Read<{ items: Row[]; next?: string | null }>;
   columns: { title: string; cell(row: Row): ReactNode; numeric?: boolean }[];
   actions?(row: Row): ReactNode;
   /** Says what to do next. Absent where there is always a row. */
@@ -17,6 +18,12 @@ interface Props<Row> {
 
 export function DataTable<Row extends { id: string }>({ read, columns, actions, empty }: Props<Row>): ReactNode {
   const t = useCommonStrings();
+  // A list that the server sends whole is still drawn a page at a time.
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const { items = [], next } = read.data ?? {};
+  const rows = next === undefined ? items.slice(0, limit) : items;
+  const showMore = rows.length < items.length ? () => setLimit(limit + ROWS_AT_A_TIME) : read.loadMore;
+
   const rowOf = (row: Row): ReactNode => (
     <Table.Tr key={row.id}>
       {columns.map(({ title, cell, numeric }) => (
@@ -35,7 +42,7 @@ export function DataTable<Row extends { id: string }>({ read, columns, actions, 
   );
   return (
     <Loaded read={read}>
-      {({ items }) => (
+      {() => (
         <Paper withBorder tabIndex={0} className="mantine-focus-auto" style={{ overflowX: 'auto' }}>
           <Table miw={columns.length * MIN_COLUMN_WIDTH} highlightOnHover horizontalSpacing="sm" tabularNums>
             <Table.Thead>
@@ -52,16 +59,16 @@ export function DataTable<Row extends { id: string }>({ read, columns, actions, 
                 )}
               </Table.Tr>
             </Table.Thead>
-            <Table.Tbody>{items.map(rowOf)}</Table.Tbody>
+            <Table.Tbody>{rows.map(rowOf)}</Table.Tbody>
           </Table>
           {items.length === 0 && (
             <Text c="dimmed" ta="center" p="xl">
               {empty}
             </Text>
           )}
-          {read.loadMore && (
+          {showMore && (
             <Center p="xs">
-              <Button variant="subtle" loading={read.isFetching} onClick={read.loadMore}>
+              <Button variant="subtle" loading={read.isFetching} onClick={showMore}>
                 {t.loadMore}
               </Button>
             </Center>

@@ -1,25 +1,23 @@
-import { Button } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Button, type ButtonProps } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useOpenDialog, type DrawDialog } from './dialog-host';
 
-interface Props {
+interface Props extends Omit<ButtonProps, 'children'> {
   label: string;
   /** The page's main action. Without it, the button suits a row or a section. */
   main?: boolean;
-  children(close: () => void): ReactNode;
+  children: DrawDialog;
 }
 
+export const inRow = { size: 'compact-sm', variant: 'light' };
+
 /** Opens a dialog, which starts afresh each time. */
-export function DialogButton({ label, main, children }: Props): ReactNode {
-  const [isOpen, { open, close }] = useDisclosure();
-  const look = main ? { leftSection: <Plus size={18} /> } : { size: 'compact-sm', variant: 'light' };
+export function DialogButton({ label, main, children, ...look }: Props): ReactNode {
+  const openDialog = useOpenDialog();
   return (
-    <>
-      <Button {...look} onClick={open}>
-        {label}
-      </Button>
-      {isOpen && children(close)}
-    </>
+    <Button {...(main ? { leftSection: <Plus size={18} /> } : inRow)} {...look} onClick={() => openDialog(children)}>
+      {label}
+    </Button>
   );
 }

@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is drawn. A stray click outside does not lose what was typed. */
+/** Open for as long as it is drawn. A stray click outside, or Escape, does not lose what was typed. */
 export function FormDialog({
   title,
   submitLabel,
@@ -30,21 +30,23 @@ export function FormDialog({
   // Mantine gives the focus back only for a dialog that stays drawn while closed.
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
+  const [hasInput, setHasInput] = useState(false);
   return (
     <Modal
       opened
       title={title}
       size={wide ? 'xl' : 'md'}
       closeOnClickOutside={false}
+      closeOnEscape={!hasInput}
       closeButtonProps={{ 'aria-label': t.close }}
       onClose={onClose}
       styles={{ title: { fontWeight: 600 } }}
     >
       <form
         noValidate
+        onChange={() => setHasInput(true)}
         onSubmit={(event) => {
           event.preventDefault();
-          event.stopPropagation();
           onSubmit();
         }}
       >

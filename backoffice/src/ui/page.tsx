@@ -2,6 +2,7 @@ import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useWords } from '../i18n';
+import { DialogHost } from './dialog-host';
 
 interface Props {
   title: string;
@@ -16,22 +17,24 @@ const takeFocus = (title: HTMLElement | null): void => title?.focus();
 export function Page({ title, description, actions, filters, children }: Props): ReactNode {
   useDocumentTitle(`${title} · ${useWords().appName}`);
   return (
-    <Stack maw={1400}>
-      <Group justify="space-between" align="flex-start">
-        <Box flex="1 1 20rem" style={{ overflowWrap: 'anywhere' }}>
-          <Title ref={takeFocus} tabIndex={-1} order={1} size="h2">
-            {title}
-          </Title>
-          {description && <Text c="dimmed">{description}</Text>}
-        </Box>
-        {actions && <Group gap="xs">{actions}</Group>}
-      </Group>
-      {filters && (
-        <Group gap="xs" align="flex-end">
-          {filters}
+    <DialogHost>
+      <Stack maw={1400}>
+        <Group justify="space-between" align="flex-start">
+          <Box flex="1 1 20rem" style={{ overflowWrap: 'anywhere' }}>
+            <Title ref={takeFocus} tabIndex={-1} order={1} size="h2">
+              {title}
+            </Title>
+            {description && <Text c="dimmed">{description}</Text>}
+          </Box>
+          {actions && <Group gap="xs">{actions}</Group>}
         </Group>
-      )}
-      {children}
-    </Stack>
+        {filters && (
+          <Group gap="xs" align="flex-end">
+            {filters}
+          </Group>
+        )}
+        {children}
+      </Stack>
+    </DialogHost>
   );
 }

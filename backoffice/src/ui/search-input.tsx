@@ -1,29 +1,31 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { Field } from './use-filters';
 
-export function SearchInput({
-  label,
-  initial,
-  onSearch,
-}: {
-  label: string;
-  initial?: string;
-  onSearch(text: string | undefined): void;
-}): ReactNode {
-  const search = useDebouncedCallback(onSearch, 200);
+export function SearchInput({ label, value = '', onChange }: Field<string> & { label: string }): ReactNode {
+  // What is typed runs ahead of the search for as long as the field has the focus.
+  const [typed, setTyped] = useState<string>();
+  const search = useDebouncedCallback(onChange, 200);
   return (
     <TextInput
       type="search"
-      w={260}
+      w={270}
       maw="100%"
-      defaultValue={initial}
       maxLength={48}
       aria-label={label}
       placeholder={label}
       leftSection={<Search size={16} />}
-      onChange={({ target }) => search(target.value.trim() || undefined)}
+      value={typed ?? value}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        search(target.value.trim() || undefined);
+      }}
+      onBlur={() => {
+        search.flush();
+        setTyped(undefined);
+      }}
     />
   );
 }

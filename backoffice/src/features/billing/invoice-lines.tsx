@@ -1,15 +1,14 @@
 import type { Output } from '@iol/contract';
 import { formatDecimal, formatMoney, formatRate, invoiceWords } from '@iol/domain';
-import { Button, Group, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { useLanguage, useStrings } from '../../i18n';
-import { ActionButton, DataTable, rowsAtHand } from '../../ui';
+import { ActionButton, DataTable, DialogButton, rowsAtHand } from '../../ui';
 import { LinkNotesDialog } from './link-notes-dialog';
 import { strings } from './strings';
 
 export function InvoiceLines({ invoice }: { invoice: Output<'getIssuedInvoice'> }): ReactNode {
   const [t, words, language] = [useStrings(strings), useStrings(invoiceWords), useLanguage()];
-  const [linking, setLinking] = useState<number>();
   const items = invoice.lines.map((line, position) => ({ ...line, position, id: String(position) }));
   const money = (amount: string | null): string => (amount ? formatMoney(amount, invoice.currency, language) : '—');
 
@@ -33,27 +32,22 @@ export function InvoiceLines({ invoice }: { invoice: Output<'getIssuedInvoice'> 
   );
 
   return (
-    <>
-      <DataTable
-        read={rowsAtHand(items)}
-        columns={[
-          { title: t.lineDescription, cell: describe },
-          { title: t.qty, numeric: true, cell: ({ qty }) => formatDecimal(qty, language) },
-          { title: t.unitPrice, numeric: true, cell: ({ unitPrice }) => money(unitPrice) },
-          { title: words.tax, numeric: true, cell: ({ taxRate }) => formatRate(taxRate, language) },
-          { title: t.amount, numeric: true, cell: ({ amount }) => money(amount) },
-        ]}
-        actions={({ position }) =>
-          !invoice.isReplaced && (
-            <Button size="compact-sm" variant="light" onClick={() => setLinking(position)}>
-              {t.link}
-            </Button>
-          )
-        }
-      />
-      {linking !== undefined && (
-        <LinkNotesDialog invoice={invoice} line={linking} onClose={() => setLinking(undefined)} />
-      )}
-    </>
+    <DataTable
+      read={rowsAtHand(items)}
+      columns={[
+        { title: t.lineDescription, cell: describe },
+        { title: t.qty, numeric: true, cell: ({ qty }) => formatDecimal(qty, language) },
+        { title: t.unitPrice, numeric: true, cell: ({ unitPrice }) => money(unitPrice) },
+        { title: words.tax, numeric: true, cell: ({ taxRate }) => formatRate(taxRate, language) },
+        { title: t.amount, numeric: true, cell: ({ amount }) => money(amount) },
+      ]}
+      actions={({ position }) =>
+        !invoice.isReplaced && (
+          <DialogButton label={t.link}>
+            {(close) => <LinkNotesDialog invoice={invoice} line={position} onClose={close} />}
+          </DialogButton>
+        )
+      }
+    />
   );
 }

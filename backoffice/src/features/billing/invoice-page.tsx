@@ -2,14 +2,14 @@ import type { Output } from '@iol/contract';
 import { describeTotals, formatDay, invoiceWords } from '@iol/domain';
 import { Button, Group, Paper } from '@mantine/core';
 import { Download, Paperclip } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
-import { useParams } from 'react-router';
+import type { ReactNode } from 'react';
+import { useNavigate, useParams } from 'react-router';
 import { useDocument, useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { Facts, FailureAlert, Loaded, Page } from '../../ui';
-import { AttachPdfDialog, WithdrawDialog } from './invoice-dialogs';
+import { ActionButton, DialogButton, Facts, FailureAlert, Loaded, Page } from '../../ui';
+import { AttachPdfDialog } from './attach-pdf-dialog';
 import { InvoiceLines } from './invoice-lines';
-import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-marks';
+import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-cells';
 import { strings } from './strings';
 
 type Props = { invoice: Output<'getIssuedInvoice'> };
@@ -56,18 +56,24 @@ function InvoiceView({ invoice }: Props): ReactNode {
   const [t, words] = [useStrings(strings), useStrings(invoiceWords)];
   const { id, type, number, clientName, hasOriginalPdf } = invoice;
   const pdf = useDocument('getIssuedInvoicePdf');
-  const [dialog, setDialog] = useState<'attach' | 'withdraw'>();
+  const navigate = useNavigate();
   const attachLabel = hasOriginalPdf ? t.replacePdf : t.attachPdf;
   const actions = (
     <>
-      <Button variant="subtle" color="red" onClick={() => setDialog('withdraw')}>
-        {t.withdraw}
-      </Button>
-      <Button variant="light" leftSection={<Paperclip size={18} />} onClick={() => setDialog('attach')}>
-        {attachLabel}
-      </Button>
+      <ActionButton
+        danger
+        size="sm"
+        label={t.withdraw}
+        route="withdrawInvoice"
+        input={{ id }}
+        consequence={t.withdrawConsequence}
+        onDone={() => navigate('/invoices', { replace: true })}
+      />
+      <DialogButton size="sm" leftSection={<Paperclip size={18} />} label={attachLabel}>
+        {(close) => <AttachPdfDialog id={id} title={attachLabel} onClose={close} />}
+      </DialogButton>
       <Button leftSection={<Download size={18} />} loading={pdf.isPending} onClick={() => pdf.run({ id })}>
-        {t.openPdf}
+        {useCommonStrings().downloadPdf}
       </Button>
     </>
   );
@@ -77,8 +83,6 @@ function InvoiceView({ invoice }: Props): ReactNode {
       <InvoiceFacts invoice={invoice} />
       <InvoiceLines invoice={invoice} />
       <Totals invoice={invoice} />
-      {dialog === 'attach' && <AttachPdfDialog id={id} title={attachLabel} onClose={() => setDialog(undefined)} />}
-      {dialog === 'withdraw' && <WithdrawDialog id={id} title={t.withdraw} onClose={() => setDialog(undefined)} />}
     </Page>
   );
 }

@@ -1,13 +1,23 @@
-import { formatDay, formatMoney, invoiceWords, type InvoiceType } from '@iol/domain';
+import { formatDay, formatMoney, invoiceWords } from '@iol/domain';
 import { Button } from '@mantine/core';
-import { useSetState } from '@mantine/hooks';
 import { Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { Aside, Choice, DataTable, DialogButton, Page, PeriodInputs, useFilters } from '../../ui';
-import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-marks';
+import {
+  Aside,
+  Choice,
+  ClientSelect,
+  DataTable,
+  DialogButton,
+  Page,
+  PeriodInputs,
+  SearchInput,
+  useFilters,
+  useView,
+} from '../../ui';
+import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-cells';
 import { PublishDialog } from './publish-dialog';
 import { strings } from './strings';
 
@@ -18,23 +28,17 @@ export function InvoicesPage(): ReactNode {
     useCommonStrings(),
     useLanguage(),
   ];
-  const {
-    input: { view, clientId, search },
-    controls,
-  } = useFilters({ all: t.all, ...words.status }, t.number);
-  const [filter, setFilter] = useSetState<{ type?: InvoiceType; from?: string; to?: string }>({});
-  const read = usePages('listIssuedInvoices', {
-    ...filter,
-    clientId,
-    number: search,
-    status: view === 'all' ? undefined : view,
-  });
+  const [view, viewSwitch] = useView({ all: t.all, ...words.status });
+  const { filter, field } = useFilters('listIssuedInvoices');
+  const read = usePages('listIssuedInvoices', { ...filter, status: view === 'all' ? undefined : view });
 
   const filters = (
     <>
-      {controls}
-      <Choice filter label={t.type} options={words.type} value={filter.type} onChange={(type) => setFilter({ type })} />
-      <PeriodInputs value={filter} onChange={setFilter} />
+      {viewSwitch}
+      <SearchInput label={t.number} {...field('number')} />
+      <ClientSelect {...field('clientId')} />
+      <Choice filter label={t.type} options={words.type} {...field('type')} />
+      <PeriodInputs from={field('from')} to={field('to')} />
     </>
   );
   const actions = (

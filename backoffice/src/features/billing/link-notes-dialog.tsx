@@ -1,6 +1,6 @@
 import { billingRoutes, type Output } from '@iol/contract';
 import { describeProduct } from '@iol/domain';
-import { Checkbox, ScrollArea, Stack, Text } from '@mantine/core';
+import { Checkbox, ScrollArea, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages, useWrite } from '../../api';
 import { useStrings } from '../../i18n';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function LinkNotesDialog({ invoice: { id, clientId, type, lines }, line, onClose }: Props): ReactNode {
-  const t = { ...useStrings(noteStrings), ...useStrings(strings) };
+  const [t, ofNotes] = [useStrings(strings), useStrings(noteStrings)];
   const [search, setSearch] = useState<string>();
   // A credit may undo any note, whether void or not.
   const notes = usePages('listBillingNotes', { clientId, search, state: type === 'credit' ? undefined : 'uninvoiced' });
@@ -30,28 +30,26 @@ export function LinkNotesDialog({ invoice: { id, clientId, type, lines }, line, 
       onClose={onClose}
     >
       <Text>{lines[line]?.description}</Text>
-      <SearchInput label={t.search} onSearch={setSearch} />
+      <SearchInput label={ofNotes.search} value={search} onChange={setSearch} />
       <Checkbox.Group aria-label={t.notes} {...form.getInputProps('deliveryNotes')}>
         <ScrollArea.Autosize mah="50vh">
-          <Stack>
-            <DataTable
-              read={notes}
-              empty={t.nothingToLink}
-              columns={[
-                {
-                  title: t.number,
-                  cell: ({ number, createdAt }) => (
-                    <Checkbox value={number} label={number} description={formatMoment(createdAt)} />
-                  ),
-                },
-                {
-                  title: t.units,
-                  cell: (note) => note.lines.map(({ product }) => describeProduct(product)).join(' · '),
-                },
-                { title: t.purchaseOrder, cell: ({ purchaseOrder }) => purchaseOrder ?? '—' },
-              ]}
-            />
-          </Stack>
+          <DataTable
+            read={notes}
+            empty={t.nothingToLink}
+            columns={[
+              {
+                title: t.number,
+                cell: ({ number, createdAt }) => (
+                  <Checkbox value={number} label={number} description={formatMoment(createdAt)} />
+                ),
+              },
+              {
+                title: ofNotes.units,
+                cell: (note) => note.lines.map(({ product }) => describeProduct(product)).join(' · '),
+              },
+              { title: ofNotes.purchaseOrder, cell: ({ purchaseOrder }) => purchaseOrder ?? '—' },
+            ]}
+          />
         </ScrollArea.Autosize>
       </Checkbox.Group>
     </FormDialog>

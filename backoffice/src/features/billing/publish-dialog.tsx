@@ -11,14 +11,13 @@ import {
   TextInput,
   type TextInputProps,
 } from '@mantine/core';
-import { DatePickerInput } from '@mantine/dates';
 import dayjs from 'dayjs';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Aside, Choice, ClientSelect, FormDialog, useForm } from '../../ui';
+import { Aside, Choice, ClientSelect, DayInput, FormDialog, useForm } from '../../ui';
 import { strings } from './strings';
 
 const blankLine = { description: '', qty: '1', unitPrice: '', taxRate: '' };
@@ -35,7 +34,6 @@ function draftFor(notes: BillingNote[]): Partial<Input<'publishInvoice'>> {
     type: billedOn ? 'credit' : 'invoice',
     corrects: another ? undefined : billedOn,
     issuedAt: dayjs().format('YYYY-MM-DD'),
-    dueAt: null,
     currency: 'EUR',
     lines: notes.length > 0 ? linesForNotes(notes).map((line) => ({ ...blankLine, ...line })) : [blankLine],
   };
@@ -93,16 +91,8 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
       )}
       <SimpleGrid cols={{ base: 1, sm: 3 }} verticalSpacing="xs">
         <TextInput data-autofocus label={t.number} {...text('number')} />
-        {(['issuedAt', 'dueAt'] as const).map((name) => (
-          <DatePickerInput
-            key={name}
-            label={words[name]}
-            valueFormat="DD/MM/YYYY"
-            allowDeselect
-            {...t.calendar}
-            {...form.getInputProps(name)}
-          />
-        ))}
+        <DayInput label={words.issuedAt} {...form.getInputProps('issuedAt')} />
+        <DayInput clearable label={words.dueAt} placeholder={t.optional} {...form.getInputProps('dueAt')} />
         <Choice label={t.type} options={words.type} {...form.getInputProps('type')} />
         <TextInput label={words.relation.corrects} placeholder={t.optional} {...text('corrects')} />
         <TextInput label={words.relation.replaces} placeholder={t.optional} {...text('replaces')} />

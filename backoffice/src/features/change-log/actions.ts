@@ -19,13 +19,13 @@ export const actions: Record<SupplierWrite, Translations<string>> & Record<strin
   deleteClientAddress: { es: 'Eliminó una dirección', pt: 'Eliminou uma morada' },
 
   saveMembership: { es: 'Dio o cambió un acceso', pt: 'Concedeu ou alterou um acesso' },
-  removeMembership: { es: 'Retiró un acceso', pt: 'Retirou um acesso' },
+  removeMembership: { es: 'Quitó un acceso', pt: 'Retirou um acesso' },
   editUser: { es: 'Editó un usuario', pt: 'Editou um utilizador' },
   resendInvitation: { es: 'Reenvió una invitación', pt: 'Reenviou um convite' },
   disableUser: { es: 'Desactivó un usuario', pt: 'Desativou um utilizador' },
   enableUser: { es: 'Reactivó un usuario', pt: 'Reativou um utilizador' },
   inviteAdministrator: { es: 'Invitó a un administrador', pt: 'Convidou um administrador' },
-  removeAdministrator: { es: 'Retiró a un administrador', pt: 'Removeu um administrador' },
+  removeAdministrator: { es: 'Quitó a un administrador', pt: 'Removeu um administrador' },
 
   createProduct: { es: 'Creó un producto', pt: 'Criou um produto' },
   editProduct: { es: 'Editó un producto', pt: 'Editou um produto' },
@@ -47,7 +47,7 @@ export const actions: Record<SupplierWrite, Translations<string>> & Record<strin
   correctUnit: { es: 'Corrigió una unidad', pt: 'Corrigiu uma unidade' },
 
   publishInvoice: { es: 'Publicó una factura', pt: 'Publicou uma fatura' },
-  withdrawInvoice: { es: 'Retiró una factura', pt: 'Retirou uma fatura' },
+  withdrawInvoice: { es: 'Despublicó una factura', pt: 'Retirou a publicação de uma fatura' },
   attachInvoicePdf: { es: 'Adjuntó el PDF de una factura', pt: 'Anexou o PDF de uma fatura' },
   markInvoicePaid: { es: 'Marcó una factura como pagada', pt: 'Marcou uma fatura como paga' },
   markInvoiceUnpaid: { es: 'Marcó una factura como pendiente', pt: 'Marcou uma fatura como por pagar' },

@@ -1,17 +1,17 @@
 import type { LoggedChange } from '@iol/contract';
 import { Anchor, Group, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useLanguage, useStrings } from '../../i18n';
+import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
+import { Aside } from '../../ui';
 import { actions } from './actions';
 import { describeValue, fieldLabels } from './details';
 import { strings } from './strings';
 import { subjectPrefixes } from './subjects';
-import { Aside } from '../../ui';
 
 const FIRST_NAMES = 3;
 
 export function Names({ subjects }: Pick<LoggedChange, 'subjects'>): ReactNode {
-  const language = useLanguage();
+  const [language, { andMore }] = [useLanguage(), useCommonStrings()];
   const [shown, setShown] = useState(FIRST_NAMES);
   const names = subjects.map(({ kind, name }) => `${subjectPrefixes[kind]?.[language] ?? ''} ${name}`.trim());
   return (
@@ -19,7 +19,7 @@ export function Names({ subjects }: Pick<LoggedChange, 'subjects'>): ReactNode {
       {names.slice(0, shown).join(' · ')}{' '}
       {names.length > shown && (
         <Anchor component="button" inherit onClick={() => setShown(names.length)}>
-          {strings[language].more(names.length - shown)}
+          {andMore(names.length - shown)}
         </Anchor>
       )}
     </>

@@ -1,9 +1,7 @@
-import type { Input } from '@iol/contract';
-import { useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { Choice, ClientSelect, DataTable, formatMoment, Page, PeriodInputs, SearchInput } from '../../ui';
+import { Choice, ClientSelect, DataTable, formatMoment, Page, PeriodInputs, SearchInput, useFilters } from '../../ui';
 import { actions } from './actions';
 import { Act, Author, Details, Names } from './change-cells';
 import { strings } from './strings';
@@ -12,7 +10,7 @@ export function ChangeLogPage(): ReactNode {
   const language = useLanguage();
   const t = strings[language];
   const common = useCommonStrings();
-  const [filter, setFilter] = useSetState<Input<'listChanges'>>({});
+  const { filter, field } = useFilters('listChanges');
   const acts = Object.fromEntries(Object.entries(actions).map(([action, wording]) => [action, wording[language]]));
   return (
     <Page
@@ -20,17 +18,10 @@ export function ChangeLogPage(): ReactNode {
       description={t.description}
       filters={
         <>
-          <SearchInput label={t.search} onSearch={(search) => setFilter({ search })} />
-          <ClientSelect value={filter.clientId} onChange={(clientId) => setFilter({ clientId })} />
-          <Choice
-            filter
-            searchable
-            label={t.change}
-            options={acts}
-            value={filter.action}
-            onChange={(action) => setFilter({ action })}
-          />
-          <PeriodInputs value={filter} onChange={setFilter} />
+          <SearchInput label={t.search} {...field('search')} />
+          <ClientSelect {...field('clientId')} />
+          <Choice filter searchable label={t.change} options={acts} {...field('action')} />
+          <PeriodInputs from={field('from')} to={field('to')} />
         </>
       }
     >

@@ -2,9 +2,9 @@ import type { LoggedChange, LoggedField } from '@iol/contract';
 import {
   formatDay,
   formatPower,
+  importChoicesIn,
   importHeadings,
   importKindWords,
-  invoiceWords,
   returnWords,
   translations,
   words,
@@ -26,34 +26,20 @@ export const fieldLabels: Record<LoggedField, Translations<string>> = {
   unchanged: { es: 'Sin cambios', pt: 'Sem alterações' },
 };
 
-const strings = translations({
-  es: {
-    yes: 'Sí',
-    no: 'No',
-    sector: { public: 'Público', private: 'Privado' },
-    settlement: { billed: 'Facturar', written_off: 'Dar de baja' },
-  },
-  pt: {
-    yes: 'Sim',
-    no: 'Não',
-    sector: { public: 'Público', private: 'Privado' },
-    settlement: { billed: 'Faturar', written_off: 'Abater' },
-  },
+const settlements = translations({
+  es: { billed: 'Facturar', written_off: 'Dar de baja' },
+  pt: { billed: 'Faturar', written_off: 'Abater' },
 });
 
 const codesIn = (language: Language): Partial<Record<LoggedField, Record<string, string>>> => ({
-  modules: words[language].module,
-  role: words[language].role,
-  country: words[language].country,
+  ...importChoicesIn(language),
   kind: { ...words[language].productKind, ...words[language].addressKind, ...importKindWords[language] },
-  sector: strings[language].sector,
-  settlement: strings[language].settlement,
+  isDefault: importChoicesIn(language).autoRestock,
+  settlement: settlements[language],
   outcome: returnWords[language].status,
-  status: invoiceWords[language].status,
 });
 
 export function describeValue(field: LoggedField, value: Detail['value'], language: Language): string {
-  if (typeof value === 'boolean') return strings[language][value ? 'yes' : 'no'];
   const text = String(value ?? '');
   if (!text) return '';
   if (Array.isArray(value)) return value.map((each) => describeValue(field, each, language)).join(', ');

@@ -1,5 +1,6 @@
 import { History } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { ChangeLogPage } from './change-log-page';
 import { strings } from './strings';
 
 export const changeLog: Feature = {
@@ -7,7 +8,7 @@ export const changeLog: Feature = {
     {
       path: '/changes',
       menu: { icon: History, title: (language) => strings[language].title },
-      load: async () => (await import('./change-log-page')).ChangeLogPage,
+      Component: ChangeLogPage,
     },
   ],
 };

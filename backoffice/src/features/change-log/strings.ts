@@ -12,7 +12,6 @@ export const strings = translations({
     token: 'Clave de API',
     command: 'Consola del servidor',
     otherChange: 'Otro cambio',
-    more: (count: number) => `y ${count} más`,
     empty: 'No hay cambios que mostrar. Pruebe con otros filtros.',
   },
   pt: {
@@ -26,7 +25,6 @@ export const strings = translations({
     token: 'Chave de API',
     command: 'Consola do servidor',
     otherChange: 'Outra alteração',
-    more: (count) => `e mais ${count}`,
     empty: 'Não há alterações para mostrar. Experimente outros filtros.',
   },
 });

@@ -50,7 +50,7 @@ export function ClientPage(): ReactNode {
           title={client.name}
           description={`${t.code} ${client.code}`}
           actions={
-            <Button component={Link} to={`/users?client=${clientId}`} leftSection={<Users size={18} />}>
+            <Button component={Link} to={`/users?clientId=${clientId}`} leftSection={<Users size={18} />}>
               {t.people}
             </Button>
           }

@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import { useRead } from '../../api';
+import type { ReactNode } from 'react';
+import { usePages } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { DataTable, DialogButton, Page, RecordLink, SearchInput } from '../../ui';
+import { DataTable, DialogButton, Page, RecordLink, SearchInput, useFilters } from '../../ui';
 import { NewClientDialog } from './client-dialogs';
 import { ModuleList } from './module-list';
 import { strings } from './strings';
@@ -9,7 +9,7 @@ import { strings } from './strings';
 export function ClientsPage(): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const [search, setSearch] = useState<string>();
+  const { filter, field } = useFilters('listClients');
   return (
     <Page
       title={t.title}
@@ -19,11 +19,11 @@ export function ClientsPage(): ReactNode {
           {(close) => <NewClientDialog onClose={close} />}
         </DialogButton>
       }
-      filters={<SearchInput label={t.search} onSearch={setSearch} />}
+      filters={<SearchInput label={t.search} {...field('search')} />}
     >
       <DataTable
-        read={useRead('listClients', { search })}
-        empty={search ? t.noMatch : t.empty}
+        read={usePages('listClients', filter)}
+        empty={filter.search ? t.noMatch : t.empty}
         columns={[
           {
             title: t.name,

@@ -1,5 +1,7 @@
 import { Hospital } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { ClientPage } from './client-page';
+import { ClientsPage } from './clients-page';
 import { strings } from './strings';
 
 export const clients: Feature = {
@@ -7,8 +9,8 @@ export const clients: Feature = {
     {
       path: '/clients',
       menu: { icon: Hospital, title: (language) => strings[language].title },
-      load: async () => (await import('./clients-page')).ClientsPage,
+      Component: ClientsPage,
     },
-    { path: '/clients/:clientId', load: async () => (await import('./client-page')).ClientPage },
+    { path: '/clients/:clientId', Component: ClientPage },
   ],
 };

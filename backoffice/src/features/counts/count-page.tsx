@@ -12,7 +12,7 @@ import { CircleCheck, Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useDocument, useRead } from '../../api';
-import { useLanguage } from '../../i18n';
+import { useCommonStrings, useLanguage } from '../../i18n';
 import { DataTable, Facts, FailureAlert, Loaded, ownTimeZone, Page, rowsAtHand, Section } from '../../ui';
 import { strings } from './strings';
 
@@ -22,7 +22,7 @@ function CountView({ count }: { count: Output<'getClientCount'> }): ReactNode {
   const pdf = useDocument('getClientCountPdf');
   const download = (
     <Button leftSection={<Download size={18} />} loading={pdf.isPending} onClick={() => pdf.run({ id: count.id })}>
-      {t.download}
+      {useCommonStrings().downloadPdf}
     </Button>
   );
   return (

@@ -1,23 +1,19 @@
 import { nameCountedModels, unitWords } from '@iol/domain';
 import { Badge } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { Aside, ClientSelect, DataTable, Page, RecordLink, Signed } from '../../ui';
+import { Aside, ClientSelect, DataTable, Page, RecordLink, Signed, useFilters } from '../../ui';
 import { strings } from './strings';
 
 export function CountsPage(): ReactNode {
   const language = useLanguage();
   const [t, { units }] = [strings[language], unitWords[language]];
-  const [clientId, setClientId] = useState<string>();
+  const { filter, field } = useFilters('listClientCounts');
   return (
-    <Page
-      title={t.counts}
-      description={t.description}
-      filters={<ClientSelect value={clientId} onChange={setClientId} />}
-    >
+    <Page title={t.counts} description={t.description} filters={<ClientSelect {...field('clientId')} />}>
       <DataTable
-        read={usePages('listClientCounts', { clientId })}
+        read={usePages('listClientCounts', filter)}
         empty={t.empty}
         columns={[
           {

@@ -6,13 +6,11 @@ export const strings = translations({
     description: 'Lo que sus delegados encontraron al contar cada almacén, y lo que ajustaron.',
     empty: 'No hay recuentos cerrados. Sus delegados los hacen desde la aplicación.',
     differences: 'Diferencias',
-    download: 'Descargar PDF',
   },
   pt: {
     ...countWords.pt,
     description: 'O que os seus delegados encontraram ao contar cada armazém, e os acertos que fizeram.',
     empty: 'Não há contagens fechadas. Os seus delegados fazem-nas na aplicação.',
     differences: 'Diferenças',
-    download: 'Descarregar PDF',
   },
 });

@@ -1,12 +1,11 @@
 import type { PeriodFilter } from '@iol/contract';
 import { exportKinds, exportKindWords, type ExportKind } from '@iol/domain';
 import { Box, Button, Group, Paper, Stack, Text, Title } from '@mantine/core';
-import { useSetState } from '@mantine/hooks';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useDocument } from '../../api';
 import { useStrings } from '../../i18n';
-import { ClientSelect, FailureAlert, Page, PeriodInputs } from '../../ui';
+import { ClientSelect, FailureAlert, Page, PeriodInputs, useFilters } from '../../ui';
 import { strings } from './strings';
 
 function ExportCard({ kind, filter }: { kind: ExportKind; filter: PeriodFilter }): ReactNode {
@@ -32,7 +31,7 @@ function ExportCard({ kind, filter }: { kind: ExportKind; filter: PeriodFilter }
               aria-label={t.download(title, format)}
               leftSection={<Download size={16} />}
               loading={isPending}
-              onClick={() => run({ kind, ...filter })}
+              onClick={() => run({ ...filter, kind })}
             >
               {format}
             </Button>
@@ -48,15 +47,15 @@ function ExportCard({ kind, filter }: { kind: ExportKind; filter: PeriodFilter }
 
 export function ExportsPage(): ReactNode {
   const t = useStrings(strings);
-  const [filter, setFilter] = useSetState<PeriodFilter>({});
+  const { filter, field } = useFilters('exportCsv');
   return (
     <Page
       title={t.title}
       description={t.description}
       filters={
         <>
-          <ClientSelect value={filter.clientId} onChange={(clientId) => setFilter({ clientId })} />
-          <PeriodInputs value={filter} onChange={setFilter} />
+          <ClientSelect {...field('clientId')} />
+          <PeriodInputs from={field('from')} to={field('to')} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { Download } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { ExportsPage } from './exports-page';
 import { strings } from './strings';
 
 export const exportFiles: Feature = {
@@ -7,7 +8,7 @@ export const exportFiles: Feature = {
     {
       path: '/exports',
       menu: { icon: Download, title: (language) => strings[language].title },
-      load: async () => (await import('./exports-page')).ExportsPage,
+      Component: ExportsPage,
     },
   ],
 };

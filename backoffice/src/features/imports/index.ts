@@ -1,5 +1,6 @@
 import { Upload } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { ImportsPage } from './imports-page';
 import { strings } from './strings';
 
 export const imports: Feature = {
@@ -7,7 +8,7 @@ export const imports: Feature = {
     {
       path: '/imports',
       menu: { icon: Upload, title: (language) => strings[language].title },
-      load: async () => (await import('./imports-page')).ImportsPage,
+      Component: ImportsPage,
     },
   ],
 };

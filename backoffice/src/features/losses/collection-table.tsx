@@ -16,7 +16,7 @@ export function CollectionTable({ clientId }: { clientId?: string }): ReactNode 
       columns={[
         { title: label.product, cell: (unit) => <UnitLink unit={unit} /> },
         { title: common.client, cell: ({ clientName }) => clientName },
-        { title: t.warehouse, cell: ({ warehouseName }) => warehouseName },
+        { title: common.warehouse, cell: ({ warehouseName }) => warehouseName },
         { title: common.status, cell: ({ status }) => words.unitStatus[status] },
       ]}
       actions={(units) => (

@@ -1,13 +1,12 @@
 import type { Loss } from '@iol/contract';
-import { lossSettlements, unitWords, type LossStatus } from '@iol/domain';
-import { Badge, Button, Group, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { unitWords, type LossStatus } from '@iol/domain';
+import { Badge, Group, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { Aside, DataTable, Signed } from '../../ui';
+import { ActionButton, Aside, DataTable, Signed } from '../../ui';
 import { UnitLink } from '../stock';
 import { ChoosingTable } from './choosing-table';
-import { SettleDialog, type Settling } from './settle-dialog';
 import { strings } from './strings';
 
 function WhatHappened({ loss }: { loss: Loss }): ReactNode {
@@ -38,10 +37,31 @@ function Closing({ loss }: { loss: Loss }): ReactNode {
   );
 }
 
+function SettleButtons({ losses }: { losses: Loss[] }): ReactNode {
+  const t = useStrings(strings);
+  const lossIds = losses.map(({ id }) => id);
+  return (
+    <>
+      <ActionButton
+        disabled={losses.every(({ inTransit }) => inTransit)}
+        label={t.bill}
+        route="settleLosses"
+        input={{ lossIds, settlement: 'billed' }}
+        consequence={t.billConsequence(losses.length)}
+      />
+      <ActionButton
+        danger
+        label={t.writeOff}
+        route="settleLosses"
+        input={{ lossIds, settlement: 'written_off' }}
+        consequence={t.writeOffConsequence(useStrings(unitWords).units(losses.length))}
+      />
+    </>
+  );
+}
+
 export function LossTable({ status, clientId }: { status: LossStatus; clientId?: string }): ReactNode {
   const t = useStrings(strings);
-  // Kept outside the rows, so that a refusal is still shown once the found unit's row has gone.
-  const [settling, setSettling] = useState<Settling>();
   const table = { read: usePages('listLosses', { status, clientId }), empty: t.empty[status] };
   const columns = [
     {
@@ -57,24 +77,5 @@ export function LossTable({ status, clientId }: { status: LossStatus; clientId?:
       <DataTable {...table} columns={[...columns, { title: t.closed, cell: (loss) => <Closing loss={loss} /> }]} />
     );
   }
-
-  const buttonsFor = (losses: Loss[]): ReactNode =>
-    lossSettlements.map((settlement) => (
-      <Button
-        key={settlement}
-        size="compact-sm"
-        variant="light"
-        color={settlement === 'billed' ? undefined : 'red'}
-        disabled={settlement === 'billed' && losses.every((loss) => loss.inTransit)}
-        onClick={() => setSettling({ losses, settlement })}
-      >
-        {t.settle[settlement]}
-      </Button>
-    ));
-  return (
-    <>
-      <ChoosingTable {...table} columns={columns} actions={buttonsFor} />
-      {settling && <SettleDialog {...settling} onClose={() => setSettling(undefined)} />}
-    </>
-  );
+  return <ChoosingTable {...table} columns={columns} actions={(losses) => <SettleButtons losses={losses} />} />;
 }

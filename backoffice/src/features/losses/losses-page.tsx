@@ -1,22 +1,29 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Page, useFilters } from '../../ui';
+import { ClientSelect, Page, useFilters, useView } from '../../ui';
 import { CollectionTable } from './collection-table';
 import { LossTable } from './loss-table';
 import { strings } from './strings';
 
 export function LossesPage(): ReactNode {
   const t = useStrings(strings);
-  const {
-    input: { view: tab, clientId },
-    controls,
-  } = useFilters(t.tab);
+  const [view, viewSwitch] = useView(t.views);
+  const client = useFilters('listLosses').field('clientId');
   return (
-    <Page title={t.title} description={t.description} filters={controls}>
-      {tab === 'collect' ? (
-        <CollectionTable clientId={clientId} />
+    <Page
+      title={t.title}
+      description={t.description}
+      filters={
+        <>
+          {viewSwitch}
+          <ClientSelect {...client} />
+        </>
+      }
+    >
+      {view === 'collect' ? (
+        <CollectionTable clientId={client.value} />
       ) : (
-        <LossTable key={tab} status={tab} clientId={clientId} />
+        <LossTable key={view} status={view} clientId={client.value} />
       )}
     </Page>
   );

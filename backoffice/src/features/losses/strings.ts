@@ -5,7 +5,7 @@ export const strings = translations({
     title: 'Pérdidas',
     description: 'Unidades no localizadas, dañadas o abiertas sin implantar. Si una aparece, su albarán se anula solo.',
     card: 'Pérdidas por resolver',
-    tab: {
+    views: {
       waiting: 'Por resolver',
       billed: 'Con albarán',
       written_off: 'Dadas de baja',
@@ -22,14 +22,14 @@ export const strings = translations({
     what: 'Qué pasó',
     recorded: 'Registrada',
     closed: 'Resuelta',
-    warehouse: 'Almacén',
     inTransit: 'En el transporte',
     voidNote: (number: string) => `${number}, anulado`,
     invoiced: (number: string) => `Factura ${number}`,
     toCredit: (number: string) => `Falta abonarla en la factura ${number}`,
     choose: 'Elegir',
     chooseShown: 'Elegir las visibles',
-    settle: { billed: 'Facturar', written_off: 'Dar de baja' },
+    bill: 'Facturar',
+    writeOff: 'Dar de baja',
     billConsequence: (count: number) =>
       `Se ${count === 1 ? 'emite un albarán de consumo' : `emiten ${count} albaranes de consumo`} y se avisa por correo a los gestores del cliente.`,
     writeOffConsequence: (units: string) => `Usted asume la pérdida de ${units}: ya no se podrá facturar al cliente.`,
@@ -40,7 +40,7 @@ export const strings = translations({
     title: 'Perdas',
     description: 'Unidades em falta, danificadas ou abertas sem implantar. Se uma aparecer, o seu registo é anulado.',
     card: 'Perdas por resolver',
-    tab: {
+    views: {
       waiting: 'Por resolver',
       billed: 'Com registo',
       written_off: 'Abatidas',
@@ -57,14 +57,14 @@ export const strings = translations({
     what: 'O que aconteceu',
     recorded: 'Registada',
     closed: 'Resolvida',
-    warehouse: 'Armazém',
     inTransit: 'No transporte',
     voidNote: (number) => `${number}, anulado`,
     invoiced: (number) => `Fatura ${number}`,
     toCredit: (number) => `Falta creditá-la na fatura ${number}`,
     choose: 'Escolher',
     chooseShown: 'Escolher as visíveis',
-    settle: { billed: 'Faturar', written_off: 'Abater' },
+    bill: 'Faturar',
+    writeOff: 'Abater',
     billConsequence: (count) =>
       `${count === 1 ? 'É emitido um registo' : `São emitidos ${count} registos`} de consumo e os gestores do cliente são avisados por e-mail.`,
     writeOffConsequence: (units) => `Assume a perda de ${units}: já não poderá ser faturada ao cliente.`,

@@ -1,5 +1,6 @@
 import { BookOpen } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { ProductsPage } from './products-page';
 import { strings } from './strings';
 
 export const products: Feature = {
@@ -7,7 +8,7 @@ export const products: Feature = {
     {
       path: '/products',
       menu: { icon: BookOpen, title: (language) => strings[language].title },
-      load: async () => (await import('./products-page')).ProductsPage,
+      Component: ProductsPage,
     },
   ],
 };

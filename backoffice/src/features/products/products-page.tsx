@@ -1,11 +1,10 @@
-import type { Input, ListedInjector, ListedProduct } from '@iol/contract';
+import type { ListedInjector, ListedProduct } from '@iol/contract';
 import { describePower, describeProduct } from '@iol/domain';
 import { Badge } from '@mantine/core';
-import { useSetState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { usePages, useRead } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, Choice, DataTable, DialogButton, Loaded, Page, SearchInput } from '../../ui';
+import { ActionButton, Choice, DataTable, DialogButton, Loaded, Page, SearchInput, useFilters } from '../../ui';
 import { ProductDialog } from './product-dialog';
 import { strings } from './strings';
 
@@ -48,40 +47,26 @@ export function ProductsPage(): ReactNode {
   const t = useStrings(strings);
   const common = useCommonStrings();
   const words = useWords();
-  const [filter, setFilter] = useSetState<Input<'listProducts'>>({});
+  const { filter, field } = useFilters('listProducts');
   const products = usePages('listProducts', filter);
   const filters = (
     <>
-      <SearchInput label={t.search} onSearch={(search) => setFilter({ search })} />
-      <Choice
-        filter
-        label={t.kind}
-        options={words.productKind}
-        value={filter.kind}
-        onChange={(kind) => setFilter({ kind })}
-      />
-      <Choice
-        filter
-        label={common.status}
-        options={t.statuses}
-        value={filter.status}
-        onChange={(status) => setFilter({ status })}
-      />
+      <SearchInput label={t.search} {...field('search')} />
+      <Choice filter label={t.kind} options={words.productKind} {...field('kind')} />
+      <Choice filter label={common.status} options={t.statuses} {...field('status')} />
     </>
   );
+  const allInjectors = useRead('listInjectors', {});
+  const injectors = allInjectors.data?.items ?? [];
+  const create = (
+    <DialogButton main disabled={!allInjectors.data} label={t.create}>
+      {(close) => <ProductDialog injectors={injectors} onClose={close} />}
+    </DialogButton>
+  );
   return (
-    <Loaded read={useRead('listInjectors', {})}>
-      {({ items: injectors }) => (
-        <Page
-          title={t.title}
-          description={t.description}
-          filters={filters}
-          actions={
-            <DialogButton main label={t.create}>
-              {(close) => <ProductDialog injectors={injectors} onClose={close} />}
-            </DialogButton>
-          }
-        >
+    <Page title={t.title} description={t.description} filters={filters} actions={create}>
+      <Loaded read={allInjectors}>
+        {() => (
           <DataTable
             read={products}
             empty={Object.values(filter).some(Boolean) ? t.noMatch : t.empty}
@@ -100,8 +85,8 @@ export function ProductsPage(): ReactNode {
             ]}
             actions={(product) => <ProductActions product={product} injectors={injectors} />}
           />
-        </Page>
-      )}
-    </Loaded>
+        )}
+      </Loaded>
+    </Page>
   );
 }

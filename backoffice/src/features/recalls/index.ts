@@ -1,6 +1,7 @@
 import { ShieldAlert } from 'lucide-react';
-import { useRead } from '../../api';
-import type { Feature } from '../../ui';
+import { countIn, type Feature } from '../../ui';
+import { RecallPage } from './recall-page';
+import { RecallsPage } from './recalls-page';
 import { strings } from './strings';
 
 export const recalls: Feature = {
@@ -8,19 +9,16 @@ export const recalls: Feature = {
     {
       path: '/recalls',
       menu: { icon: ShieldAlert, title: (language) => strings[language].menu },
-      load: async () => (await import('./recalls-page')).RecallsPage,
+      Component: RecallsPage,
     },
-    { path: '/recalls/:id', load: async () => (await import('./recall-page')).RecallPage },
+    { path: '/recalls/:id', Component: RecallPage },
   ],
   waiting: [
     {
       to: '/recalls',
       icon: ShieldAlert,
       title: (language) => strings[language].card,
-      useCount() {
-        const read = useRead('countRecalledStock', {});
-        return { ...read, data: read.data?.count };
-      },
+      useCount: countIn('countRecalledStock', 'count'),
     },
   ],
 };

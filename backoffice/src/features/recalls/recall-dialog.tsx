@@ -38,11 +38,6 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
       onChange={({ target }) => form.setFieldValue(field, splitCodes(target.value))}
     />
   );
-  const expiry = { from: form.values.expiryFrom ?? undefined, to: form.values.expiryTo ?? undefined };
-  const changeExpiry = (change: Partial<typeof expiry>): void => {
-    const { from, to } = { ...expiry, ...change };
-    form.setValues({ expiryFrom: from, expiryTo: to });
-  };
 
   return (
     <FormDialog
@@ -61,7 +56,7 @@ export function RecallDialog({ recall, onClose }: { recall?: Output<'getRecall'>
         <TextInput data-autofocus label={t.reference} {...form.getInputProps('reference')} />
         <Input.Wrapper labelElement="div" label={useStrings(unitWords).expiry}>
           <Group grow gap="xs">
-            <PeriodInputs value={expiry} onChange={changeExpiry} />
+            <PeriodInputs from={form.getInputProps('expiryFrom')} to={form.getInputProps('expiryTo')} />
           </Group>
         </Input.Wrapper>
       </SimpleGrid>

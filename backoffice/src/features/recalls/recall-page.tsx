@@ -1,11 +1,11 @@
-import type { ReachedClient } from '@iol/contract';
+import type { Output, ReachedClient } from '@iol/contract';
 import { countRecalled, describeRecall, recallStages, recallWords } from '@iol/domain';
-import { Button, Group, Paper, ScrollArea, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { Group, Paper, ScrollArea, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
 import { useCommonStrings, useLanguage } from '../../i18n';
-import { ActionButton, DataTable, Loaded, Page, rowsAtHand, Section } from '../../ui';
+import { ActionButton, DataTable, DialogButton, Loaded, Page, rowsAtHand, Section } from '../../ui';
 import { ReachSummary } from './reach-summary';
 import { RecallBadge } from './recall-badge';
 import { RecallDialog } from './recall-dialog';
@@ -17,13 +17,12 @@ export function RecallPage(): ReactNode {
   const language = useLanguage();
   const [t, words, common] = [strings[language], recallWords[language], useCommonStrings()];
   const read = useRead('getRecall', { id });
-  const [isAmending, setAmending] = useState(false);
-  const actions = (
+  const actionsOn = (recall: Output<'getRecall'>): ReactNode => (
     <>
-      <Button size="compact-sm" variant="light" onClick={() => setAmending(true)}>
-        {t.amend}
-      </Button>
-      <ActionButton danger label={t.lift} route="liftRecall" input={{ id }} consequence={t.liftConsequence} />
+      <DialogButton size="sm" label={t.amend}>
+        {(close) => <RecallDialog recall={recall} onClose={close} />}
+      </DialogButton>
+      <ActionButton danger size="sm" label={t.lift} route="liftRecall" input={{ id }} consequence={t.liftConsequence} />
     </>
   );
   const counts = [...recallStages, undefined].map((stage) => ({
@@ -37,7 +36,7 @@ export function RecallPage(): ReactNode {
         <Page
           title={words.named(recall.reference)}
           description={describeRecall(recall, language)}
-          actions={!recall.liftedAt && actions}
+          actions={!recall.liftedAt && actionsOn(recall)}
         >
           <Paper withBorder p="md">
             <Group justify="space-between" align="flex-start">
@@ -62,7 +61,6 @@ export function RecallPage(): ReactNode {
             </ScrollArea.Autosize>
           </Section>
           <RecallUnits id={id} />
-          {isAmending && <RecallDialog recall={recall} onClose={() => setAmending(false)} />}
         </Page>
       )}
     </Loaded>

@@ -1,10 +1,10 @@
 import type { RecalledUnit } from '@iol/contract';
 import { describeProduct, formatDay, recallWords, unitWords } from '@iol/domain';
 import { Badge, Stack, Text } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { Choice, ClientSelect, DataTable, RecordLink, Section } from '../../ui';
+import { Choice, ClientSelect, DataTable, RecordLink, Section, useFilters } from '../../ui';
 import { UnitLink } from '../stock';
 import { strings } from './strings';
 
@@ -35,18 +35,17 @@ function LotCell({ unit }: { unit: RecalledUnit }): ReactNode {
 export function RecallUnits({ id }: { id: string }): ReactNode {
   const [t, label, common] = [useStrings(strings), useStrings(unitWords), useCommonStrings()];
   const names = { lot_unknown: useStrings(recallWords).lotUnknown, ...useWords().unitStatus };
-  const [clientId, setClientId] = useState<string>();
-  const [only, setOnly] = useState<keyof typeof names>();
+  const { filter, field } = useFilters('listRecallUnits');
   const filters = (
     <>
-      <ClientSelect value={clientId} onChange={setClientId} />
-      <Choice<keyof typeof names> filter label={common.status} options={names} value={only} onChange={setOnly} />
+      <ClientSelect {...field('clientId')} />
+      <Choice filter label={common.status} options={names} {...field('only')} />
     </>
   );
   return (
     <Section title={label.qty} actions={filters}>
       <DataTable
-        read={usePages('listRecallUnits', { id, clientId, only })}
+        read={usePages('listRecallUnits', { ...filter, id })}
         empty={t.noUnits}
         columns={[
           { title: label.product, cell: (unit) => <DeviceCell unit={unit} /> },

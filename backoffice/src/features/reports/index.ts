@@ -1,6 +1,6 @@
 import { MessageSquareWarning } from 'lucide-react';
-import { useRead } from '../../api';
-import type { Feature } from '../../ui';
+import { countIn, type Feature } from '../../ui';
+import { ReportsPage } from './reports-page';
 import { strings } from './strings';
 
 export const reports: Feature = {
@@ -8,7 +8,7 @@ export const reports: Feature = {
     {
       path: '/reports',
       menu: { icon: MessageSquareWarning, title: (language) => strings[language].title },
-      load: async () => (await import('./reports-page')).ReportsPage,
+      Component: ReportsPage,
     },
   ],
   waiting: [
@@ -16,10 +16,7 @@ export const reports: Feature = {
       to: '/reports',
       icon: MessageSquareWarning,
       title: (language) => strings[language].card,
-      useCount() {
-        const read = useRead('countReportsToSettle', {});
-        return { ...read, data: read.data?.waiting };
-      },
+      useCount: countIn('countReportsToSettle', 'waiting'),
     },
   ],
 };

@@ -3,9 +3,9 @@ import { describeKnownLens } from '@iol/domain';
 import { Badge, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useLanguage, useStrings, useWords } from '../../i18n';
+import { Signed } from '../../ui';
 import { UnitLink } from '../stock';
 import { strings } from './strings';
-import { Signed } from '../../ui';
 
 export function ReportedLens({ lens }: { lens: ReportedImplant['lens'] }): ReactNode {
   const t = useStrings(strings);

@@ -1,21 +1,17 @@
 import type { ReportedImplant } from '@iol/contract';
-import { Button } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { DataTable, Page, Signed, useFilters } from '../../ui';
+import { ClientSelect, DataTable, DialogButton, Page, Signed, useFilters, useView } from '../../ui';
 import { FailedCheck, Outcome, ReportedLens } from './report-cells';
 import { SettleDialog } from './settle-dialog';
 import { strings } from './strings';
 
 export function ReportsPage(): ReactNode {
   const t = useStrings(strings);
-  const {
-    input: { view: status, clientId },
-    controls,
-  } = useFilters(t.tab);
-  const [settling, setSettling] = useState<ReportedImplant>();
-  const read = usePages('listReports', { status, clientId });
+  const [status, viewSwitch] = useView(t.views);
+  const { filter, field } = useFilters('listReports');
+  const read = usePages('listReports', { ...filter, status });
 
   const columns: { title: string; cell(row: ReportedImplant): ReactNode }[] = [
     { title: useWords().productKind.lens, cell: (row) => <ReportedLens lens={row.lens} /> },
@@ -25,19 +21,25 @@ export function ReportsPage(): ReactNode {
   ];
   if (status === 'settled') columns.push({ title: t.outcome, cell: (row) => <Outcome implant={row} /> });
   const settle = (row: ReportedImplant): ReactNode => (
-    <Button variant="light" size="compact-sm" onClick={() => setSettling(row)}>
-      {t.settle}
-    </Button>
+    <DialogButton label={t.settle}>{(close) => <SettleDialog implant={row} onClose={close} />}</DialogButton>
   );
   return (
-    <Page title={t.title} description={t.description} filters={controls}>
+    <Page
+      title={t.title}
+      description={t.description}
+      filters={
+        <>
+          {viewSwitch}
+          <ClientSelect {...field('clientId')} />
+        </>
+      }
+    >
       <DataTable
         read={read}
         columns={columns}
         actions={status === 'waiting' ? settle : undefined}
         empty={t.empty[status]}
       />
-      {settling && <SettleDialog implant={settling} onClose={() => setSettling(undefined)} />}
     </Page>
   );
 }

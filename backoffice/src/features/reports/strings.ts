@@ -6,7 +6,7 @@ export const strings = translations({
     card: 'Implantes notificados por resolver',
     description:
       'Lentes que ya están en el ojo, pero no superaron las comprobaciones. No tienen albarán hasta que se resuelven.',
-    tab: { waiting: 'Por resolver', settled: 'Resueltos', withdrawn: 'Anulados por el centro' },
+    views: { waiting: 'Por resolver', settled: 'Resueltos', withdrawn: 'Anulados por el centro' },
     empty: {
       waiting: 'No hay nada por resolver. Cuando un centro notifique un implante, aparecerá aquí.',
       settled: 'Todavía no se ha resuelto ninguno.',
@@ -35,7 +35,7 @@ export const strings = translations({
     card: 'Implantes comunicados por resolver',
     description:
       'Lentes que já estão no olho, mas não passaram nas verificações. Não têm registo de consumo até serem resolvidas.',
-    tab: { waiting: 'Por resolver', settled: 'Resolvidos', withdrawn: 'Anulados pela instituição' },
+    views: { waiting: 'Por resolver', settled: 'Resolvidos', withdrawn: 'Anulados pela instituição' },
     empty: {
       waiting: 'Não há nada por resolver. Quando uma instituição comunicar um implante, aparece aqui.',
       settled: 'Ainda não foi resolvido nenhum.',

@@ -43,7 +43,7 @@ export function UnitSelect({ kind, value = null, onChange }: Props): ReactNode {
   return (
     <Radio.Group label={t.unitOf[kind]} description={t.searchHint} value={value} onChange={onChange}>
       <Stack gap="xs" mt="xs">
-        <SearchInput label={t.search} onSearch={searchAgain} />
+        <SearchInput label={t.search} value={search} onChange={searchAgain} />
         {search && (
           <Loaded read={read}>{() => (units.length > 0 ? choices : <Text size="sm">{t.noMatch}</Text>)}</Loaded>
         )}

@@ -7,13 +7,14 @@ import { useStrings } from '../../i18n';
 import { FormDialog, useForm } from '../../ui';
 import { strings } from './strings';
 
-export interface Decision {
+interface Props {
   id: string;
   outcome: ReturnDecision;
   lines: LineToDecide[];
+  onClose(): void;
 }
 
-export function DecisionDialog({ id, outcome, lines, onClose }: Decision & { onClose(): void }): ReactNode {
+export function DecisionDialog({ id, outcome, lines, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const lineIds = lines.map((line) => line.id);
   const form = useForm(returnDecisionRoutes.decideReturn.input, { id, outcome, lineIds, comment: '' });

@@ -1,7 +1,8 @@
 import { words } from '@iol/domain';
 import { Undo2 } from 'lucide-react';
-import { useRead } from '../../api';
-import type { Feature } from '../../ui';
+import { countIn, type Feature } from '../../ui';
+import { ReturnPage } from './return-page';
+import { ReturnsPage } from './returns-page';
 import { strings } from './strings';
 
 export const returnDecisions: Feature = {
@@ -9,19 +10,16 @@ export const returnDecisions: Feature = {
     {
       path: '/returns',
       menu: { icon: Undo2, title: (language) => words[language].module.returns },
-      load: async () => (await import('./returns-page')).ReturnsPage,
+      Component: ReturnsPage,
     },
-    { path: '/returns/:id', load: async () => (await import('./return-page')).ReturnPage },
+    { path: '/returns/:id', Component: ReturnPage },
   ],
   waiting: [
     {
       to: '/returns',
       icon: Undo2,
       title: (language) => strings[language].card,
-      useCount() {
-        const read = useRead('countReturnsToDecide', {});
-        return { ...read, data: read.data?.pending };
-      },
+      useCount: countIn('countReturnsToDecide', 'pending'),
     },
   ],
 };

@@ -2,20 +2,27 @@ import { countUnits, returnWords, unitWords } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { DataTable, Page, RecordLink, Signed, useFilters } from '../../ui';
+import { ClientSelect, DataTable, Page, RecordLink, Signed, useFilters, useView } from '../../ui';
 import { ReturnBadge } from './return-badge';
 import { strings } from './strings';
 
 export function ReturnsPage(): ReactNode {
   const [t, common, { numbered, reason }] = [useStrings(strings), useCommonStrings(), useStrings(returnWords)];
-  const {
-    input: { view: state, clientId },
-    controls,
-  } = useFilters(t.state);
+  const [state, viewSwitch] = useView(t.views);
+  const { filter, field } = useFilters('listClientReturns');
   return (
-    <Page title={useWords().module.returns} description={t.description} filters={controls}>
+    <Page
+      title={useWords().module.returns}
+      description={t.description}
+      filters={
+        <>
+          {viewSwitch}
+          <ClientSelect {...field('clientId')} />
+        </>
+      }
+    >
       <DataTable
-        read={usePages('listClientReturns', { state, clientId })}
+        read={usePages('listClientReturns', { ...filter, state })}
         empty={t.empty[state]}
         columns={[
           {

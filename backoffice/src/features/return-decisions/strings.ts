@@ -4,8 +4,11 @@ export const strings = translations({
   es: {
     description: 'Lo que sus clientes piden devolver. Mientras no decida, no lo pueden implantar.',
     card: 'Devoluciones por decidir',
-    state: { pending: 'Por decidir', closed: 'Cerradas' },
-    empty: { pending: 'No hay devoluciones por decidir.', closed: 'Aquí verá las devoluciones decididas o retiradas.' },
+    views: { pending: 'Por decidir', closed: 'Cerradas' },
+    empty: {
+      pending: 'No hay devoluciones por decidir.',
+      closed: 'Aquí verá las devoluciones decididas o canceladas.',
+    },
     aReturn: 'Devolución',
     requested: 'Solicitada',
     reason: 'Motivo',
@@ -26,8 +29,8 @@ export const strings = translations({
   pt: {
     description: 'O que os seus clientes pedem para devolver. Enquanto não decidir, não o podem implantar.',
     card: 'Devoluções por decidir',
-    state: { pending: 'Por decidir', closed: 'Encerradas' },
-    empty: { pending: 'Não há devoluções por decidir.', closed: 'Aqui verá as devoluções decididas ou retiradas.' },
+    views: { pending: 'Por decidir', closed: 'Encerradas' },
+    empty: { pending: 'Não há devoluções por decidir.', closed: 'Aqui verá as devoluções decididas ou canceladas.' },
     aReturn: 'Devolução',
     requested: 'Pedida',
     reason: 'Motivo',

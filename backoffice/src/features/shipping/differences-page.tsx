@@ -1,20 +1,30 @@
-import { nameBox, nameBoxProduct } from '@iol/domain';
+import { nameBox, nameBoxProduct, unitWords } from '@iol/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { ActionButton, Aside, DataTable, Page, Signed, useFilters } from '../../ui';
-import { OutcomeBadge, ShipmentLink } from './parts';
+import { ActionButton, Aside, ClientSelect, DataTable, Page, Signed, useFilters, useView } from '../../ui';
+import { OutcomeBadge, ShipmentLink } from './shipment-cells';
 import { strings } from './strings';
 
 export function DifferencesPage(): ReactNode {
   const t = useStrings(strings);
   const language = useLanguage();
-  const { input, controls } = useFilters(t.differenceViews);
+  const [view, viewSwitch] = useView(t.differenceViews);
+  const { filter, field } = useFilters('listReceivingDifferences');
   return (
-    <Page title={t.waiting.differences} description={t.differencesHint} filters={controls}>
+    <Page
+      title={t.waiting.differences}
+      description={t.differencesHint}
+      filters={
+        <>
+          {viewSwitch}
+          <ClientSelect {...field('clientId')} />
+        </>
+      }
+    >
       <DataTable
-        read={usePages('listReceivingDifferences', input)}
+        read={usePages('listReceivingDifferences', { ...filter, view })}
         empty={t.noDifferences}
         columns={[
           {
@@ -28,7 +38,7 @@ export function DifferencesPage(): ReactNode {
           },
           { title: t.difference, cell: ({ kind }) => <OutcomeBadge outcome={kind} /> },
           {
-            title: t.product,
+            title: unitWords[language].product,
             cell: (box) => (
               <>
                 {box.qty} × {nameBoxProduct(box)}

@@ -1,33 +1,34 @@
 import type { Output } from '@iol/contract';
 import { ClipboardCheck, ClipboardList, PackageX, Truck } from 'lucide-react';
-import { useRead } from '../../api';
-import type { Feature, Waiting } from '../../ui';
+import { countIn, type Feature, type Waiting } from '../../ui';
+import { DifferencesPage } from './differences-page';
+import { orderStrings } from './order-strings';
+import { OrdersPage } from './orders-page';
+import { ShipmentPage } from './shipment-page';
+import { ShipmentsPage } from './shipments-page';
 import { strings } from './strings';
 
 const card = (work: keyof Output<'countShippingWork'>, to: string, icon: Waiting['icon']): Waiting => ({
   to,
   icon,
   title: (language) => strings[language].waiting[work],
-  useCount() {
-    const read = useRead('countShippingWork', {});
-    return { ...read, data: read.data?.[work] };
-  },
+  useCount: countIn('countShippingWork', work),
 });
 
 export const shipping: Feature = {
   pages: [
     {
       path: '/orders',
-      menu: { icon: ClipboardList, title: (language) => strings[language].orders },
-      load: async () => (await import('./orders-page')).OrdersPage,
+      menu: { icon: ClipboardList, title: (language) => orderStrings[language].title },
+      Component: OrdersPage,
     },
     {
       path: '/shipments',
       menu: { icon: Truck, title: (language) => strings[language].shipments },
-      load: async () => (await import('./shipments-page')).ShipmentsPage,
+      Component: ShipmentsPage,
     },
-    { path: '/shipments/differences', load: async () => (await import('./differences-page')).DifferencesPage },
-    { path: '/shipments/:id', load: async () => (await import('./shipment-page')).ShipmentPage },
+    { path: '/shipments/differences', Component: DifferencesPage },
+    { path: '/shipments/:id', Component: ShipmentPage },
   ],
   waiting: [
     card('toConfirm', '/orders?view=to_confirm', ClipboardCheck),

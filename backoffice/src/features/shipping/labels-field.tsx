@@ -17,8 +17,8 @@ export const splitLabels = (text: string): TypedLabel[] =>
   });
 
 interface Props {
-  value: string;
-  error: ReactNode;
+  value?: string;
+  error?: ReactNode;
   onChange(text: string): void;
 }
 

@@ -2,6 +2,8 @@ import { translations } from '@iol/domain';
 
 export const orderStrings = translations({
   es: {
+    title: 'Pedidos',
+    description: 'Lo que sus clientes piden para una cirugía o para reponer su depósito.',
     search: 'Número, modelo o cliente',
     views: {
       open: 'Abiertos',
@@ -29,6 +31,8 @@ export const orderStrings = translations({
     empty: 'No hay pedidos con estos filtros.',
   },
   pt: {
+    title: 'Encomendas',
+    description: 'O que os seus clientes encomendam para uma cirurgia ou para repor o stock.',
     search: 'Número, modelo ou cliente',
     views: {
       open: 'Em aberto',

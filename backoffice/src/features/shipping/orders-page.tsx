@@ -1,13 +1,23 @@
 import type { SupplierOrder } from '@iol/contract';
-import { describeAddress, describeProduct, formatDay } from '@iol/domain';
-import { Badge, Button, Group } from '@mantine/core';
-import { useState, type ReactNode } from 'react';
+import { describeAddress, describeProduct, formatDay, unitWords } from '@iol/domain';
+import { Badge, Group } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { ActionButton, Aside, DataTable, Page, useFilters } from '../../ui';
+import {
+  ActionButton,
+  Aside,
+  ClientSelect,
+  DataTable,
+  DialogButton,
+  Page,
+  SearchInput,
+  useFilters,
+  useView,
+} from '../../ui';
 import { orderStrings } from './order-strings';
-import { DeliverButton } from './parts';
 import { ShipDialog } from './ship-dialog';
+import { DeliverButton } from './shipment-actions';
 import { strings } from './strings';
 
 const colours = { submitted: 'yellow', confirmed: 'brand', shipped: 'brand', delivered: 'green', cancelled: 'gray' };
@@ -26,7 +36,7 @@ function OrderStatus({ order }: { order: SupplierOrder }): ReactNode {
   );
 }
 
-function OrderActions({ order, onShip }: { order: SupplierOrder; onShip(): void }): ReactNode {
+function OrderActions({ order }: { order: SupplierOrder }): ReactNode {
   const t = useStrings(orderStrings);
   const { ship } = useStrings(strings);
   const { id, number, status, deliveryDate, clientName, forSurgery } = order;
@@ -36,9 +46,9 @@ function OrderActions({ order, onShip }: { order: SupplierOrder; onShip(): void 
       <DeliverButton route="deliverOrder" of={order} />
       {unitsOwed(order) > 0 && (
         <>
-          <Button size="compact-sm" disabled={!order.address} onClick={onShip}>
-            {ship}
-          </Button>
+          <DialogButton variant="filled" disabled={!order.address} label={ship}>
+            {(close) => <ShipDialog order={order} onClose={close} />}
+          </DialogButton>
           <ActionButton
             danger
             label={status === 'shipped' ? t.cancelRest : t.cancel}
@@ -53,18 +63,25 @@ function OrderActions({ order, onShip }: { order: SupplierOrder; onShip(): void 
 }
 
 export function OrdersPage(): ReactNode {
-  const t = { ...useCommonStrings(), ...useStrings(strings), ...useStrings(orderStrings) };
-  const { input, controls } = useFilters(t.views, t.search);
-  const [shipping, setShipping] = useState<SupplierOrder>();
+  const [t, common] = [useStrings(orderStrings), useCommonStrings()];
+  const [view, viewSwitch] = useView(t.views);
+  const { filter, field } = useFilters('listSupplierOrders');
+  const filters = (
+    <>
+      {viewSwitch}
+      <SearchInput label={t.search} {...field('search')} />
+      <ClientSelect {...field('clientId')} />
+    </>
+  );
   return (
-    <Page title={t.orders} description={t.ordersHint} filters={controls}>
+    <Page title={t.title} description={t.description} filters={filters}>
       <DataTable
-        read={usePages('listSupplierOrders', input)}
+        read={usePages('listSupplierOrders', { ...filter, view })}
         empty={t.empty}
         columns={[
           { title: t.number, cell: ({ number }) => number },
           {
-            title: t.client,
+            title: common.client,
             cell: ({ clientName, address }) => (
               <>
                 <div>{clientName}</div>
@@ -73,7 +90,7 @@ export function OrdersPage(): ReactNode {
             ),
           },
           {
-            title: t.product,
+            title: useStrings(unitWords).product,
             cell: ({ qty, product, injector }) => (
               <>
                 {qty} × {describeProduct(product)}
@@ -90,11 +107,10 @@ export function OrdersPage(): ReactNode {
               </>
             ),
           },
-          { title: t.status, cell: (order) => <OrderStatus order={order} /> },
+          { title: common.status, cell: (order) => <OrderStatus order={order} /> },
         ]}
-        actions={(order) => <OrderActions order={order} onShip={() => setShipping(order)} />}
+        actions={(order) => <OrderActions order={order} />}
       />
-      {shipping && <ShipDialog order={shipping} onClose={() => setShipping(undefined)} />}
     </Page>
   );
 }

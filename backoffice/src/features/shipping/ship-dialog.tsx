@@ -1,12 +1,13 @@
 import { shippingRoutes, text, type Failure, type SupplierOrder } from '@iol/contract';
-import { countUnits, describeAddress, describeProduct, shippingWords } from '@iol/domain';
-import { Alert, Select, SimpleGrid, TextInput } from '@mantine/core';
+import { countUnits, describeAddress, describeProduct, unitWords } from '@iol/domain';
+import { Alert, SimpleGrid, TextInput } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
-import { useRead, useWrite } from '../../api';
+import { useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Aside, ClientSelect, FormDialog, Loaded, useForm } from '../../ui';
+import { Aside, ClientSelect, FormDialog, useForm } from '../../ui';
 import { LabelsField, splitLabels, type TypedLabel } from './labels-field';
 import { strings } from './strings';
+import { WarehouseField } from './warehouse-field';
 
 const { input, maxBodyBytes } = shippingRoutes.shipLabels;
 const shape = input.extend({ labels: text(maxBodyBytes) });
@@ -30,20 +31,20 @@ function Owed({
   );
 }
 
-function ShipForm({ order, onClose, warehousesOf }: Props & { warehousesOf(clientId?: string): string[] }): ReactNode {
-  const t = { ...useCommonStrings(), ...useStrings(strings) };
-  const { units } = useStrings(shippingWords);
+export function ShipDialog({ order, onClose }: Props): ReactNode {
+  const [t, common, { units }] = [useStrings(strings), useCommonStrings(), useStrings(unitWords)];
   const ship = useWrite('shipLabels');
   const [sent, setSent] = useState<TypedLabel[]>([]);
 
-  function destination(clientId = ''): { clientId: string; warehouse: string } {
-    const [only = '', ...others] = warehousesOf(clientId);
-    return { clientId, warehouse: others.length > 0 ? '' : only };
-  }
-  const form = useForm(shape, { ...destination(order?.clientId), orderId: order?.id, document: '', labels: '' });
+  const form = useForm(shape, {
+    clientId: order?.clientId,
+    orderId: order?.id,
+    warehouse: '',
+    document: '',
+    labels: '',
+  });
   const { clientId } = form.values;
   const labels = splitLabels(form.values.labels);
-  const warehouses = warehousesOf(clientId);
 
   const failure: Failure | undefined = ship.failure && {
     ...ship.failure,
@@ -66,48 +67,12 @@ function ShipForm({ order, onClose, warehousesOf }: Props & { warehousesOf(clien
       onSubmit={submit}
       onClose={onClose}
     >
-      {order ? (
-        <Owed order={order} />
-      ) : (
-        <ClientSelect
-          label={t.client}
-          value={clientId}
-          error={form.errors.clientId}
-          onChange={(id) => form.setValues(destination(id))}
-        />
-      )}
+      {order ? <Owed order={order} /> : <ClientSelect label={common.client} {...form.getInputProps('clientId')} />}
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
         <TextInput data-autofocus={order && true} label={t.dispatchDocument} {...form.getInputProps('document')} />
-        {clientId && warehouses.length === 0 ? (
-          <TextInput label={t.warehouse} description={t.newWarehouse} {...form.getInputProps('warehouse')} />
-        ) : (
-          <Select
-            key={clientId}
-            label={t.warehouse}
-            data={warehouses}
-            allowDeselect={false}
-            {...form.getInputProps('warehouse')}
-          />
-        )}
+        <WarehouseField key={clientId} clientId={clientId} {...form.getInputProps('warehouse')} />
       </SimpleGrid>
-      <LabelsField
-        value={form.values.labels}
-        error={form.errors.labels}
-        onChange={(typed) => form.setFieldValue('labels', typed)}
-      />
+      <LabelsField {...form.getInputProps('labels')} />
     </FormDialog>
-  );
-}
-
-export function ShipDialog(props: Props): ReactNode {
-  return (
-    <Loaded read={useRead('listClients', {})}>
-      {({ items }) => (
-        <ShipForm
-          {...props}
-          warehousesOf={(clientId) => items.find(({ id }) => id === clientId)?.warehouses.map(({ name }) => name) ?? []}
-        />
-      )}
-    </Loaded>
   );
 }

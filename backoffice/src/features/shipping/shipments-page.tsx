@@ -1,16 +1,26 @@
+import { unitWords } from '@iol/domain';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { DataTable, DialogButton, formatMoment, Page, useFilters } from '../../ui';
-import { ShipmentActions, ShipmentLink, ShipmentStatus } from './parts';
+import { ClientSelect, DataTable, DialogButton, formatMoment, Page, SearchInput, useFilters, useView } from '../../ui';
 import { ShipDialog } from './ship-dialog';
+import { ShipmentActions } from './shipment-actions';
+import { ShipmentLink, ShipmentStatus } from './shipment-cells';
 import { strings } from './strings';
 
 export function ShipmentsPage(): ReactNode {
-  const t = { ...useCommonStrings(), ...useStrings(strings) };
-  const { input, controls } = useFilters(t.views, t.document);
+  const [t, common] = [useStrings(strings), useCommonStrings()];
+  const [view, viewSwitch] = useView(t.views);
+  const { filter, field } = useFilters('listShipments');
+  const filters = (
+    <>
+      {viewSwitch}
+      <SearchInput label={t.document} {...field('search')} />
+      <ClientSelect {...field('clientId')} />
+    </>
+  );
   const actions = (
     <>
       <Button variant="light" component={Link} to="/shipments/differences">
@@ -22,16 +32,16 @@ export function ShipmentsPage(): ReactNode {
     </>
   );
   return (
-    <Page title={t.shipments} description={t.shipmentsHint} actions={actions} filters={controls}>
+    <Page title={t.shipments} description={t.shipmentsHint} actions={actions} filters={filters}>
       <DataTable
-        read={usePages('listShipments', input)}
+        read={usePages('listShipments', { ...filter, view })}
         empty={t.noShipments}
         columns={[
           { title: t.document, cell: (shipment) => <ShipmentLink {...shipment} /> },
-          { title: t.client, cell: ({ clientName }) => clientName },
+          { title: common.client, cell: ({ clientName }) => clientName },
           { title: t.shippedAt, cell: ({ shippedAt }) => formatMoment(shippedAt) },
-          { title: t.units, cell: ({ units }) => units, numeric: true },
-          { title: t.status, cell: (shipment) => <ShipmentStatus shipment={shipment} /> },
+          { title: useStrings(unitWords).qty, cell: ({ units }) => units, numeric: true },
+          { title: common.status, cell: (shipment) => <ShipmentStatus shipment={shipment} /> },
         ]}
         actions={(shipment) => <ShipmentActions shipment={shipment} />}
       />

@@ -2,8 +2,6 @@ import { translations } from '@iol/domain';
 
 export const strings = translations({
   es: {
-    orders: 'Pedidos',
-    ordersHint: 'Lo que sus clientes piden para una cirugía o para reponer su depósito.',
     shipments: 'Envíos',
     shipmentsHint: 'Lo que ha salido hacia sus clientes. Entra en su depósito cuando se recibe.',
     waiting: {
@@ -13,10 +11,6 @@ export const strings = translations({
     },
     views: { in_transit: 'En camino', all: 'Todos' },
     differenceViews: { to_review: 'Por revisar', all: 'Todas' },
-    product: 'Producto',
-    label: 'Serie o lote',
-    expiry: 'Caducidad',
-    units: 'Unidades',
     order: 'Pedido',
     document: 'Documento',
     shippedAt: 'Salida',
@@ -47,8 +41,6 @@ export const strings = translations({
     line: (number: number) => `Línea ${number}`,
   },
   pt: {
-    orders: 'Encomendas',
-    ordersHint: 'O que os seus clientes encomendam para uma cirurgia ou para repor o stock.',
     shipments: 'Envios',
     shipmentsHint: 'O que seguiu para os seus clientes. Entra no stock deles quando é recebido.',
     waiting: {
@@ -58,10 +50,6 @@ export const strings = translations({
     },
     views: { in_transit: 'A caminho', all: 'Todos' },
     differenceViews: { to_review: 'Por rever', all: 'Todas' },
-    product: 'Produto',
-    label: 'Série ou lote',
-    expiry: 'Validade',
-    units: 'Unidades',
     order: 'Encomenda',
     document: 'Documento',
     shippedAt: 'Saída',

@@ -1,16 +1,14 @@
 import { Boxes, CalendarClock, CalendarX } from 'lucide-react';
-import { useRead } from '../../api';
-import type { Feature, Waiting } from '../../ui';
+import { countIn, type Feature, type Waiting } from '../../ui';
+import { StockPage } from './stock-page';
 import { strings } from './strings';
+import { UnitPage } from './unit-page';
 
 const cardOf = (alert: 'expiring' | 'expired', icon: Waiting['icon']): Waiting => ({
   to: `/stock?alert=${alert}`,
   icon,
   title: (language) => strings[language].card[alert],
-  useCount() {
-    const read = useRead('countExpiringStock', {});
-    return { ...read, data: read.data?.[alert] };
-  },
+  useCount: countIn('countExpiringStock', alert),
 });
 
 export const stock: Feature = {
@@ -18,11 +16,11 @@ export const stock: Feature = {
     {
       path: '/stock',
       menu: { icon: Boxes, title: (language) => strings[language].title },
-      load: async () => (await import('./stock-page')).StockPage,
+      Component: StockPage,
     },
-    { path: '/stock/:id', load: async () => (await import('./unit-page')).UnitPage },
+    { path: '/stock/:id', Component: UnitPage },
   ],
   waiting: [cardOf('expiring', CalendarClock), cardOf('expired', CalendarX)],
 };
 
-export { UnitLink } from './unit-cells';
+export { UnitLink } from './unit-link';

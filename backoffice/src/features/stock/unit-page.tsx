@@ -1,12 +1,12 @@
-import type { Output } from '@iol/contract';
+import type { ClientUnit, Output } from '@iol/contract';
 import { describeProduct, formatDay, nameUnit, unitWords } from '@iol/domain';
-import { Alert, Button } from '@mantine/core';
+import { Alert } from '@mantine/core';
 import { Pencil } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { Facts, Loaded, Page } from '../../ui';
+import { DialogButton, Facts, Loaded, Page } from '../../ui';
 import { CorrectUnitDialog } from './correct-unit-dialog';
 import { strings } from './strings';
 import { UnitBadges } from './unit-badges';
@@ -20,7 +20,7 @@ function UnitFacts({ unit }: { unit: Output<'traceUnit'> }): ReactNode {
       facts={[
         [common.status, status],
         [common.client, unit.clientName],
-        [t.warehouse, unit.warehouseName],
+        [common.warehouse, unit.warehouseName],
         ['GTIN', unit.gtin],
         [label.lot, unit.lot ?? t.unknown],
         [label.expiry, formatDay(unit.expiry)],
@@ -33,20 +33,18 @@ export function UnitPage(): ReactNode {
   const t = useStrings(strings);
   const language = useLanguage();
   const read = useRead('traceUnit', { id: useParams().id ?? '' });
-  const [isCorrecting, setCorrecting] = useState(false);
-  const correct = (
-    <Button leftSection={<Pencil size={18} />} onClick={() => setCorrecting(true)}>
-      {t.correct}
-    </Button>
+  const correct = (unit: ClientUnit): ReactNode => (
+    <DialogButton main leftSection={<Pencil size={18} />} label={t.correct}>
+      {(close) => <CorrectUnitDialog unit={unit} onClose={close} />}
+    </DialogButton>
   );
   return (
     <Loaded read={read}>
       {(unit) => (
-        <Page title={nameUnit(unit, language)} description={describeProduct(unit.product)} actions={correct}>
+        <Page title={nameUnit(unit, language)} description={describeProduct(unit.product)} actions={correct(unit)}>
           {unit.recalled && !unit.lot && <Alert color="yellow">{t.recalledWithoutLot}</Alert>}
           <UnitFacts unit={unit} />
           <UnitHistory unit={unit} />
-          {isCorrecting && <CorrectUnitDialog unit={unit} onClose={() => setCorrecting(false)} />}
         </Page>
       )}
     </Loaded>

@@ -1,13 +1,14 @@
 import { KeyRound } from 'lucide-react';
 import type { Feature } from '../../ui';
 import { strings } from './strings';
+import { TokensPage } from './tokens-page';
 
 export const tokens: Feature = {
   pages: [
     {
       path: '/tokens',
       menu: { icon: KeyRound, title: (language) => strings[language].title },
-      load: async () => (await import('./tokens-page')).TokensPage,
+      Component: TokensPage,
     },
   ],
 };

@@ -1,23 +1,23 @@
 import { tokenRoutes } from '@iol/contract';
 import { Alert, Badge, Button, Code, CopyButton, TextInput } from '@mantine/core';
-import { Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useRead, useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { ActionButton, DataTable, formatMoment, FormDialog, Page, useForm } from '../../ui';
+import { ActionButton, DataTable, DialogButton, formatMoment, FormDialog, Page, useForm } from '../../ui';
 import { strings } from './strings';
 
-function NewTokenDialog({ onClose }: { onClose(token?: string): void }): ReactNode {
+function NewTokenDialog({ onCreated, onClose }: { onCreated(token: string): void; onClose(): void }): ReactNode {
   const t = useStrings(strings);
   const form = useForm(tokenRoutes.createToken.input, { name: '' });
   const create = useWrite('createToken');
+  const submit = form.onSubmit((input) =>
+    create.run(input, ({ token }) => {
+      onCreated(token);
+      onClose();
+    }),
+  );
   return (
-    <FormDialog
-      title={t.create}
-      attempt={create}
-      onSubmit={form.onSubmit((input) => create.run(input, ({ token }) => onClose(token)))}
-      onClose={() => onClose()}
-    >
+    <FormDialog title={t.create} attempt={create} onSubmit={submit} onClose={onClose}>
       <TextInput data-autofocus label={t.name} {...form.getInputProps('name')} />
     </FormDialog>
   );
@@ -44,15 +44,15 @@ function NewToken({ token }: { token: string }): ReactNode {
 export function TokensPage(): ReactNode {
   const t = useStrings(strings);
   const common = useCommonStrings();
-  const [{ isCreating, token }, setState] = useState<{ isCreating?: boolean; token?: string }>({});
+  const [token, setToken] = useState<string>();
   return (
     <Page
       title={t.title}
       description={t.description}
       actions={
-        <Button leftSection={<Plus size={18} />} onClick={() => setState({ isCreating: true })}>
-          {t.create}
-        </Button>
+        <DialogButton main label={t.create}>
+          {(close) => <NewTokenDialog onCreated={setToken} onClose={close} />}
+        </DialogButton>
       }
     >
       {token && <NewToken token={token} />}
@@ -81,7 +81,6 @@ export function TokensPage(): ReactNode {
           )
         }
       />
-      {isCreating && <NewTokenDialog onClose={(created) => setState({ token: created })} />}
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import type { UserAccount } from '@iol/contract';
 import { Badge, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useStrings, useWords } from '../../i18n';
-import { strings } from './strings';
+import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { RecordLink } from '../../ui';
+import { strings } from './strings';
 
 const CLIENTS_SHOWN = 2;
 const colours = { invited: 'yellow', active: 'green', disabled: 'gray' };
@@ -19,6 +19,7 @@ export function AccountStatus({ user: { status } }: { user: UserAccount }): Reac
 export function AccountAccess({ user: { isAdministrator, clients } }: { user: UserAccount }): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
+  const { andMore } = useCommonStrings();
   return (
     <>
       {isAdministrator && <div>{t.administrator}</div>}
@@ -28,7 +29,7 @@ export function AccountAccess({ user: { isAdministrator, clients } }: { user: Us
           <Text span inherit c="dimmed">{` · ${name}`}</Text>
         </div>
       ))}
-      {clients.length > CLIENTS_SHOWN && t.andMore(clients.length - CLIENTS_SHOWN)}
+      {clients.length > CLIENTS_SHOWN && andMore(clients.length - CLIENTS_SHOWN)}
     </>
   );
 }

@@ -41,7 +41,6 @@ export function AdministratorsPage(): ReactNode {
     >
       <DataTable
         read={useRead('listAdministrators', {})}
-        empty={t.empty}
         columns={[
           { title: t.fullName, cell: (user) => <AccountLink user={user} /> },
           { title: t.email, cell: ({ email }) => email },

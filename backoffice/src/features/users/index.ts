@@ -1,19 +1,22 @@
 import { ShieldCheck, Users } from 'lucide-react';
 import type { Feature } from '../../ui';
+import { AdministratorsPage } from './administrators-page';
 import { strings } from './strings';
+import { UserPage } from './user-page';
+import { UsersPage } from './users-page';
 
 export const users: Feature = {
   pages: [
     {
       path: '/users',
       menu: { icon: Users, title: (language) => strings[language].title },
-      load: async () => (await import('./users-page')).UsersPage,
+      Component: UsersPage,
     },
-    { path: '/users/:id', load: async () => (await import('./user-page')).UserPage },
+    { path: '/users/:id', Component: UserPage },
     {
       path: '/administrators',
       menu: { icon: ShieldCheck, title: (language) => strings[language].administrators },
-      load: async () => (await import('./administrators-page')).AdministratorsPage,
+      Component: AdministratorsPage,
     },
   ],
 };

@@ -24,7 +24,6 @@ export const strings = translations({
       `Se cerrarán de inmediato las sesiones de ${name}, que no podrá volver a entrar. Sus registros se conservan.`,
     enable: 'Activar',
     access: 'Accesos',
-    andMore: (count: number) => `y ${count} más`,
     noAccess: 'No tiene acceso a ningún cliente. Añada uno para que pueda usar la aplicación.',
     role: 'Rol',
     roleHint:
@@ -64,7 +63,6 @@ export const strings = translations({
       `As sessões de ${name} terminam de imediato e não poderá voltar a entrar. Os seus registos mantêm-se.`,
     enable: 'Ativar',
     access: 'Acessos',
-    andMore: (count) => `e mais ${count}`,
     noAccess: 'Não tem acesso a nenhum cliente. Adicione um para que possa usar a aplicação.',
     role: 'Função',
     roleHint:

@@ -1,9 +1,7 @@
-import type { Role } from '@iol/domain';
-import { useState, type ReactNode } from 'react';
-import { useSearchParams } from 'react-router';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { Choice, ClientSelect, DataTable, DialogButton, Page, SearchInput } from '../../ui';
+import { Choice, ClientSelect, DataTable, DialogButton, Page, SearchInput, useFilters } from '../../ui';
 import { AccountAccess, AccountLink, AccountStatus } from './account-cells';
 import { MembershipDialog } from './membership-dialog';
 import { strings } from './strings';
@@ -12,30 +10,27 @@ export function UsersPage(): ReactNode {
   const t = useStrings(strings);
   const common = useCommonStrings();
   const words = useWords();
-  const [query, setQuery] = useSearchParams();
-  const [search, setSearch] = useState<string>();
-  const [role, setRole] = useState<Role>();
-  const clientId = query.get('client') ?? undefined;
+  const { filter, field } = useFilters('listUsers');
   return (
     <Page
       title={t.title}
       description={t.description}
       actions={
         <DialogButton main label={t.invite}>
-          {(close) => <MembershipDialog title={t.invite} clientId={clientId} onClose={close} />}
+          {(close) => <MembershipDialog title={t.invite} clientId={filter.clientId} onClose={close} />}
         </DialogButton>
       }
       filters={
         <>
-          <SearchInput label={t.search} onSearch={setSearch} />
-          <ClientSelect value={clientId} onChange={(client) => setQuery(client ? { client } : {}, { replace: true })} />
-          <Choice filter label={t.role} options={words.role} value={role} onChange={setRole} />
+          <SearchInput label={t.search} {...field('search')} />
+          <ClientSelect {...field('clientId')} />
+          <Choice filter label={t.role} options={words.role} {...field('role')} />
         </>
       }
     >
       <DataTable
-        read={usePages('listUsers', { search, clientId, role })}
-        empty={search || role ? t.noMatch : t.empty}
+        read={usePages('listUsers', filter)}
+        empty={filter.search || filter.role ? t.noMatch : t.empty}
         columns={[
           { title: t.fullName, cell: (user) => <AccountLink user={user} /> },
           { title: t.email, cell: ({ email }) => email },

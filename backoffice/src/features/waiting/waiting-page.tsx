@@ -4,6 +4,7 @@ import { use, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useLanguage, useStrings } from '../../i18n';
 import { FeaturesContext, Page, type Waiting } from '../../ui';
+import { FirstSteps } from './first-steps';
 import { strings } from './strings';
 
 function WaitingCard({ to, icon: Icon, title, useCount }: Waiting): ReactNode {
@@ -32,9 +33,11 @@ function WaitingCard({ to, icon: Icon, title, useCount }: Waiting): ReactNode {
 }
 
 export function WaitingPage(): ReactNode {
+  const t = useStrings(strings);
   const cards = use(FeaturesContext).flatMap((feature) => feature.waiting ?? []);
   return (
-    <Page {...useStrings(strings)}>
+    <Page title={t.title} description={t.description}>
+      <FirstSteps />
       <SimpleGrid cols={{ base: 1, md: 2, lg: 3 }}>
         {cards.map((card) => (
           <WaitingCard key={card.to} {...card} />

@@ -4,8 +4,17 @@ import { Badge, Button, Checkbox, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../../api';
 import { useCommonStrings, useStrings } from '../../../i18n';
-import { DataTable, formatMoment, Page, useFilters } from '../../../ui';
-import { InvoiceLink } from '../invoice-marks';
+import {
+  ClientSelect,
+  DataTable,
+  DialogButton,
+  formatMoment,
+  Page,
+  SearchInput,
+  useFilters,
+  useView,
+} from '../../../ui';
+import { InvoiceLink } from '../invoice-cells';
 import { PublishDialog } from '../publish-dialog';
 import { strings } from '../strings';
 import { noteStrings } from './strings';
@@ -13,15 +22,11 @@ import { noteStrings } from './strings';
 const colours = { uninvoiced: 'yellow', invoiced: 'green', awaiting_credit: 'red', void: 'gray' };
 
 export function NotesPage(): ReactNode {
-  const t = { ...useStrings(strings), ...useStrings(noteStrings) };
-  const common = useCommonStrings();
-  const {
-    input: { view, ...filter },
-    controls,
-  } = useFilters(t.views, t.search);
+  const [t, { number }, common] = [useStrings(noteStrings), useStrings(strings), useCommonStrings()];
+  const [view, viewSwitch] = useView(t.views);
+  const { filter, field } = useFilters('listBillingNotes');
   const read = usePages('listBillingNotes', { ...filter, state: view === 'all' ? undefined : view });
   const [chosen, setChosen] = useState<BillingNote[]>([]);
-  const [isPublishing, setPublishing] = useState(false);
 
   const [first] = chosen;
   const isChosen = (note: BillingNote): boolean => chosen.some(({ id }) => id === note.id);
@@ -63,7 +68,9 @@ export function NotesPage(): ReactNode {
 
   const filters = (
     <>
-      {controls}
+      {viewSwitch}
+      <SearchInput label={t.search} {...field('search')} />
+      <ClientSelect {...field('clientId')} />
       {first && (
         <Button variant="subtle" onClick={() => setChosen([])}>
           {t.clearChoice}
@@ -76,10 +83,11 @@ export function NotesPage(): ReactNode {
       )}
     </>
   );
+  const action = (first?.state ?? view) === 'awaiting_credit' ? t.credit : t.invoice;
   const publish = (
-    <Button disabled={!first} onClick={() => setPublishing(true)}>
-      {(first?.state ?? view) === 'awaiting_credit' ? t.credit : t.invoice} ({chosen.length})
-    </Button>
+    <DialogButton main disabled={!first} label={`${action} (${chosen.length})`}>
+      {(close) => <PublishDialog notes={chosen} onClose={close} />}
+    </DialogButton>
   );
 
   return (
@@ -88,14 +96,13 @@ export function NotesPage(): ReactNode {
         read={read}
         empty={t.empty}
         columns={[
-          { title: t.number, cell: numberOf },
+          { title: number, cell: numberOf },
           { title: common.client, cell: ({ clientName }) => clientName },
           { title: t.units, cell: unitsOf },
           { title: t.purchaseOrder, cell: ({ purchaseOrder }) => purchaseOrder ?? '—' },
           { title: common.status, cell: stateOf },
         ]}
       />
-      {isPublishing && <PublishDialog notes={chosen} onClose={() => setPublishing(false)} />}
     </Page>
   );
 }

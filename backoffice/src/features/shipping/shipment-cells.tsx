@@ -3,7 +3,7 @@ import { shippingWords, statusOfShipment, type ReceivingDifferenceKind, type Shi
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { ActionButton, Aside, RecordLink } from '../../ui';
+import { Aside, RecordLink } from '../../ui';
 import { strings } from './strings';
 
 const colours = {
@@ -31,31 +31,6 @@ export function ShipmentStatus({ shipment }: { shipment: Shipment }): ReactNode 
     <>
       <Badge color={colours[status]}>{useStrings(shippingWords).status[status]}</Badge>
       {![received, inTransit, cancelled].includes(units) && <Aside>{t.received(received, units)}</Aside>}
-    </>
-  );
-}
-
-interface Delivery {
-  route: 'deliverOrder' | 'deliverShipment';
-  of: Pick<Shipment, 'id' | 'inTransit' | 'clientName'>;
-}
-
-export function DeliverButton({ route, of: { id, inTransit, clientName } }: Delivery): ReactNode {
-  const t = useStrings(strings);
-  const consequence = t.deliverConsequence(useStrings(shippingWords).units(inTransit), clientName);
-  return inTransit > 0 && <ActionButton label={t.deliver} route={route} input={{ id }} consequence={consequence} />;
-}
-
-export function ShipmentActions({ shipment }: { shipment: Shipment }): ReactNode {
-  const t = useStrings(strings);
-  const { id, inTransit } = shipment;
-  const consequence = t.cancelConsequence(useStrings(shippingWords).units(inTransit));
-  return (
-    <>
-      <DeliverButton route="deliverShipment" of={shipment} />
-      {inTransit > 0 && (
-        <ActionButton danger label={t.cancelShipment} route="cancelShipment" input={{ id }} consequence={consequence} />
-      )}
     </>
   );
 }

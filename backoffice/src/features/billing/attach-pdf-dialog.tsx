@@ -1,6 +1,5 @@
-import { FileInput, Text } from '@mantine/core';
+import { FileInput } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useNavigate } from 'react-router';
 import * as z from 'zod';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
@@ -32,18 +31,6 @@ export function AttachPdfDialog({ id, ...dialog }: Props): ReactNode {
         placeholder={t.chooseFile}
         {...form.getInputProps('file')}
       />
-    </FormDialog>
-  );
-}
-
-export function WithdrawDialog({ id, ...dialog }: Props): ReactNode {
-  const t = useStrings(strings);
-  const navigate = useNavigate();
-  const withdraw = useWrite('withdrawInvoice');
-  const submit = (): void => withdraw.run({ id }, () => navigate('/invoices', { replace: true }));
-  return (
-    <FormDialog {...dialog} danger submitLabel={t.withdraw} attempt={withdraw} onSubmit={submit}>
-      <Text>{t.withdrawConsequence}</Text>
     </FormDialog>
   );
 }
