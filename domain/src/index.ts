@@ -10,6 +10,7 @@ export * from './implants/verdict';
 export * from './labels/gtin';
 export * from './labels/identify-unit';
 export * from './labels/read-label';
+export * from './labels/separator-key';
 export * from './labels/write-label';
 export * from './language';
 export * from './money';

@@ -4,7 +4,6 @@ import { unitStatuses, type UnitStatus } from './stock/unit';
 export const lossKinds = ['missing', 'damaged', 'wasted'] as const satisfies UnitStatus[];
 
 export const lossSettlements = ['billed', 'written_off'] as const;
-export type LossSettlement = (typeof lossSettlements)[number];
 
 /** A loss is recovered, however it was settled, once its unit is back in stock or turns out to be implanted. */
 export const lossStatuses = ['waiting', ...lossSettlements, 'recovered'] as const;

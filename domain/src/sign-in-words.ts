@@ -26,6 +26,17 @@ export const signInWords = translations({
   },
 });
 
+export type PasskeyMishap = 'dismissed' | 'alreadyHeld' | 'failed';
+
+// For privacy's sake, a browser with no passkey answers as if the user had cancelled.
+const browserMishaps: Record<string, PasskeyMishap> = {
+  NotAllowedError: 'dismissed',
+  AbortError: 'dismissed',
+  InvalidStateError: 'alreadyHeld',
+};
+
+export const mishapInBrowser = ({ name }: Error): PasskeyMishap => browserMishaps[name] ?? 'failed';
+
 export const passkeyWords = translations({
   es: {
     title: 'Llaves de acceso',

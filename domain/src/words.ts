@@ -1,8 +1,9 @@
 import type { Module, Role } from './access';
 import type { AddressKind, Country } from './address';
+import type { sectors } from './client';
 import type { Reason } from './implants/verdict';
 import type { Translations } from './language';
-import type { OrderStatus } from './orders';
+import type { orderOrigins, OrderStatus } from './orders';
 import type { ProductKind } from './product';
 import type { StockEventType } from './stock/transitions';
 import type { UnitStatus } from './stock/unit';
@@ -13,6 +14,8 @@ interface Words {
   role: Record<Role, string>;
   module: Record<Module, string>;
   country: Record<Country, string>;
+  sector: Record<(typeof sectors)[number], string>;
+  orderOrigin: Record<(typeof orderOrigins)[number], string>;
   addressKind: Record<AddressKind, string>;
   eye: Record<Eye, string>;
   eyeShort: Record<Eye, string>;
@@ -38,6 +41,8 @@ export const words: Translations<Words> = {
       profile: 'Perfil',
     },
     country: { ES: 'España', PT: 'Portugal' },
+    sector: { private: 'Privado', public: 'Público' },
+    orderOrigin: { manual: 'Para el almacén', restock: 'Reposición' },
     addressKind: { shipping: 'Entrega', billing: 'Facturación' },
     eye: { OD: 'Ojo derecho', OS: 'Ojo izquierdo' },
     eyeShort: { OD: 'OD', OS: 'OI' },
@@ -112,6 +117,8 @@ export const words: Translations<Words> = {
       profile: 'Perfil',
     },
     country: { ES: 'Espanha', PT: 'Portugal' },
+    sector: { private: 'Privado', public: 'Público' },
+    orderOrigin: { manual: 'Para o armazém', restock: 'Reposição' },
     addressKind: { shipping: 'Entrega', billing: 'Faturação' },
     eye: { OD: 'Olho direito', OS: 'Olho esquerdo' },
     eyeShort: { OD: 'OD', OS: 'OE' },

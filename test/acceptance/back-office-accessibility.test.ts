@@ -57,6 +57,8 @@ beforeAll(async () => {
 
 const hasFocus = (locator) => locator.evaluate((node) => node === document.activeElement);
 const isLoaded = async (page) => (await page.locator('[role=progressbar], main :text-is("…")').count()) === 0;
+const nothingScrollsSideways = () =>
+  [...document.querySelectorAll('html, :has(> table)')].every((node) => node.scrollWidth <= node.clientWidth);
 const pictureName = (path) => `office${path.replace(/\W+/g, '-')}`;
 
 /** As the browser's own arrows do, with no page load. */
@@ -108,9 +110,7 @@ test(
       faults.push(...(await wcagViolations(page)).map((fault) => `${name}: ${fault}`));
       await page.setViewportSize({ width: 320, height: 800 });
       await screenshot(page, `narrow-${name}`);
-      const fits = page.waitForFunction(() => document.documentElement.scrollWidth <= innerWidth, null, {
-        timeout: 5000,
-      });
+      const fits = page.waitForFunction(nothingScrollsSideways, null, { timeout: 5000 });
       await fits.catch(() => faults.push(`${name}: wider than 320 points`));
       await page.setViewportSize(desktop);
     }

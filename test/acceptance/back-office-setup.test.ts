@@ -24,7 +24,8 @@ test('the only administrator stays until there is another', async () => {
 });
 
 test('a new client is set up, and its invited nurse signs in to its modules', async () => {
-  const page = await openBackOffice(await buildAdministrator(server), { path: '/clients' });
+  const page = await openBackOffice(await buildAdministrator(server));
+  await follow(page, 'Cree su primer cliente');
   await tap(page, 'Nuevo cliente');
   await fill(page, {
     Nombre: 'Clínica Roque Nublo',

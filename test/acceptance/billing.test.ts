@@ -64,7 +64,7 @@ test('in Portuguese, a void note gets its credit, and an invoice published by mi
   await screenshot(page, 'admin-notes-pt');
   await tap(page, 'Publicar a nota de crédito');
   await fillAll(dialog, { Número: 'NC 1', Preço: '25', 'IVA %': '6', 'Total com IVA': '53' });
-  await tap(dialog, 'Publicar fatura');
+  await tap(dialog, 'Publicar nota de crédito');
   await expect(page).toShow('Nota de crédito NC 1');
   expect(await administrator.call('countNotesToBill')).toMatchObject({ awaitingCredit: 0 });
 

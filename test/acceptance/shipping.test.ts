@@ -1,3 +1,4 @@
+import { refusals } from '@iol/contract';
 import { writeUdi } from '@iol/domain';
 import { browserForFile, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic, buildProduct } from '../support/clinic';
@@ -9,11 +10,17 @@ test('an order is confirmed, shipped in part by scanner and delivered, and its r
   const clinic = await buildClinic(server);
   const surgery = await clinic.schedule();
   await orderLens(clinic, { surgeryId: surgery.id, qty: 2, injectorProductId: clinic.injectorProduct.id });
-  const page = await openBackOffice(await buildAdministrator(server));
+  const [administrator, cancelledMeanwhile] = [await buildAdministrator(server), await orderLens(clinic)];
+  const page = await openBackOffice(administrator);
   const dialog = page.getByRole('dialog');
-  await page.getByRole('link', { name: '1 Pedidos por confirmar' }).click();
+  await page.getByRole('link', { name: '2 Pedidos por confirmar' }).click();
+  await tap(page.getByRole('row', { name: 'Para cirugía' }), 'Confirmar');
+  await expect(page).not.toShow('Para cirugía');
+  await administrator.call('cancelUnshipped', cancelledMeanwhile);
   await tap(page, 'Confirmar');
   await expect(page).toShow('No hay pedidos');
+  await expect(dialog).toShow(refusals.order_changed.es);
+  await tap(dialog, 'Volver');
   await page.getByRole('link', { name: 'Pedidos', exact: true }).click();
 
   await tap(page, 'Enviar');
@@ -24,8 +31,11 @@ test('an order is confirmed, shipped in part by scanner and delivered, and its r
   await tap(dialog, 'Enviar 1 unidad');
   await expect(dialog).toShow(/Línea 2 .* Este producto no es el del pedido/);
   await screenshot(page, 'admin-ship-refused');
-  await page.getByRole('textbox', { name: 'Etiquetas' }).fill(`${writeUdi(newCartridge(clinic))} x2\n`);
+  await page.getByRole('textbox', { name: 'Etiquetas' }).fill(`${writeUdi(newCartridge(clinic))} x2`);
+  await page.keyboard.press('Tab');
   await scanByKeyboard(page, newBox(clinic, clinic.lensProduct, { lot: 'L7', serial: 'SN9' }));
+  await page.keyboard.press('Escape');
+  await tap(dialog, 'Seguir editando');
   await tap(dialog, 'Enviar 3 unidades');
   await expect(page).toShow('1 por enviar');
   await screenshot(page, 'admin-orders');
@@ -35,7 +45,7 @@ test('an order is confirmed, shipped in part by scanner and delivered, and its r
     await tap(dialog, act);
     await dialog.waitFor({ state: 'detached' });
   }
-  expect(await clinic.orders()).toMatchObject([{ status: 'delivered' }]);
+  expect(await clinic.orders()).toMatchObject([{ status: 'delivered' }, { status: 'cancelled' }]);
   const { plan } = await clinic.nurse.call('getSurgery', { id: surgery.id });
   expect(plan).toMatchObject([{ heldUnit: { lot: 'L7', serial: 'SN9' } }]);
 });

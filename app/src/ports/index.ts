@@ -8,7 +8,7 @@ import type {
   PasskeyRequestOptions,
   ScanOutcome,
 } from '@iol/contract';
-import type { Language, VerdictColour } from '@iol/domain';
+import type { Language, PasskeyMishap, VerdictColour } from '@iol/domain';
 import {
   createContext,
   use,
@@ -58,8 +58,6 @@ export interface Documents {
 }
 
 /** Why the device gave no credential. `dismissed` also covers having none to offer. */
-export type PasskeyMishap = 'dismissed' | 'alreadyHeld' | 'failed';
-
 export interface Passkeys {
   isSupported(): boolean;
   create(options: PasskeyCreationOptions): Promise<PasskeyAttestation | PasskeyMishap>;
@@ -80,7 +78,7 @@ export interface Network {
   onChange(listener: (connected: boolean) => void): () => void;
 }
 
-export type { Monitor, ScanOutcome };
+export type { Monitor, PasskeyMishap, ScanOutcome };
 
 export interface Links {
   prefixes: string[];

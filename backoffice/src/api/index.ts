@@ -1,2 +1,2 @@
 export { SessionProvider, useSession, type Ports } from './session';
-export { useAttempt, useDocument, usePages, useRead, useWrite, type Read } from './use-calls';
+export { useAttempt, useCounts, useDocument, usePages, useRead, useWrite, type Read } from './use-calls';

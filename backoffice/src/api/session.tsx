@@ -51,7 +51,7 @@ export function SessionProvider({ backend, monitor, children }: Ports & { childr
     return new QueryClient({
       queryCache: new QueryCache({ onError }),
       mutationCache: new MutationCache({ onError }),
-      defaultOptions: { queries: once, mutations: once },
+      defaultOptions: { queries: { ...once, refetchOnReconnect: true }, mutations: once },
     });
   }, [backend, monitor, userId, setUserId]);
 

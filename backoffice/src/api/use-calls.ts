@@ -11,7 +11,15 @@ import {
   type ReadName,
   type WriteName,
 } from '@iol/contract';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { useSession } from './session';
@@ -21,24 +29,44 @@ export interface Read<Data> {
   failure: Failure | undefined;
   isFetching: boolean;
   refresh(): unknown;
+  /** When the data was read, in milliseconds. */
+  readAt?: number;
+  /** The data is still the previous filter's. */
+  isOutdated?: boolean;
   /** Present while there is another page. */
   loadMore?(): unknown;
 }
 
+type Query = Pick<UseQueryResult, 'data' | 'error' | 'isFetching' | 'dataUpdatedAt'> & { refetch(): unknown };
+
+const asRead = <Data>({ data, error, isFetching, dataUpdatedAt, refetch }: Query): Read<Data> => ({
+  data: data as Data | undefined,
+  failure: error ? failureOf(error) : undefined,
+  isFetching,
+  refresh: () => refetch(),
+  readAt: dataUpdatedAt,
+});
+
 /** A null input reads nothing. */
 export function useRead<Name extends ReadName>(name: Name, input: Input<Name> | null): Read<Output<Name>> {
   const { backend, language } = useSession();
-  const { data, error, isFetching, refetch } = useQuery<unknown>({
+  const query = useQuery<unknown>({
     queryKey: [name, input],
     queryFn: () => backend.call(name, input as Input<Name>, { language }),
     enabled: input !== null,
   });
-  return {
-    data: data as Output<Name> | undefined,
-    failure: error ? failureOf(error) : undefined,
-    isFetching,
-    refresh: () => refetch(),
-  };
+  return asRead(query);
+}
+
+/** For routes that take no input and answer with numbers. Each is read once, however often it is named. */
+export function useCounts(names: ReadName[]): Partial<Record<ReadName, Read<Record<string, number>>>> {
+  const { backend } = useSession();
+  const distinct = [...new Set(names)];
+  const queries = distinct.map((name) => ({
+    queryKey: [name, {}],
+    queryFn: (): Promise<unknown> => backend.call(name, {}),
+  }));
+  return Object.fromEntries(useQueries({ queries }).map((query, index) => [distinct[index], asRead(query)]));
 }
 
 interface Page {
@@ -49,7 +77,7 @@ interface Page {
 /** A list, which stays on screen while a new filter is read. The data is the first page, with every page's items. */
 export function usePages<Name extends ReadName>(name: Name, input: Input<Name>): Read<Output<Name>> {
   const { backend, language } = useSession();
-  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [name, input, 'pages'],
     queryFn: async ({ pageParam }) =>
       (await backend.call(name, { ...input, after: pageParam || undefined }, { language })) as unknown as Page,
@@ -58,8 +86,8 @@ export function usePages<Name extends ReadName>(name: Name, input: Input<Name>):
     select: ({ pages }) => ({ ...pages[0], items: pages.flatMap(({ items }) => items) }) as unknown as Output<Name>,
     placeholderData: keepPreviousData,
   });
-  const loadMore = hasNextPage ? () => fetchNextPage() : undefined;
-  return { data, failure: error ? failureOf(error) : undefined, isFetching, refresh: () => refetch(), loadMore };
+  const loadMore = query.hasNextPage ? () => query.fetchNextPage() : undefined;
+  return { ...asRead<Output<Name>>(query), isOutdated: query.isPlaceholderData, loadMore };
 }
 
 export interface Attempt<Given = never, Value = unknown> {

@@ -23,6 +23,8 @@ const commonStrings = translations({
     loading: 'Cargando',
     loadMore: 'Mostrar más',
     tryAgain: 'Reintentar',
+    lastUpdated: (when: string) => `Última actualización: ${when}`,
+    toFirstPage: 'Ir a la página inicial',
   },
   pt: {
     title: 'Administração',
@@ -45,6 +47,8 @@ const commonStrings = translations({
     loading: 'A carregar',
     loadMore: 'Mostrar mais',
     tryAgain: 'Tentar novamente',
+    lastUpdated: (when) => `Última atualização: ${when}`,
+    toFirstPage: 'Ir para a página inicial',
   },
 });
 

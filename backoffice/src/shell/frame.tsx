@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Route, Routes } from 'react-router';
 import { useRead, useSession, useWrite } from '../api';
 import { useCommonStrings, useWords } from '../i18n';
-import { FailureAlert, LanguageSwitch, Loaded } from '../ui';
+import { FailureAlert, LanguageSwitch, Loaded, NotFound } from '../ui';
 import { features } from './features';
 import { Recoverable } from './recoverable';
 import { SideMenu } from './side-menu';
@@ -18,7 +18,7 @@ function Pages(): ReactNode {
         {pages.map(({ path, Component }) => (
           <Route key={path} path={path} Component={Component} />
         ))}
-        <Route path="*" element={<FailureAlert failure={{ code: 'not_found' }} />} />
+        <Route path="*" element={<NotFound />} />
       </Routes>
     </Recoverable>
   );
@@ -72,7 +72,8 @@ export function Frame(): ReactNode {
       </AppShell.Navbar>
       <AppShell.Main bg="var(--page)">
         <FailureAlert failure={signOut.failure} />
-        <Loaded read={me}>
+        {/* Once a page is drawn, it shows a lost connection itself. */}
+        <Loaded read={me.data ? { ...me, failure: undefined } : me}>
           {({ isAdministrator }) => (isAdministrator ? <Pages /> : <FailureAlert failure={{ code: 'no_access' }} />)}
         </Loaded>
       </AppShell.Main>

@@ -30,9 +30,9 @@ export function SideMenu({ onChoose }: { onChoose(): void }): ReactNode {
                 to={path}
                 bdrs="md"
                 py={0}
-                mih={28}
+                mih={{ base: 48, sm: 28 }}
                 label={menu.title(language)}
-                leftSection={<menu.icon size={16} />}
+                leftSection={<menu.icon />}
                 onClick={onChoose}
               />
             ),

@@ -8,6 +8,8 @@ import { FormDialog } from './form-dialog';
 
 interface Props<Name extends WriteName> extends Pick<ButtonProps, 'size' | 'disabled'> {
   label: string;
+  /** The act's name in its dialog, where a row's short label would be unclear. */
+  title?: string;
   route: Name;
   input: Input<Name>;
   /** What follows from the act. With it, the button asks first. */
@@ -17,12 +19,12 @@ interface Props<Name extends WriteName> extends Pick<ButtonProps, 'size' | 'disa
 }
 
 function ActionDialog<Name extends WriteName>(props: Props<Name> & { failure?: Failure; onClose(): void }): ReactNode {
-  const { label, route, input, consequence, danger, onClose, onDone = onClose } = props;
+  const { label, title = label, route, input, consequence, danger, onClose, onDone = onClose } = props;
   const { run, isPending, failure = props.failure } = useWrite(route);
   return (
     <FormDialog
-      title={label}
-      submitLabel={label}
+      title={title}
+      submitLabel={title}
       danger={danger}
       attempt={{ isPending, failure }}
       onSubmit={() => run({ ...input, file: undefined }, onDone)}
@@ -42,8 +44,8 @@ export function ActionButton<Name extends WriteName>(props: Props<Name>): ReactN
     openDialog((close) => <ActionDialog {...props} failure={failure} onClose={close} />);
   return (
     <Button
-      {...inRow}
       size={size}
+      variant={danger && size === inRow.size ? 'subtle' : inRow.variant}
       color={danger ? 'red' : undefined}
       disabled={disabled}
       loading={write.isPending}

@@ -18,3 +18,15 @@ h1:focus {
 input:is([type='checkbox'], [type='radio']):enabled:not(:checked) {
   border-color: var(--mantine-color-dark-3);
 }
+
+/* Icons grow with the text beside them. */
+.lucide {
+  width: 1.2em;
+  height: 1.2em;
+}
+
+@media (width < 36em) {
+  .fills-narrow-screen > * {
+    flex-grow: 1;
+  }
+}

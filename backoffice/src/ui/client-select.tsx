@@ -6,7 +6,7 @@ import { useCommonStrings, useLanguage } from '../i18n';
 import { useFilterLook } from './use-filter-look';
 import type { Field } from './use-filters';
 
-type Props = Field<string> & Pick<SelectProps, 'label' | 'error' | 'disabled'>;
+type Props = Field<string> & Pick<SelectProps, 'label' | 'error' | 'readOnly'>;
 
 /** A form's field when it has a label, and otherwise a list's filter. */
 export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
@@ -19,6 +19,7 @@ export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
       {...field}
       {...(!field.label && asFilter)}
       searchable
+      variant={field.readOnly ? 'filled' : undefined}
       limit={50}
       allowDeselect={false}
       nothingFoundMessage={data ? t.noMatch : whyNone}

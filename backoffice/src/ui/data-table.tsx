@@ -1,16 +1,15 @@
-import { Button, Center, Group, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Button, Center, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import type { Read } from '../api';
 import { useCommonStrings } from '../i18n';
+import classes from './data-table.module.css';
 import { Loaded } from './loaded';
 
-/** On a narrow screen the table scrolls, rather than break at every word. */
-const MIN_COLUMN_WIDTH = 130;
 const ROWS_AT_A_TIME = 50;
 
 interface Props<Row> {
   read: Read<{ items: Row[]; next?: string | null }>;
-  columns: { title: string; cell(row: Row): ReactNode; numeric?: boolean }[];
+  columns: { title: string; cell(row: Row): ReactNode; numeric?: boolean; width?: string }[];
   actions?(row: Row): ReactNode;
   /** Says what to do next. Absent where there is always a row. */
   empty?: string;
@@ -27,15 +26,13 @@ export function DataTable<Row extends { id: string }>({ read, columns, actions, 
   const rowOf = (row: Row): ReactNode => (
     <Table.Tr key={row.id}>
       {columns.map(({ title, cell, numeric }) => (
-        <Table.Td key={title} ta={numeric ? 'right' : undefined}>
+        <Table.Td key={title} data-title={title} data-numeric={numeric}>
           {cell(row)}
         </Table.Td>
       ))}
       {actions && (
         <Table.Td>
-          <Group gap="xs" justify="flex-end" wrap="nowrap">
-            {actions(row)}
-          </Group>
+          <div className={classes.actions}>{actions(row)}</div>
         </Table.Td>
       )}
     </Table.Tr>
@@ -43,12 +40,18 @@ export function DataTable<Row extends { id: string }>({ read, columns, actions, 
   return (
     <Loaded read={read}>
       {() => (
-        <Paper withBorder tabIndex={0} className="mantine-focus-auto" style={{ overflowX: 'auto' }}>
-          <Table miw={columns.length * MIN_COLUMN_WIDTH} highlightOnHover horizontalSpacing="sm" tabularNums>
-            <Table.Thead>
+        <Paper
+          withBorder
+          tabIndex={0}
+          className={`mantine-focus-auto ${classes.frame}`}
+          inert={read.isOutdated}
+          opacity={read.isOutdated ? 0.5 : undefined}
+        >
+          <Table highlightOnHover highlightOnHoverColor="var(--page)" horizontalSpacing="sm" tabularNums>
+            <Table.Thead hidden={items.length === 0}>
               <Table.Tr>
-                {columns.map(({ title, numeric }) => (
-                  <Table.Th key={title} ta={numeric ? 'right' : undefined}>
+                {columns.map(({ title, numeric, width }) => (
+                  <Table.Th key={title} data-numeric={numeric} w={width}>
                     {title}
                   </Table.Th>
                 ))}

@@ -18,6 +18,7 @@ export function DayInput({
     <DatePickerInput
       {...field}
       {...useStrings(arrows)}
+      highlightToday
       weekendDays={[]}
       clearButtonProps={{ 'aria-label': useCommonStrings().clear }}
       valueFormat="DD/MM/YYYY"

@@ -16,7 +16,7 @@ export const inRow = { size: 'compact-sm', variant: 'light' };
 export function DialogButton({ label, main, children, ...look }: Props): ReactNode {
   const openDialog = useOpenDialog();
   return (
-    <Button {...(main ? { leftSection: <Plus size={18} /> } : inRow)} {...look} onClick={() => openDialog(children)}>
+    <Button {...(main ? { leftSection: <Plus /> } : inRow)} {...look} onClick={() => openDialog(children)}>
       {label}
     </Button>
   );

@@ -19,17 +19,21 @@ export function Page({ title, description, actions, filters, children }: Props):
   return (
     <DialogHost>
       <Stack maw={1400}>
-        <Group justify="space-between" align="flex-start">
+        <Group justify="space-between" align="flex-start" className="fills-narrow-screen">
           <Box flex="1 1 20rem" style={{ overflowWrap: 'anywhere' }}>
             <Title ref={takeFocus} tabIndex={-1} order={1} size="h2">
               {title}
             </Title>
             {description && <Text c="dimmed">{description}</Text>}
           </Box>
-          {actions && <Group gap="xs">{actions}</Group>}
+          {actions && (
+            <Group gap="xs" className="fills-narrow-screen">
+              {actions}
+            </Group>
+          )}
         </Group>
         {filters && (
-          <Group gap="xs" align="flex-end">
+          <Group gap="xs" className="fills-narrow-screen">
             {filters}
           </Group>
         )}

@@ -16,7 +16,7 @@ export function SearchInput({ label, value = '', onChange }: Field<string> & { l
       maxLength={48}
       aria-label={label}
       placeholder={label}
-      leftSection={<Search size={16} />}
+      leftSection={<Search />}
       value={typed ?? value}
       onChange={({ target }) => {
         setTyped(target.value);

@@ -10,11 +10,11 @@ interface Props {
 export function Section({ title, actions, children }: Props): ReactNode {
   return (
     <Stack component="section" gap="xs" aria-label={title}>
-      <Group gap="xs">
-        <Title order={2} size="h4" flex={1}>
+      <Group gap="xs" justify="space-between">
+        <Title order={2} size="h4">
           {title}
         </Title>
-        {actions}
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -12,6 +12,7 @@ export function useView<View extends string>(titles: Record<View, string>): [Vie
     <Box w="100%">
       <SegmentedControl<string>
         aria-label={useCommonStrings().status}
+        bg="var(--track)"
         withItemsBorders={false}
         style={{ flexWrap: 'wrap' }}
         data={views.map((each) => ({ value: each, label: titles[each] }))}

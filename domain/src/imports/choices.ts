@@ -9,9 +9,8 @@ const answers = translations({ es: { true: 'Sí', false: 'No' }, pt: { true: 'Si
 
 /** The word for each value that a column allows. */
 export function importChoicesIn(language: Language): Record<ChoiceColumn, Record<string, string>> {
-  const { country, module, role, productKind } = words[language];
+  const { sector, country, module, role, productKind } = words[language];
   const { type, status } = invoiceWords[language];
-  const sector = { public: 'Público', private: 'Privado' };
   const answer = answers[language];
   return {
     sector,

@@ -1,10 +1,12 @@
+import { isSeparatorKey } from '@iol/domain';
+
 // A scanner types a whole code faster than a person reaches for the next key.
 const MAX_KEY_GAP_MS = 400;
 
-function characterOf({ key, code, ctrlKey, altKey, metaKey }: KeyboardEvent): string {
-  // GS1's separator is typed as Ctrl+], whatever that key means in the user's layout. Ctrl+Alt is AltGr.
-  if (ctrlKey && !altKey) return key === ']' || code === 'BracketRight' ? '\u001d' : '';
-  return key.length === 1 && !metaKey ? key : '';
+function characterOf(event: KeyboardEvent): string {
+  if (isSeparatorKey(event)) return '\u001d';
+  const isShortcut = event.metaKey || (event.ctrlKey && !event.altKey);
+  return event.key.length === 1 && !isShortcut ? event.key : '';
 }
 
 /** Hears a USB or Bluetooth scanner anywhere on the page but in a text field. A code ends with Enter or Tab. */

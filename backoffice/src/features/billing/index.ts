@@ -25,13 +25,13 @@ export const billing: Feature = {
       to: '/delivery-notes',
       icon: FileText,
       title: (language) => noteStrings[language].toInvoice,
-      useCount: countIn('countNotesToBill', 'uninvoiced'),
+      count: countIn('countNotesToBill', 'uninvoiced'),
     },
     {
       to: '/delivery-notes?view=awaiting_credit',
       icon: FileMinus,
       title: (language) => noteStrings[language].toCredit,
-      useCount: countIn('countNotesToBill', 'awaitingCredit'),
+      count: countIn('countNotesToBill', 'awaitingCredit'),
     },
   ],
 };

@@ -9,7 +9,7 @@ import { strings } from './strings';
 
 export function InvoiceLines({ invoice }: { invoice: Output<'getIssuedInvoice'> }): ReactNode {
   const [t, words, language] = [useStrings(strings), useStrings(invoiceWords), useLanguage()];
-  const items = invoice.lines.map((line, position) => ({ ...line, position, id: String(position) }));
+  const items = invoice.lines.map((line, position) => ({ ...line, position }));
   const money = (amount: string | null): string => (amount ? formatMoney(amount, invoice.currency, language) : '—');
 
   const describe = ({ description, deliveryNotes }: (typeof items)[number]): ReactNode => (
@@ -35,7 +35,7 @@ export function InvoiceLines({ invoice }: { invoice: Output<'getIssuedInvoice'> 
     <DataTable
       read={rowsAtHand(items)}
       columns={[
-        { title: t.lineDescription, cell: describe },
+        { title: t.lineDescription, cell: (line) => describe(line) },
         { title: t.qty, numeric: true, cell: ({ qty }) => formatDecimal(qty, language) },
         { title: t.unitPrice, numeric: true, cell: ({ unitPrice }) => money(unitPrice) },
         { title: words.tax, numeric: true, cell: ({ taxRate }) => formatRate(taxRate, language) },

@@ -1,12 +1,12 @@
 import type { Output } from '@iol/contract';
 import { describeTotals, formatDay, invoiceWords } from '@iol/domain';
-import { Button, Group, Paper } from '@mantine/core';
-import { Download, Paperclip } from 'lucide-react';
+import { Group, Paper } from '@mantine/core';
+import { Paperclip } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router';
-import { useDocument, useRead } from '../../api';
+import { useRead } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { ActionButton, DialogButton, Facts, FailureAlert, Loaded, Page } from '../../ui';
+import { ActionButton, DialogButton, DownloadButton, Facts, Loaded, Page } from '../../ui';
 import { AttachPdfDialog } from './attach-pdf-dialog';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceBadge, InvoiceLink, PaymentButton } from './invoice-cells';
@@ -55,7 +55,6 @@ function Totals({ invoice }: Props): ReactNode {
 function InvoiceView({ invoice }: Props): ReactNode {
   const [t, words] = [useStrings(strings), useStrings(invoiceWords)];
   const { id, type, number, clientName, hasOriginalPdf } = invoice;
-  const pdf = useDocument('getIssuedInvoicePdf');
   const navigate = useNavigate();
   const attachLabel = hasOriginalPdf ? t.replacePdf : t.attachPdf;
   const actions = (
@@ -69,17 +68,14 @@ function InvoiceView({ invoice }: Props): ReactNode {
         consequence={t.withdrawConsequence}
         onDone={() => navigate('/invoices', { replace: true })}
       />
-      <DialogButton size="sm" leftSection={<Paperclip size={18} />} label={attachLabel}>
+      <DialogButton size="sm" leftSection={<Paperclip />} label={attachLabel}>
         {(close) => <AttachPdfDialog id={id} title={attachLabel} onClose={close} />}
       </DialogButton>
-      <Button leftSection={<Download size={18} />} loading={pdf.isPending} onClick={() => pdf.run({ id })}>
-        {useCommonStrings().downloadPdf}
-      </Button>
+      <DownloadButton label={useCommonStrings().downloadPdf} route="getIssuedInvoicePdf" input={{ id }} />
     </>
   );
   return (
     <Page title={`${words.type[type]} ${number}`} description={clientName} actions={actions}>
-      <FailureAlert failure={pdf.failure} />
       <InvoiceFacts invoice={invoice} />
       <InvoiceLines invoice={invoice} />
       <Totals invoice={invoice} />

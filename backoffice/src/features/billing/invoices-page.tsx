@@ -28,7 +28,7 @@ export function InvoicesPage(): ReactNode {
     useCommonStrings(),
     useLanguage(),
   ];
-  const [view, viewSwitch] = useView({ all: t.all, ...words.status });
+  const [view, viewSwitch] = useView(t.views);
   const { filter, field } = useFilters('listIssuedInvoices');
   const read = usePages('listIssuedInvoices', { ...filter, status: view === 'all' ? undefined : view });
 
@@ -43,10 +43,10 @@ export function InvoicesPage(): ReactNode {
   );
   const actions = (
     <>
-      <Button component={Link} to="/imports?kind=invoices" variant="light" leftSection={<Upload size={18} />}>
+      <Button component={Link} to="/imports?kind=invoices" variant="light" leftSection={<Upload />}>
         {t.importFile}
       </Button>
-      <DialogButton main label={t.publish}>
+      <DialogButton main label={t.publish.invoice}>
         {(close) => <PublishDialog notes={[]} onClose={close} />}
       </DialogButton>
     </>
@@ -64,15 +64,22 @@ export function InvoicesPage(): ReactNode {
               <>
                 <InvoiceLink {...invoice} />
                 {invoice.type === 'credit' && <Aside>{words.type.credit}</Aside>}
+                {invoice.hasOriginalPdf && <Aside>{t.withPdf}</Aside>}
               </>
             ),
           },
           { title: common.client, cell: ({ clientName }) => clientName },
-          { title: words.issuedAt, cell: ({ issuedAt }) => formatDay(issuedAt) },
-          { title: words.dueAt, cell: ({ dueAt }) => (dueAt ? formatDay(dueAt) : '—') },
+          {
+            title: words.issuedAt,
+            cell: ({ issuedAt, dueAt }) => (
+              <>
+                {formatDay(issuedAt)}
+                {dueAt && <Aside>{t.due(formatDay(dueAt))}</Aside>}
+              </>
+            ),
+          },
           { title: words.total, numeric: true, cell: ({ total, currency }) => formatMoney(total, currency, language) },
           { title: common.status, cell: (invoice) => <InvoiceBadge {...invoice} /> },
-          { title: t.pdf, cell: ({ hasOriginalPdf }) => (hasOriginalPdf ? t.original : '—') },
         ]}
         actions={(invoice) => invoice.status !== 'paid' && <PaymentButton {...invoice} />}
       />

@@ -1,6 +1,6 @@
 import { billingRoutes, type Output } from '@iol/contract';
 import { describeProduct } from '@iol/domain';
-import { Checkbox, ScrollArea, Text } from '@mantine/core';
+import { Box, Checkbox, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { usePages, useWrite } from '../../api';
 import { useStrings } from '../../i18n';
@@ -32,7 +32,7 @@ export function LinkNotesDialog({ invoice: { id, clientId, type, lines }, line, 
       <Text>{lines[line]?.description}</Text>
       <SearchInput label={ofNotes.search} value={search} onChange={setSearch} />
       <Checkbox.Group aria-label={t.notes} {...form.getInputProps('deliveryNotes')}>
-        <ScrollArea.Autosize mah="50vh">
+        <Box mah="50vh" style={{ overflowY: 'auto' }}>
           <DataTable
             read={notes}
             empty={t.nothingToLink}
@@ -50,7 +50,7 @@ export function LinkNotesDialog({ invoice: { id, clientId, type, lines }, line, 
               { title: ofNotes.purchaseOrder, cell: ({ purchaseOrder }) => purchaseOrder ?? '—' },
             ]}
           />
-        </ScrollArea.Autosize>
+        </Box>
       </Checkbox.Group>
     </FormDialog>
   );

@@ -45,7 +45,7 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
   const form = useForm(issuedInvoiceShape, draftFor(notes));
   const publish = useWrite('publishInvoice');
   const submit = form.onSubmit((invoice) => publish.run(invoice, ({ id }) => navigate(`/invoices/${id}`)));
-  const { lines } = form.values;
+  const { lines, type } = form.values;
 
   function text(path: string, read = (typed: string) => typed): TextInputProps & { value: string } {
     const { value, error } = form.getInputProps(path) as { value?: string; error?: string };
@@ -80,7 +80,14 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
   ));
 
   return (
-    <FormDialog wide title={t.publish} submitLabel={t.publish} attempt={publish} onSubmit={submit} onClose={onClose}>
+    <FormDialog
+      wide
+      title={t.publish[type]}
+      submitLabel={t.publish[type]}
+      attempt={publish}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <Text size="sm" c="dimmed">
         {t.publishHint}
       </Text>
@@ -90,7 +97,7 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
         <ClientSelect label={common.client} {...form.getInputProps('clientId')} />
       )}
       <SimpleGrid cols={{ base: 1, sm: 3 }} verticalSpacing="xs">
-        <TextInput data-autofocus label={t.number} {...text('number')} />
+        <TextInput data-autofocus={notes[0] && true} label={t.number} {...text('number')} />
         <DayInput label={words.issuedAt} {...form.getInputProps('issuedAt')} />
         <DayInput clearable label={words.dueAt} placeholder={t.optional} {...form.getInputProps('dueAt')} />
         <Choice label={t.type} options={words.type} {...form.getInputProps('type')} />
@@ -103,7 +110,7 @@ export function PublishDialog({ notes, onClose }: { notes: BillingNote[]; onClos
           mt="xs"
           size="compact-sm"
           variant="subtle"
-          leftSection={<Plus size={16} />}
+          leftSection={<Plus />}
           onClick={() => form.insertListItem('lines', blankLine)}
         >
           {t.addLine}

@@ -14,15 +14,16 @@ export function Names({ subjects }: Pick<LoggedChange, 'subjects'>): ReactNode {
   const [language, { andMore }] = [useLanguage(), useCommonStrings()];
   const [shown, setShown] = useState(FIRST_NAMES);
   const names = subjects.map(({ kind, name }) => `${subjectPrefixes[kind]?.[language] ?? ''} ${name}`.trim());
+  if (names.length === 0) return null;
   return (
-    <>
+    <span style={{ overflowWrap: 'anywhere' }}>
       {names.slice(0, shown).join(' · ')}{' '}
       {names.length > shown && (
         <Anchor component="button" inherit onClick={() => setShown(names.length)}>
           {andMore(names.length - shown)}
         </Anchor>
       )}
-    </>
+    </span>
   );
 }
 

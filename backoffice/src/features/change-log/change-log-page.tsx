@@ -34,9 +34,10 @@ export function ChangeLogPage(): ReactNode {
           { title: t.change, cell: (change) => <Act {...change} /> },
           {
             title: common.client,
+            width: '20%',
             cell: ({ subjects }) => <Names subjects={subjects.filter(({ kind }) => kind === 'client')} />,
           },
-          { title: t.details, cell: (change) => <Details {...change} /> },
+          { title: t.details, width: '25%', cell: (change) => <Details {...change} /> },
         ]}
       />
     </Page>

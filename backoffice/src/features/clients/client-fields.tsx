@@ -35,7 +35,7 @@ export function ClientFields({ field, children }: Props & { children?: ReactNode
         <TextInput data-autofocus label={t.name} {...field('name')} />
         <TextInput label={t.code} placeholder={t.codeHint} {...field('code')} />
         <TextInput label={t.taxId} {...field('taxId')} />
-        <Choice label={t.sector} options={t.sectors} {...field('sector')} />
+        <Choice label={t.sector} options={words.sector} {...field('sector')} />
         <Choice label={t.country} options={words.country} {...field('country')} />
         {children}
         <Choice label={t.timeZone} placeholder={t.fromPostalCode} options={timeZones} {...field('timeZone')} />

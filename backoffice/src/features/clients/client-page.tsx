@@ -27,7 +27,7 @@ function Settings({ client }: { client: ClientDetails }): ReactNode {
       <Facts
         facts={[
           [t.taxId, client.taxId],
-          [t.sector, t.sectors[client.sector]],
+          [t.sector, words.sector[client.sector]],
           [t.country, words.country[client.country]],
           [t.timeZone, timeZones[client.timeZone] ?? client.timeZone],
           [t.specialistPhone, client.specialistPhone],
@@ -50,7 +50,7 @@ export function ClientPage(): ReactNode {
           title={client.name}
           description={`${t.code} ${client.code}`}
           actions={
-            <Button component={Link} to={`/users?clientId=${clientId}`} leftSection={<Users size={18} />}>
+            <Button component={Link} to={`/users?clientId=${clientId}`} leftSection={<Users />}>
               {t.people}
             </Button>
           }

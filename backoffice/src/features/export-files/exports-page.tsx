@@ -1,46 +1,38 @@
 import type { PeriodFilter } from '@iol/contract';
 import { exportKinds, exportKindWords, type ExportKind } from '@iol/domain';
-import { Box, Button, Group, Paper, Stack, Text, Title } from '@mantine/core';
-import { Download } from 'lucide-react';
+import { Box, Group, Paper, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useDocument } from '../../api';
 import { useStrings } from '../../i18n';
-import { ClientSelect, FailureAlert, Page, PeriodInputs, useFilters } from '../../ui';
+import { ClientSelect, DownloadButton, Page, PeriodInputs, useFilters } from '../../ui';
 import { strings } from './strings';
+
+const formats = { Excel: 'exportXlsx', CSV: 'exportCsv' } as const;
 
 function ExportCard({ kind, filter }: { kind: ExportKind; filter: PeriodFilter }): ReactNode {
   const t = useStrings(strings);
   const title = useStrings(exportKindWords)[kind];
-  const downloads = Object.entries({ Excel: useDocument('exportXlsx'), CSV: useDocument('exportCsv') });
   return (
     <Paper withBorder p="md">
-      <Stack gap="xs">
-        <Group gap="xs">
-          <Box flex="1 1 280px">
-            <Title order={2} size="h5">
-              {title}
-            </Title>
-            <Text size="sm" c="dimmed">
-              {t.contents[kind]}
-            </Text>
-          </Box>
-          {downloads.map(([format, { run, isPending }]) => (
-            <Button
-              key={format}
-              variant="light"
-              aria-label={t.download(title, format)}
-              leftSection={<Download size={16} />}
-              loading={isPending}
-              onClick={() => run({ ...filter, kind })}
-            >
-              {format}
-            </Button>
-          ))}
-        </Group>
-        {downloads.map(([format, { failure }]) => (
-          <FailureAlert key={format} failure={failure} />
+      <Group gap="xs">
+        <Box flex="1 1 280px">
+          <Title order={2} size="h5">
+            {title}
+          </Title>
+          <Text size="sm" c="dimmed">
+            {t.contents[kind]}
+          </Text>
+        </Box>
+        {Object.entries(formats).map(([format, route]) => (
+          <DownloadButton
+            key={format}
+            variant="light"
+            label={format}
+            title={t.download(title, format)}
+            route={route}
+            input={{ ...filter, kind }}
+          />
         ))}
-      </Stack>
+      </Group>
     </Paper>
   );
 }

@@ -1,10 +1,9 @@
 import { importColumnsOf, importHeadings, MAX_IMPORT_BYTES, type ImportKind } from '@iol/domain';
 import { Button, FileButton, Group, Paper, Stack, Text } from '@mantine/core';
-import { Download, FileUp } from 'lucide-react';
+import { FileUp } from 'lucide-react';
 import { useRef, type ReactNode } from 'react';
-import { useDocument } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { FailureAlert } from '../../ui';
+import { DownloadButton } from '../../ui';
 import { strings } from './strings';
 
 interface Props {
@@ -16,7 +15,6 @@ interface Props {
 export function ChooseFile({ kind, disabled, onChoose }: Props): ReactNode {
   const t = useStrings(strings);
   const language = useLanguage();
-  const template = useDocument('getImportTemplate');
   const forgetChoice = useRef<() => void>(null);
 
   async function take(file: File | null): Promise<void> {
@@ -45,7 +43,7 @@ export function ChooseFile({ kind, disabled, onChoose }: Props): ReactNode {
             onChange={take}
           >
             {(props) => (
-              <Button {...props} disabled={disabled} leftSection={<FileUp size={18} />}>
+              <Button {...props} disabled={disabled} leftSection={<FileUp />}>
                 {t.choose}
               </Button>
             )}
@@ -53,18 +51,18 @@ export function ChooseFile({ kind, disabled, onChoose }: Props): ReactNode {
           <Text size="sm" c="dimmed" mr="auto">
             {t.limits}
           </Text>
-          {(['xlsx', 'csv'] as const).map((format) => (
-            <Button
-              key={format}
-              variant="default"
-              leftSection={<Download size={18} />}
-              onClick={() => template.run({ kind, format })}
-            >
-              {t.template(format.toUpperCase())}
-            </Button>
-          ))}
+          <Group gap="xs">
+            {(['xlsx', 'csv'] as const).map((format) => (
+              <DownloadButton
+                key={format}
+                variant="default"
+                label={t.template(format.toUpperCase())}
+                route="getImportTemplate"
+                input={{ kind, format }}
+              />
+            ))}
+          </Group>
         </Group>
-        <FailureAlert failure={template.failure} />
       </Stack>
     </Paper>
   );

@@ -24,7 +24,7 @@ function XmlClient({ chosen, flow }: Omit<Props, 'kind'>): ReactNode {
     <Box maw={420}>
       <ClientSelect
         label={useStrings(strings).xmlClient}
-        disabled={flow.isPending || (flow.isConfirmed && !flow.failure)}
+        readOnly={flow.isPending || (flow.isConfirmed && !flow.failure)}
         value={clients?.find(({ code }) => code === chosen.client)?.id}
         onChange={(clientId) => flow.choose(chosen.file, clients?.find(({ id }) => id === clientId)?.code)}
       />

@@ -28,7 +28,7 @@ export function ImportSummary({ answer, isConfirmed, onConfirm }: Props): ReactN
           {t.ignored}: {answer.ignoredColumns.join(', ')}
         </Alert>
       )}
-      <Group gap={48}>
+      <Group gap="0.5rem 3rem">
         {(['created', 'updated', 'unchanged'] as const).map((change) => (
           <Text key={change}>
             {t.counts[change]}:{' '}

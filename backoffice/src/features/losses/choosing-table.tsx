@@ -51,7 +51,7 @@ export function ChoosingTable<Row extends Box>({ columns, actions, ...table }: P
       )}
       <DataTable
         {...table}
-        columns={[{ title: t.choose, cell: tickOf }, ...columns]}
+        columns={[{ title: t.choose, width: '1%', cell: tickOf }, ...columns]}
         actions={(row) => !hasChosen && actions([row])}
       />
     </>

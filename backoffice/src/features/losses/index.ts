@@ -16,7 +16,7 @@ export const losses: Feature = {
       to: '/losses',
       icon: PackageX,
       title: (language) => strings[language].card,
-      useCount: countIn('countLossesToSettle', 'waiting'),
+      count: countIn('countLossesToSettle', 'waiting'),
     },
   ],
 };

@@ -1,4 +1,5 @@
 import { passkeyNameShape } from '@iol/contract';
+import { mishapInBrowser } from '@iol/domain';
 import { Alert, TextInput } from '@mantine/core';
 import { startRegistration } from '@simplewebauthn/browser';
 import type { ReactNode } from 'react';
@@ -13,10 +14,8 @@ export function AddPasskeyDialog({ onAdded, onClose }: { onAdded(): unknown; onC
   const form = useForm(passkeyNameShape, { name: '' });
   const adding = useAttempt(async (name: string) => {
     const optionsJSON = await backend.call('startAddingPasskey', {});
-    const credential = await startRegistration({ optionsJSON }).catch((error: Error) =>
-      error.name === 'InvalidStateError' ? t.mishap.alreadyHeld : t.mishap.dismissed,
-    );
-    if (typeof credential === 'string') return { mishap: credential };
+    const credential = await startRegistration({ optionsJSON }).catch(mishapInBrowser);
+    if (typeof credential === 'string') return credential;
     await backend.call('addPasskey', { name, credential }, { language });
     onAdded();
     onClose();
@@ -32,7 +31,7 @@ export function AddPasskeyDialog({ onAdded, onClose }: { onAdded(): unknown; onC
     >
       <Alert color="yellow">{t.ownDeviceOnly}</Alert>
       <TextInput data-autofocus label={t.name} description={t.nameHint} {...form.getInputProps('name')} />
-      {adding.value && <Alert>{adding.value.mishap}</Alert>}
+      {adding.value && <Alert>{t.mishap[adding.value]}</Alert>}
     </FormDialog>
   );
 }

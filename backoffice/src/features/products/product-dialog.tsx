@@ -54,17 +54,18 @@ export function ProductDialog({ injectors, product, sibling, onClose }: Props): 
       onClose={onClose}
     >
       <TextInput
-        data-autofocus
+        data-autofocus={!product || undefined}
         inputMode="numeric"
         label={t.gtin}
-        disabled={Boolean(product)}
+        readOnly={Boolean(product)}
+        variant={product && 'filled'}
         {...form.getInputProps('gtin')}
       />
       <Choice label={t.kind} options={words.productKind} {...form.getInputProps('kind')} />
       <TextInput label={t.model} {...form.getInputProps('model')} />
       {form.values.kind === 'lens' && (
         <>
-          <SimpleGrid cols={2}>
+          <SimpleGrid cols={{ base: 1, xs: 2 }}>
             {(['dioptre', 'cylinder'] as const).map((power) => (
               <TextInput
                 key={power}

@@ -18,7 +18,7 @@ export const recalls: Feature = {
       to: '/recalls',
       icon: ShieldAlert,
       title: (language) => strings[language].card,
-      useCount: countIn('countRecalledStock', 'count'),
+      count: countIn('countRecalledStock', 'count'),
     },
   ],
 };

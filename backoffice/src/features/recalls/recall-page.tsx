@@ -1,6 +1,6 @@
 import type { Output, ReachedClient } from '@iol/contract';
 import { countRecalled, describeRecall, recallStages, recallWords } from '@iol/domain';
-import { Group, Paper, ScrollArea, Text } from '@mantine/core';
+import { Box, Group, Paper, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
@@ -52,13 +52,13 @@ export function RecallPage(): ReactNode {
             )}
           </Paper>
           <Section title={t.byClient}>
-            <ScrollArea.Autosize mah={420} type="auto">
+            <Box mah={420} style={{ overflowY: 'auto' }}>
               <DataTable
                 read={rowsAtHand(recall.clients)}
                 empty={t.reachesNone}
                 columns={[{ title: common.client, cell: ({ name }) => name }, ...counts]}
               />
-            </ScrollArea.Autosize>
+            </Box>
           </Section>
           <RecallUnits id={id} />
         </Page>

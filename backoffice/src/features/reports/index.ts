@@ -16,7 +16,7 @@ export const reports: Feature = {
       to: '/reports',
       icon: MessageSquareWarning,
       title: (language) => strings[language].card,
-      useCount: countIn('countReportsToSettle', 'waiting'),
+      count: countIn('countReportsToSettle', 'waiting'),
     },
   ],
 };

@@ -19,7 +19,7 @@ export const returnDecisions: Feature = {
       to: '/returns',
       icon: Undo2,
       title: (language) => strings[language].card,
-      useCount: countIn('countReturnsToDecide', 'pending'),
+      count: countIn('countReturnsToDecide', 'pending'),
     },
   ],
 };

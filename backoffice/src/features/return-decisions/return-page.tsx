@@ -9,6 +9,11 @@ import { DecisionDialog } from './decision-dialog';
 import { ReturnBadge } from './return-badge';
 import { strings } from './strings';
 
+const variants = {
+  decideAll: { accepted: 'filled', rejected: 'light' },
+  decideLine: { accepted: 'light', rejected: 'subtle' },
+};
+
 const outcomeOf = ({ outcome, supplierComment }: LineToDecide): ReactNode => (
   <>
     <ReturnBadge status={outcome} />
@@ -29,7 +34,7 @@ export function ReturnPage(): ReactNode {
         key={outcome}
         label={t[reach][outcome]}
         size={reach === 'decideAll' ? 'sm' : 'compact-sm'}
-        variant={reach === 'decideAll' && outcome === 'accepted' ? 'filled' : 'light'}
+        variant={variants[reach][outcome]}
         color={outcome === 'rejected' ? 'red' : undefined}
       >
         {(close) => <DecisionDialog id={id} outcome={outcome} lines={pending} onClose={close} />}

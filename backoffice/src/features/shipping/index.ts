@@ -12,7 +12,7 @@ const card = (work: keyof Output<'countShippingWork'>, to: string, icon: Waiting
   to,
   icon,
   title: (language) => strings[language].waiting[work],
-  useCount: countIn('countShippingWork', work),
+  count: countIn('countShippingWork', work),
 });
 
 export const shipping: Feature = {

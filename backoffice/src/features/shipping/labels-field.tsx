@@ -1,3 +1,4 @@
+import { isSeparatorKey } from '@iol/domain';
 import { Textarea } from '@mantine/core';
 import type { KeyboardEvent, ReactNode } from 'react';
 import { useStrings } from '../../i18n';
@@ -16,6 +17,14 @@ export const splitLabels = (text: string): TypedLabel[] =>
     return code ? { code, qty: Number(qty), line: index + 1 } : [];
   });
 
+/** For the keys of a scanner that type nothing by themselves. On an empty line, Tab leaves the field as usual. */
+function textOfScannerKey(event: KeyboardEvent<HTMLTextAreaElement>): string | undefined {
+  if (isSeparatorKey(event)) return '<GS>';
+  const { value, selectionStart } = event.currentTarget;
+  const endsCode = selectionStart === value.length && /.$/.test(value);
+  return event.key === 'Tab' && !event.shiftKey && endsCode ? '\n' : undefined;
+}
+
 interface Props {
   value?: string;
   error?: ReactNode;
@@ -25,12 +34,12 @@ interface Props {
 export function LabelsField({ value, error, onChange }: Props): ReactNode {
   const t = useStrings(strings);
 
-  // A keyboard scanner sends the GS1 separator as Ctrl+], which types nothing by itself.
-  function keepSeparator(event: KeyboardEvent<HTMLTextAreaElement>): void {
-    if (!event.ctrlKey || event.altKey || (event.key !== ']' && event.code !== 'BracketRight')) return;
+  function typeScannerKey(event: KeyboardEvent<HTMLTextAreaElement>): void {
+    const text = textOfScannerKey(event);
+    if (!text) return;
     event.preventDefault();
     const field = event.currentTarget;
-    field.setRangeText('<GS>', field.selectionStart, field.selectionEnd, 'end');
+    field.setRangeText(text, field.selectionStart, field.selectionEnd, 'end');
     onChange(field.value);
   }
 
@@ -43,7 +52,7 @@ export function LabelsField({ value, error, onChange }: Props): ReactNode {
       styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
       value={value}
       error={error}
-      onKeyDown={keepSeparator}
+      onKeyDown={typeScannerKey}
       onChange={({ target }) => onChange(target.value)}
     />
   );

@@ -1,6 +1,6 @@
 import type { SupplierOrder } from '@iol/contract';
 import { describeAddress, describeProduct, formatDay, unitWords } from '@iol/domain';
-import { Badge, Group } from '@mantine/core';
+import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
@@ -41,7 +41,7 @@ function OrderActions({ order }: { order: SupplierOrder }): ReactNode {
   const { ship } = useStrings(strings);
   const { id, number, status, deliveryDate, clientName, forSurgery } = order;
   return (
-    <Group gap={6} justify="flex-end" maw={260}>
+    <>
       {status === 'submitted' && <ActionButton label={t.confirm} route="confirmOrder" input={{ id, deliveryDate }} />}
       <DeliverButton route="deliverOrder" of={order} />
       {unitsOwed(order) > 0 && (
@@ -52,18 +52,19 @@ function OrderActions({ order }: { order: SupplierOrder }): ReactNode {
           <ActionButton
             danger
             label={status === 'shipped' ? t.cancelRest : t.cancel}
+            title={status === 'shipped' ? t.cancelRest : t.cancelOrder}
             route="cancelUnshipped"
             input={{ id }}
             consequence={`${t.cancelConsequence(number, clientName)} ${forSurgery ? t.surgeryWarning : ''}`}
           />
         </>
       )}
-    </Group>
+    </>
   );
 }
 
 export function OrdersPage(): ReactNode {
-  const [t, common] = [useStrings(orderStrings), useCommonStrings()];
+  const [t, common, { orderOrigin }] = [useStrings(orderStrings), useCommonStrings(), useWords()];
   const [view, viewSwitch] = useView(t.views);
   const { filter, field } = useFilters('listSupplierOrders');
   const filters = (
@@ -103,7 +104,7 @@ export function OrdersPage(): ReactNode {
             cell: ({ deliveryDate, forSurgery, origin }) => (
               <>
                 {formatDay(deliveryDate)}
-                <Aside>{forSurgery ? t.forSurgery : t.origin[origin]}</Aside>
+                <Aside>{forSurgery ? t.forSurgery : orderOrigin[origin]}</Aside>
               </>
             ),
           },

@@ -15,7 +15,7 @@ export const strings = translations({
     document: 'Documento',
     shippedAt: 'Salida',
     received: (count: number, of: number) => `${count} de ${of} recibidas`,
-    noShipments: 'No hay envíos con estos filtros.',
+    noShipments: 'No hay envíos con estos filtros. Envíe un pedido, o haga un envío sin pedido.',
     deliver: 'Marcar entregado',
     deliverConsequence: (units: string, client: string) =>
       `Lo que está en camino (${units}) entrará en el stock de ${client}.`,
@@ -54,7 +54,7 @@ export const strings = translations({
     document: 'Documento',
     shippedAt: 'Saída',
     received: (count, of) => `${count} de ${of} recebidas`,
-    noShipments: 'Não há envios com estes filtros.',
+    noShipments: 'Não há envios com estes filtros. Envie uma encomenda, ou faça um envio sem encomenda.',
     deliver: 'Marcar entregue',
     deliverConsequence: (units, client) => `O que está a caminho (${units}) entra no stock de ${client}.`,
     cancelShipment: 'Cancelar envio',

@@ -1,6 +1,7 @@
 import { signInRoutes } from '@iol/contract';
 import { signInWords } from '@iol/domain';
 import { Button, Center, Group, Paper, Stack, Text, TextInput, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useAttempt, useSession, useWrite } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
@@ -63,15 +64,17 @@ function CodeStep({ email, onStartOver }: { email: string; onStartOver(): void }
 
 export function SignInPage(): ReactNode {
   const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+  const [{ appName }, { title }] = [useWords(), useCommonStrings()];
+  useDocumentTitle(`${title} · ${appName}`);
   return (
     <Center component="main" mih="100vh" p="md" bg="var(--page)">
       <Paper withBorder radius="lg" p="xl" w={440}>
         <Group justify="space-between" mb="lg">
           <div>
             <Title order={1} size="h3">
-              {useWords().appName}
+              {appName}
             </Title>
-            <Text c="dimmed">{useCommonStrings().title}</Text>
+            <Text c="dimmed">{title}</Text>
           </div>
           <LanguageSwitch />
         </Group>

@@ -8,7 +8,7 @@ const cardOf = (alert: 'expiring' | 'expired', icon: Waiting['icon']): Waiting =
   to: `/stock?alert=${alert}`,
   icon,
   title: (language) => strings[language].card[alert],
-  useCount: countIn('countExpiringStock', alert),
+  count: countIn('countExpiringStock', alert),
 });
 
 export const stock: Feature = {

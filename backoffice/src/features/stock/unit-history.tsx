@@ -41,11 +41,12 @@ export function UnitHistory({ unit }: { unit: Output<'traceUnit'> }): ReactNode 
             { title: common.client, cell: placeOf },
             {
               title: t.detail,
-              cell: ({ note }) => (
-                <Text inherit maw={300}>
-                  {note}
-                </Text>
-              ),
+              cell: ({ note }) =>
+                note && (
+                  <Text inherit maw={300}>
+                    {note}
+                  </Text>
+                ),
             },
           ]}
         />

@@ -8,7 +8,7 @@ import { RecordLink } from '../../ui';
 export function UnitLink({ unit }: { unit: Pick<Unit, 'id' | 'product' | 'serial' | 'lot'> }): ReactNode {
   return (
     <>
-      <Text inherit miw="max-content">
+      <Text inherit miw="8rem">
         {describeProduct(unit.product)}
       </Text>
       <RecordLink to={`/stock/${unit.id}`}>{nameUnit(unit, useLanguage())}</RecordLink>

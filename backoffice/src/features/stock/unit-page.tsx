@@ -34,7 +34,7 @@ export function UnitPage(): ReactNode {
   const language = useLanguage();
   const read = useRead('traceUnit', { id: useParams().id ?? '' });
   const correct = (unit: ClientUnit): ReactNode => (
-    <DialogButton main leftSection={<Pencil size={18} />} label={t.correct}>
+    <DialogButton main leftSection={<Pencil />} label={t.correct}>
       {(close) => <CorrectUnitDialog unit={unit} onClose={close} />}
     </DialogButton>
   );

@@ -2,14 +2,19 @@ import type { UserAccount } from '@iol/contract';
 import { Badge, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { RecordLink } from '../../ui';
+import { Aside, RecordLink } from '../../ui';
 import { strings } from './strings';
 
 const CLIENTS_SHOWN = 2;
 const colours = { invited: 'yellow', active: 'green', disabled: 'gray' };
 
 export function AccountLink({ user }: { user: UserAccount }): ReactNode {
-  return <RecordLink to={`/users/${user.id}`}>{user.fullName}</RecordLink>;
+  return (
+    <>
+      <RecordLink to={`/users/${user.id}`}>{user.fullName}</RecordLink>
+      <Aside>{user.email}</Aside>
+    </>
+  );
 }
 
 export function AccountStatus({ user: { status } }: { user: UserAccount }): ReactNode {

@@ -43,7 +43,6 @@ export function AdministratorsPage(): ReactNode {
         read={useRead('listAdministrators', {})}
         columns={[
           { title: t.fullName, cell: (user) => <AccountLink user={user} /> },
-          { title: t.email, cell: ({ email }) => email },
           { title: common.status, cell: (user) => <AccountStatus user={user} /> },
         ]}
         actions={({ id, fullName }) => (

@@ -49,7 +49,7 @@ export function MembershipDialog({ title, user, clientId, role, onClose }: Props
           <TextInput label={t.fullName} {...form.getInputProps('fullName')} />
         </>
       )}
-      <ClientSelect label={common.client} disabled={Boolean(role)} {...form.getInputProps('client')} />
+      <ClientSelect label={common.client} readOnly={Boolean(role)} {...form.getInputProps('client')} />
       <Choice label={t.role} description={t.roleHint} options={words.role} {...form.getInputProps('role')} />
     </FormDialog>
   );

@@ -33,7 +33,6 @@ export function UsersPage(): ReactNode {
         empty={filter.search || filter.role ? t.noMatch : t.empty}
         columns={[
           { title: t.fullName, cell: (user) => <AccountLink user={user} /> },
-          { title: t.email, cell: ({ email }) => email },
           { title: t.access, cell: (user) => <AccountAccess user={user} /> },
           { title: common.status, cell: (user) => <AccountStatus user={user} /> },
         ]}

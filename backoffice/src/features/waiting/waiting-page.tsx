@@ -1,31 +1,26 @@
-import { describeFailure } from '@iol/contract';
 import { Group, Paper, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
 import { use, type ReactNode } from 'react';
 import { Link } from 'react-router';
+import { useCounts } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { FeaturesContext, Page, type Waiting } from '../../ui';
+import { FeaturesContext, Page, ReadFailure, type Waiting } from '../../ui';
 import { FirstSteps } from './first-steps';
 import { strings } from './strings';
 
-function WaitingCard({ to, icon: Icon, title, useCount }: Waiting): ReactNode {
+function WaitingCard({ to, icon: Icon, title, figure }: Waiting & { figure: number | string }): ReactNode {
   const language = useLanguage();
-  const { data: count, failure } = useCount();
+  const isWaiting = Number(figure) > 0;
   return (
     <Paper component={Link} to={to} withBorder radius="lg" p="lg" c="inherit">
-      <Group wrap="nowrap">
-        <ThemeIcon size={48} variant="light" color={count ? undefined : 'gray'}>
-          <Icon size={24} />
+      <Group wrap="nowrap" align="flex-start">
+        <ThemeIcon size={48} fz="xl" variant="light" color={isWaiting ? undefined : 'gray'}>
+          <Icon />
         </ThemeIcon>
         <div>
-          <Text fz={28} fw={700} lh={1.2} c={count ? undefined : 'dimmed'}>
-            {count ?? '…'}
+          <Text fz={28} fw={700} lh={1.2} c={isWaiting ? undefined : 'dimmed'}>
+            {figure}
           </Text>
           <Text>{title(language)}</Text>
-          {failure && (
-            <Text size="sm" c="var(--mantine-color-error)">
-              {describeFailure(failure, language)}
-            </Text>
-          )}
         </div>
       </Group>
     </Paper>
@@ -35,12 +30,17 @@ function WaitingCard({ to, icon: Icon, title, useCount }: Waiting): ReactNode {
 export function WaitingPage(): ReactNode {
   const t = useStrings(strings);
   const cards = use(FeaturesContext).flatMap((feature) => feature.waiting ?? []);
+  const reads = useCounts(cards.map(({ count }) => count.route));
+  const failed = Object.values(reads).filter(({ failure }) => failure);
+  const figureOf = ({ route, field }: Waiting['count']): number | string =>
+    reads[route]?.data?.[field] ?? (reads[route]?.failure ? '—' : '…');
   return (
     <Page title={t.title} description={t.description}>
+      {failed[0] && <ReadFailure read={{ ...failed[0], refresh: () => failed.forEach(({ refresh }) => refresh()) }} />}
       <FirstSteps />
-      <SimpleGrid cols={{ base: 1, md: 2, lg: 3 }}>
+      <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }}>
         {cards.map((card) => (
-          <WaitingCard key={card.to} {...card} />
+          <WaitingCard key={card.to} {...card} figure={figureOf(card.count)} />
         ))}
       </SimpleGrid>
     </Page>
