@@ -101,15 +101,15 @@ test('an expired token is renewed unseen, and a session that has ended leads bac
   await expect(page).toShow('Cuenta no habilitada, contacte con su especialista.');
 });
 
-test('an administrator gets past a page that fails to load, then adds, uses and removes a passkey', async () => {
+test('an administrator gets past a page that cannot be drawn, then adds, uses and removes a passkey', async () => {
   const administrator = await buildAdministrator(server);
   const page = await openBackOffice(administrator);
   await plugInAuthenticator(page);
-  await page.route('**/passkeys-page-*', (route) => route.abort());
+  await page.route('**/api/**/passkeys', (route) => route.fulfill({ json: { items: null } }));
   await follow(page, 'Llaves de acceso');
   await expect(page).toShow('No se ha podido mostrar esta página');
   await screenshot(page, 'admin-crashed');
-  await page.unroute('**/passkeys-page-*');
+  await page.unroute('**/api/**/passkeys');
   await tap(page, 'Reintentar');
 
   await tap(page, 'Añadir llave de acceso');
