@@ -92,10 +92,10 @@ export const theatreCommands = {
     may: isOnShelf,
     send: async ({ clinic, id }) =>
       clinic.nurse.send('wasteUnit', { surgeryId: await newSurgery(clinic), stockItemId: id, reason: 'dropped' }),
-    gives: becomes('wasted'),
+    gives: () => ({ status: 'wasted', wasSpoiled: false }),
   },
   'void the waste': {
-    may: isIn('wasted'),
+    may: ({ status, wasSpoiled }) => status === 'wasted' && !wasSpoiled,
     async send({ clinic, id }, world) {
       const wastes = sql`select id from waste where stock_item_id = ${id} order by voided_at desc`;
       return clinic.nurse.send('voidWaste', await firstRow(world, wastes));

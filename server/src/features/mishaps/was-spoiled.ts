@@ -7,7 +7,8 @@ export async function wasSpoiled({ db }: ClientScope, { id }: Unit): Promise<boo
     .selectFrom('stockEvent as implanting')
     .innerJoin('stockItem', 'stockItem.id', 'stockItemId')
     .select(['fromStatus', 'saleable'])
-    .where((event) => event.and({ stockItemId: id, toStatus: 'implanted' }))
+    .where('stockItemId', '=', id)
+    .where('type', 'in', ['implanted', 'reported'])
     .orderBy('implanting.id', 'desc')
     .executeTakeFirstOrThrow();
   return !saleable || fromStatus === 'damaged' || fromStatus === 'wasted';
