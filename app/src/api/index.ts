@@ -1,4 +1,4 @@
-export { useAttempt, type Attempt } from './use-attempt';
+export { useAttempt, type Attempt, type AttemptState } from './use-attempt';
 export { useCachedAnswers, useFetchAhead } from './use-cached';
 export { useDocument } from './use-document';
 export { useFreshProfile } from './use-fresh-profile';

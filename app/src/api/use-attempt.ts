@@ -5,11 +5,14 @@ import { reportSurprise } from './report-surprise';
 
 type Result<Value> = { ok: true; value: Value } | { ok: false; failure?: Failure };
 
-export interface Attempt<Given, Value> {
-  /** Never rejects. A second tap while it is pending does nothing. */
-  run(given: Given): Promise<Result<Value>>;
+export interface AttemptState {
   isPending: boolean;
   failure: Failure | undefined;
+}
+
+export interface Attempt<Given, Value> extends AttemptState {
+  /** Never rejects. A second tap while it is pending does nothing. */
+  run(given: Given): Promise<Result<Value>>;
   reset(): void;
 }
 

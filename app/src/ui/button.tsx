@@ -31,7 +31,11 @@ function useLook(
   return { ink, color: colours[ink], backgroundColor: ground ? colours[disabled ? 'neutralSoft' : ground] : undefined };
 }
 
-export function Button({ label, onPress, icon: Symbol, look = 'primary', disabled, busy }: Props): ReactNode {
+export function Button({ iconOnly, ...props }: Props & { iconOnly?: boolean }): ReactNode {
+  return iconOnly && props.icon ? <IconButton {...props} icon={props.icon} /> : <LabelledButton {...props} />;
+}
+
+function LabelledButton({ label, onPress, icon: Symbol, look = 'primary', disabled, busy }: Props): ReactNode {
   const { ink, color, backgroundColor } = useLook(look, disabled);
   return (
     <Touchable

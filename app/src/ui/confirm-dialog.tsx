@@ -1,8 +1,8 @@
-import type { Failure } from '@iol/contract';
 import type { ReactNode } from 'react';
+import type { AttemptState } from '../api';
 import { useCommonStrings } from '../i18n';
+import { AttemptButton } from './attempt-button';
 import { Button } from './button';
-import { FailureNotice } from './notice';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -11,18 +11,32 @@ interface Props {
   /** What follows from saying yes. */
   message: string;
   confirmLabel: string;
-  attempt?: { isPending: boolean; failure: Failure | undefined };
+  /** For an act that loses nothing. */
+  isHarmless?: boolean;
+  attempt?: AttemptState;
   onConfirm(): unknown;
   onClose(): void;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, attempt, onConfirm, onClose }: Props): ReactNode {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  isHarmless,
+  attempt,
+  onConfirm,
+  onClose,
+}: Props): ReactNode {
   const t = useCommonStrings();
   return (
     <Sheet title={title} onClose={onClose}>
       <Text>{message}</Text>
-      <FailureNotice failure={attempt?.failure} />
-      <Button look="danger" label={confirmLabel} busy={attempt?.isPending} onPress={onConfirm} />
+      <AttemptButton
+        look={isHarmless ? 'primary' : 'danger'}
+        label={confirmLabel}
+        attempt={attempt}
+        onPress={onConfirm}
+      />
       <Button look="plain" label={t.back} onPress={onClose} />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import type { FileRouteName, Input } from '@iol/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useDocument } from '../api';
 import { useCommonStrings } from '../i18n';
+import { AttemptButton } from './attempt-button';
 import { Button, IconButton } from './button';
 import { FailureNotice } from './notice';
 import { Sheet } from './sheet';
@@ -13,13 +14,8 @@ interface Props<Name extends FileRouteName> extends Omit<ComponentProps<typeof I
 
 /** Opens a route's file, or says above itself why it could not. */
 export function DocumentButton<Name extends FileRouteName>({ name, input, ...button }: Props<Name>): ReactNode {
-  const { run, isPending, failure } = useDocument(name);
-  return (
-    <>
-      <FailureNotice failure={failure} />
-      <Button {...button} busy={isPending} onPress={() => run(input)} />
-    </>
-  );
+  const file = useDocument(name);
+  return <AttemptButton {...button} attempt={file} onPress={() => file.run(input)} />;
 }
 
 /** For a header, which has no room for a failure, so that shows in a sheet. */

@@ -37,3 +37,23 @@ export function Fill({ children, gap = 'hair', minWidth = 0 }: Props & { minWidt
   const least = Math.max(minWidth, Math.min(minWidth * scale, NARROWEST_CARD));
   return <View style={{ flex: 1, minWidth: least, gap: space[gap] }}>{children}</View>;
 }
+
+/** Words with a badge or a figure at their right, which drops below them when there is no room. */
+export function SplitRow({
+  end,
+  minWidth = 130,
+  children,
+}: {
+  end: ReactNode;
+  minWidth?: number;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Row wrap gap="s">
+      <Fill minWidth={minWidth} gap="none">
+        {children}
+      </Fill>
+      {end}
+    </Row>
+  );
+}

@@ -30,6 +30,11 @@ export function ListCard({ heading, children }: { heading?: string; children: Re
   );
 }
 
+/** Says that a tap leads on. */
+export function Chevron(): ReactNode {
+  return <ChevronRight size={20} color={useColours().muted} />;
+}
+
 interface RowProps {
   title: string;
   subtitle?: string;
@@ -42,8 +47,8 @@ interface RowProps {
 }
 
 export function ListRow({ title, subtitle, icon, trailing, actionIcon: Action, onPress }: RowProps): ReactNode {
-  const { muted, brand } = useColours();
-  const cue = Action ? <Action size={24} color={brand} /> : <ChevronRight size={20} color={muted} />;
+  const { brand } = useColours();
+  const cue = Action ? <Action size={24} color={brand} /> : <Chevron />;
   // Large text needs the row's whole width.
   const isStacked = useHasLargeText();
   const content = (

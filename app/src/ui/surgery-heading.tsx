@@ -3,10 +3,10 @@ import { dayIn, formatInstant, timeIn } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useToday } from '../api';
-import { useWords } from '../i18n';
 import { Fill, Stack } from './layout';
-import { keepTogether, Text } from './text';
+import { Text } from './text';
 import { space, TARGET, typography } from './theme';
+import { usePatientText } from './use-patient-text';
 
 interface Props {
   surgery: SurgeryHeading;
@@ -18,7 +18,7 @@ interface Props {
 /** When and where, then the patient and the eye in words. A surgery that is not today's shows its date. */
 export function SurgeryHeadingText({ surgery, onBrand, action }: Props): ReactNode {
   const { timeZone } = useClient();
-  const { startsAt, room, patientRef, eye } = surgery;
+  const { startsAt, room } = surgery;
   const when = (dayIn(startsAt, timeZone) === useToday() ? timeIn : formatInstant)(startsAt, timeZone);
   const colour = onBrand ? 'onBrandCard' : undefined;
   return (
@@ -29,7 +29,9 @@ export function SurgeryHeadingText({ surgery, onBrand, action }: Props): ReactNo
         </Fill>
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>
-      <Text variant="heading" colour={colour}>{`${patientRef} · ${keepTogether(useWords().eye[eye])}`}</Text>
+      <Text variant="heading" colour={colour}>
+        {usePatientText()(surgery)}
+      </Text>
     </Stack>
   );
 }

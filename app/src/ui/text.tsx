@@ -46,6 +46,15 @@ export function Text({
   );
 }
 
+/** Names the part of a screen that follows it. */
+export function Subheading({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="strong" role="heading">
+      {children}
+    </Text>
+  );
+}
+
 // In a browser a sheet is compiled once, and an inline style at every drawing.
 const styles = StyleSheet.create({ ...typography, text: { flexShrink: 1 }, centred: { textAlign: 'center' } });
 const useInks = themed((colours) =>

@@ -1,23 +1,22 @@
 import type { CountSheet } from '@iol/contract';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
-import { useClient, useIsOnline, useRead, useWrite } from '../../api';
-import { useStrings } from '../../i18n';
+import type { ReactNode } from 'react';
+import { useClient, useIsOnline, useRead } from '../../api';
+import { useCommonStrings, useStrings } from '../../i18n';
 import {
   Badge,
   Button,
   CandidateList,
-  Card,
-  ConfirmDialog,
+  ConfirmWrite,
   FailureNotice,
-  IconButton,
   Loaded,
   Notice,
-  Row,
   Scanner,
+  ScanProgress,
   Screen,
   Sheet,
+  SheetButton,
   Text,
   useAppNavigation,
   useGoBack,
@@ -32,47 +31,41 @@ import { useCounting, type Counting } from './use-counting';
 function Progress({ totals, unsent }: Pick<Counting, 'totals'> & Pick<CountScans, 'unsent'>): ReactNode {
   const t = useStrings(strings);
   return (
-    <Card gap="xs">
-      <Text variant="power" aria-live="polite">
-        {t.progress(totals.counted, totals.expected)}
-      </Text>
-      <Row wrap gap="s">
-        {totals.counted === totals.expected ? (
-          <Badge tone="green" icon={Check} label={t.complete} />
-        ) : (
-          <Badge tone="brand" label={t.status.open} />
-        )}
-        {totals.unlisted > 0 && <Badge tone="amber" label={t.unlistedCount(totals.unlisted)} />}
-        {unsent > 0 && <Badge label={t.unsent(unsent)} />}
-      </Row>
-    </Card>
+    <ScanProgress count={totals.counted} of={totals.expected}>
+      {totals.counted === totals.expected ? (
+        <Badge tone="green" icon={Check} label={t.complete} />
+      ) : (
+        <Badge tone="brand" label={t.status.open} />
+      )}
+      {totals.unlisted > 0 && <Badge tone="amber" label={t.unlistedCount(totals.unlisted)} />}
+      {unsent > 0 && <Badge label={t.unsent(unsent)} />}
+    </ScanProgress>
   );
 }
 
 function AbandonButton({ id }: { id: string }): ReactNode {
   const t = useStrings(strings);
   const goBack = useGoBack();
-  const abandon = useWrite('abandonCount');
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <IconButton icon={Trash} label={t.abandon} onPress={() => setAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
+    <SheetButton iconOnly icon={Trash} label={t.abandon}>
+      {(close) => (
+        <ConfirmWrite
+          name="abandonCount"
+          input={{ id }}
           title={t.abandon}
           message={t.abandonMessage}
           confirmLabel={t.abandon}
-          attempt={abandon}
-          onConfirm={async () => (await abandon.run({ id })).ok && goBack()}
-          onClose={() => setAsking(false)}
+          onDone={goBack}
+          onClose={close}
         />
       )}
-    </>
+    </SheetButton>
   );
 }
 
 function ScanCount({ sheet, scans }: { sheet: CountSheet; scans: CountScans }): ReactNode {
   const t = useStrings(strings);
+  const common = useCommonStrings();
   const navigation = useAppNavigation();
   const { clientId, clientName } = useClient();
   const isOnline = useIsOnline();
@@ -97,7 +90,7 @@ function ScanCount({ sheet, scans }: { sheet: CountSheet; scans: CountScans }): 
       {counting.unreadable > 0 && (
         <>
           <Notice tone="red" message={t.unreadable(counting.unreadable)} />
-          <Button look="plain" label={t.understood} onPress={counting.dismissUnreadable} />
+          <Button look="plain" label={common.understood} onPress={counting.dismissUnreadable} />
         </>
       )}
       <ScanList {...counting} />
@@ -105,7 +98,7 @@ function ScanCount({ sheet, scans }: { sheet: CountSheet; scans: CountScans }): 
         <Sheet
           title={t.toPick(counting.toPick)}
           onClose={pickNone}
-          footer={<Button look="plain" label={t.noneOfThese} onPress={pickNone} />}
+          footer={<Button look="plain" label={common.noneOfThese} onPress={pickNone} />}
         >
           <CandidateList candidates={counting.candidates} onPick={counting.pick} />
         </Sheet>

@@ -1,7 +1,7 @@
 import { byDifferenceKind, type CountDifference, type CountDifferenceKind } from '@iol/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Card, LongList, Stack, Text } from '../../ui';
+import { Card, LongList, Stack, Subheading, Text } from '../../ui';
 import { strings } from './strings';
 
 interface Props<Difference> {
@@ -33,7 +33,7 @@ export function DifferenceList<Difference extends CountDifference>({
         if ('line' in row) return <Card flush>{children(row.line)}</Card>;
         return (
           <Stack gap="hair">
-            <Text variant="strong" role="heading">{`${t.kind[row.kind]} (${row.qty})`}</Text>
+            <Subheading>{`${t.kind[row.kind]} (${row.qty})`}</Subheading>
             {hints && <Text variant="caption">{hints[row.kind]}</Text>}
           </Stack>
         );

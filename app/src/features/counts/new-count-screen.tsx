@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useClient, useRead, useWrite } from '../../api';
 import { useStrings } from '../../i18n';
 import {
-  Button,
+  AttemptButton,
   Checkbox,
-  FailureNotice,
   Field,
-  Loaded,
+  LoadedScreen,
   Screen,
   SelectField,
   useAppNavigation,
@@ -30,12 +29,7 @@ function NewCountForm({ clientId, warehouses }: ScreenProps<'NewCount'> & Pick<I
     if (result.ok) navigation.replace('Count', { clientId, id: result.value.id });
   });
 
-  const footer = (
-    <>
-      <FailureNotice failure={start.failure} />
-      <Button label={t.start} busy={start.isPending} onPress={submit} />
-    </>
-  );
+  const footer = <AttemptButton label={t.start} attempt={start} onPress={submit} />;
   return (
     <Screen overline={useClient().clientName} title={t.newCount} footer={footer}>
       <SelectField
@@ -64,12 +58,9 @@ function NewCountForm({ clientId, warehouses }: ScreenProps<'NewCount'> & Pick<I
 }
 
 export function NewCountScreen({ clientId }: ScreenProps<'NewCount'>): ReactNode {
-  const t = useStrings(strings);
-  const read = useRead('getInventory', {});
-  if (read.data) return <NewCountForm clientId={clientId} warehouses={read.data.warehouses} />;
   return (
-    <Screen title={t.newCount}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={useStrings(strings).newCount} read={useRead('getInventory', {})}>
+      {({ warehouses }) => <NewCountForm clientId={clientId} warehouses={warehouses} />}
+    </LoadedScreen>
   );
 }

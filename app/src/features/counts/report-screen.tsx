@@ -2,9 +2,9 @@ import type { CountReport } from '@iol/contract';
 import { describeAdjustment, describeCount, detailDifference, nameDifference } from '@iol/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useClient, useDocument, useRead } from '../../api';
+import { useClient, useRead } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { Button, Card, Detail, FailureNotice, ListRow, Loaded, Notice, Screen, type ScreenProps } from '../../ui';
+import { Card, Detail, DocumentButton, ListRow, Loaded, Notice, Screen, type ScreenProps } from '../../ui';
 import { DifferenceList } from './difference-list';
 import { strings } from './strings';
 import { useForgetEnded } from './use-count-scans';
@@ -26,15 +26,9 @@ export function ReportScreen({ id }: ScreenProps<'CountReport'>): ReactNode {
   const t = useStrings(strings);
   const language = useLanguage();
   const read = useRead('getCountReport', { id });
-  const pdf = useDocument('getCountPdf');
   useForgetEnded(read.data ? [read.data] : []);
 
-  const footer = read.data && (
-    <>
-      <FailureNotice failure={pdf.failure} />
-      <Button icon={FileText} label={t.openPdf} busy={pdf.isPending} onPress={() => pdf.run({ id })} />
-    </>
-  );
+  const footer = read.data && <DocumentButton name="getCountPdf" input={{ id }} icon={FileText} label={t.openPdf} />;
   return (
     <Screen fixed overline={useClient().clientName} title={t.report} read={read} footer={footer}>
       <Loaded read={read}>

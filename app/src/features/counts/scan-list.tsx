@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { useToday } from '../../api';
 import { useCommonStrings, useLanguage, useStrings } from '../../i18n';
-import { Badge, Button, IconButton, ListCard, ListRow, Row, Sheet, Text, TextField, useForm } from '../../ui';
+import { Badge, Button, IconButton, ListCard, ListRow, Row, Sheet, Subheading, TextField, useForm } from '../../ui';
 import { strings } from './strings';
 import type { Counting } from './use-counting';
 
@@ -77,9 +77,7 @@ export function ScanList({ listed, scans, repeated, change }: Counting): ReactNo
   const section = (title: string, shown: CountScan[]): ReactNode =>
     shown.length > 0 && (
       <>
-        <Text variant="label" role="heading">
-          {title}
-        </Text>
+        <Subheading>{title}</Subheading>
         <ListCard>{shown.map(row)}</ListCard>
       </>
     );

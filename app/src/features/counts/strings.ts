@@ -17,9 +17,7 @@ export const strings = translations({
     notKept: 'No se pudo guardar una lectura en este dispositivo. No cierre la aplicación hasta que se envíe.',
     unreadable: (count: number) =>
       `${counted(count, 'código no identifica', 'códigos no identifican')} ninguna caja. Escanee el DataMatrix.`,
-    understood: 'Entendido',
     toPick: (count: number) => `${counted(count, 'caja', 'cajas')} por elegir`,
-    noneOfThese: 'No es ninguna de estas',
     latest: 'Últimas lecturas',
     lots: 'Lotes',
     repeat: 'Ya contada',
@@ -73,9 +71,7 @@ export const strings = translations({
     notKept: 'Não foi possível guardar uma leitura neste dispositivo. Não feche a aplicação até ser enviada.',
     unreadable: (count) =>
       `${counted(count, 'código não identifica', 'códigos não identificam')} nenhuma caixa. Leia o DataMatrix.`,
-    understood: 'Entendido',
     toPick: (count) => `${counted(count, 'caixa', 'caixas')} por escolher`,
-    noneOfThese: 'Não é nenhuma destas',
     latest: 'Últimas leituras',
     lots: 'Lotes',
     repeat: 'Já contada',

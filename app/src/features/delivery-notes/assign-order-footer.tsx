@@ -1,7 +1,7 @@
 import type { Output } from '@iol/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Button } from '../../ui';
+import { Button, SheetButton } from '../../ui';
 import { PurchaseOrderSheet } from './purchase-order-sheet';
 import { strings } from './strings';
 
@@ -14,13 +14,7 @@ interface Props {
 
 export function AssignOrderFooter({ list: { items, idsWithoutOrder }, chosen, onChoose }: Props): ReactNode {
   const t = useStrings(strings);
-  const [isTyping, setTyping] = useState(false);
   if (!chosen) return <Button label={t.assignOrder} onPress={() => onChoose([])} />;
-
-  function finish(): void {
-    setTyping(false);
-    onChoose(null);
-  }
 
   return (
     <>
@@ -31,15 +25,16 @@ export function AssignOrderFooter({ list: { items, idsWithoutOrder }, chosen, on
           onPress={() => onChoose(idsWithoutOrder)}
         />
       )}
-      <Button label={t.assignTo(chosen.length)} disabled={chosen.length === 0} onPress={() => setTyping(true)} />
-      {isTyping && (
-        <PurchaseOrderSheet
-          noteIds={chosen}
-          numbered={items.filter(({ id, purchaseOrder }) => purchaseOrder && chosen.includes(id)).length}
-          onSaved={finish}
-          onClose={() => setTyping(false)}
-        />
-      )}
+      <SheetButton label={t.assignTo(chosen.length)} disabled={chosen.length === 0}>
+        {(close) => (
+          <PurchaseOrderSheet
+            noteIds={chosen}
+            numbered={items.filter(({ id, purchaseOrder }) => purchaseOrder && chosen.includes(id)).length}
+            onSaved={() => onChoose(null)}
+            onClose={close}
+          />
+        )}
+      </SheetButton>
     </>
   );
 }

@@ -11,13 +11,12 @@ import {
   Card,
   Detail,
   DocumentButton,
-  Fill,
   ListCard,
   ListRow,
   Loaded,
   Notice,
-  Row,
   Screen,
+  SplitRow,
   Text,
   useAppNavigation,
   useLabelText,
@@ -64,15 +63,12 @@ function NoteDetails({ note }: { note: DeliveryNote }): ReactNode {
     <>
       {voidedAt && <Notice tone="red" message={t.voidedOn(formatInstant(voidedAt, timeZone))} />}
       <Card>
-        <Row wrap gap="s">
-          <Fill minWidth={200} gap="none">
-            <Text variant="caption">{formatInstant(note.createdAt, timeZone)}</Text>
-            <Text variant="title" selectable>
-              {note.number}
-            </Text>
-          </Fill>
-          <NoteBadge note={note} />
-        </Row>
+        <SplitRow minWidth={200} end={<NoteBadge note={note} />}>
+          <Text variant="caption">{formatInstant(note.createdAt, timeZone)}</Text>
+          <Text variant="title" selectable>
+            {note.number}
+          </Text>
+        </SplitRow>
       </Card>
       {!implantId && <Notice tone="neutral" message={t.loss} />}
       <NoteLines note={note} />

@@ -3,7 +3,7 @@ import { dayIn, describeProduct, formatDay } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
-import { Badge, Card, Checkbox, Fill, Row, Text, useAppNavigation, type Binding } from '../../ui';
+import { Badge, Card, Checkbox, SplitRow, Text, useAppNavigation, type Binding } from '../../ui';
 import { strings } from './strings';
 
 interface Props {
@@ -29,12 +29,9 @@ export function NoteRow({ note }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Card gap="hair" onPress={() => navigation.navigate('DeliveryNote', { id: note.id })}>
-      <Row wrap gap="s">
-        <Fill minWidth={130}>
-          <Text variant="strong">{note.number}</Text>
-        </Fill>
-        <NoteBadge note={note} />
-      </Row>
+      <SplitRow end={<NoteBadge note={note} />}>
+        <Text variant="strong">{note.number}</Text>
+      </SplitRow>
       <Text variant="caption">{useSummary(note)}</Text>
     </Card>
   );

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, DayField, EmptyState, Loaded, Screen, Text, useAppNavigation } from '../../ui';
+import { Button, DayField, EmptyState, Loaded, Screen, Subheading, useAppNavigation } from '../../ui';
 import { RegisterButton } from '../register';
 import { SurgeryRow, useSurgeriesOn } from '../surgeries';
 import { mishapStrings } from './mishap-strings';
@@ -45,7 +45,7 @@ export function ChooseSurgery({
         </>
       }
     >
-      <Text variant="strong">{t.chooseSurgery}</Text>
+      <Subheading>{t.chooseSurgery}</Subheading>
       <DayField label={t.day} value={day} onChange={setDay} />
       <Loaded read={surgeries}>
         {() =>
@@ -56,7 +56,7 @@ export function ChooseSurgery({
           )
         }
       </Loaded>
-      {done.length > 0 && <Text variant="strong">{says.doneSurgeries}</Text>}
+      {done.length > 0 && <Subheading>{says.doneSurgeries}</Subheading>}
       {done.map((surgery) => (
         <SurgeryRow
           key={surgery.id}

@@ -5,8 +5,7 @@ import * as z from 'zod';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
 import {
-  Button,
-  FailureNotice,
+  AttemptButton,
   Notice,
   Screen,
   Text,
@@ -59,15 +58,12 @@ export function ConfirmMove({
   }
 
   const footer = (
-    <>
-      <FailureNotice failure={write.failure} />
-      <Button
-        look={needsReason ? 'danger' : 'primary'}
-        label={says.moveHere}
-        busy={write.isPending}
-        onPress={needsReason ? form.submit(({ reason }) => move(reason)) : () => move()}
-      />
-    </>
+    <AttemptButton
+      look={needsReason ? 'danger' : 'primary'}
+      label={says.moveHere}
+      attempt={write}
+      onPress={needsReason ? form.submit(({ reason }) => move(reason)) : () => move()}
+    />
   );
   return (
     <Screen title={says.move} pinned={<ChosenSurgery surgery={to} onChange={onChange} />} footer={footer}>

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { FailureNotice, Notice } from '../../ui';
+import { FailureNotice, Notice, usePatientText } from '../../ui';
 import { strings } from './strings';
 import type { ScanFlowControls } from './use-scan-flow';
 
@@ -11,6 +11,7 @@ import type { ScanFlowControls } from './use-scan-flow';
 export function FlowNotices({ flow, isUnsaved }: ScanFlowControls): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
+  const patientText = usePatientText();
   const { timeZone } = useClient();
   const { lens, notConfirmed } = flow;
   if (!lens) return null;
@@ -28,7 +29,7 @@ export function FlowNotices({ flow, isUnsaved }: ScanFlowControls): ReactNode {
         <Notice tone="neutral" icon={Clock} message={t.scannedAt(formatInstant(lens.scan.at, timeZone))} />
       )}
       {now && (now.patientRef !== then.patientRef || now.eye !== then.eye) && (
-        <Notice tone="red" message={t.scannedFor(`${then.patientRef} · ${words.eye[then.eye]}`)} />
+        <Notice tone="red" message={t.scannedFor(patientText(then))} />
       )}
     </>
   );

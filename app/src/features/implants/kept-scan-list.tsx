@@ -1,8 +1,8 @@
 import { formatInstant, glimpse } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient, useIsOnline, useToday } from '../../api';
-import { useStrings, useWords } from '../../i18n';
-import { ListCard, ListRow, Notice, Stack } from '../../ui';
+import { useCommonStrings, useStrings } from '../../i18n';
+import { ListCard, ListRow, Notice, Stack, usePatientText } from '../../ui';
 import type { KeptScan } from './scan-flow';
 import { strings } from './strings';
 import { useGlimpseText } from './use-glimpse-text';
@@ -14,7 +14,7 @@ function KeptScanRow({ kept: { lens, sent }, onPress }: { kept: KeptScan; onPres
   const summary = `${label} · ${formatInstant(lens.at, useClient().timeZone)}`;
   return (
     <ListRow
-      title={`${lens.surgery.patientRef} · ${useWords().eye[lens.surgery.eye]}`}
+      title={usePatientText()(lens.surgery)}
       subtitle={sent ? `${summary}\n${t.unanswered}` : summary}
       onPress={onPress}
     />
@@ -23,13 +23,14 @@ function KeptScanRow({ kept: { lens, sent }, onPress }: { kept: KeptScan; onPres
 
 export function KeptScanList({ scans, onOpen }: { scans: KeptScan[]; onOpen(kept: KeptScan): void }): ReactNode {
   const t = useStrings(strings);
+  const common = useCommonStrings();
   const isOnline = useIsOnline();
   if (scans.length === 0) return null;
   return (
     <Stack gap="s">
       <Notice
         tone="amber"
-        message={`${t.unconfirmed(scans.length)}. ${isOnline ? t.tapToReview : t.connectionNeeded}.`}
+        message={`${t.unconfirmed(scans.length)}. ${isOnline ? t.tapToReview : common.connectionNeeded}.`}
       />
       <ListCard>
         {scans.map((kept) => (

@@ -12,7 +12,7 @@ import {
   ListRow,
   Loaded,
   Screen,
-  Text,
+  Subheading,
   type ScreenProps,
 } from '../../ui';
 import { SurgeryRow, useSurgeriesOn } from '../surgeries';
@@ -36,7 +36,7 @@ function ChooseDestination({ implant }: { implant: ImplantUsage }): ReactNode {
       <ListCard>
         <ListRow title={title} subtitle={label} />
       </ListCard>
-      <Text variant="strong">{says.moveTo}</Text>
+      <Subheading>{says.moveTo}</Subheading>
       <DayField label={t.day} value={day} onChange={setDay} />
       <Loaded read={read}>
         {() =>

@@ -2,17 +2,17 @@ import { describeProduct, primaryOf, timeIn } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useClient, useToday } from '../../api';
-import { useStrings, useWords } from '../../i18n';
+import { useStrings } from '../../i18n';
 import {
   Button,
   Card,
-  keepTogether,
   ListCard,
   ListRow,
   Stack,
   SurgeryHeadingText,
   Text,
   useAppNavigation,
+  usePatientText,
 } from '../../ui';
 import { useSurgeriesOn } from '../surgeries';
 import { strings } from './strings';
@@ -28,7 +28,7 @@ export function useImplantSummary(): string | undefined {
 /** One tap from the home screen to the scan. */
 export function OpenSurgeriesCard(): ReactNode {
   const t = useStrings(strings);
-  const words = useWords();
+  const patientText = usePatientText();
   const { timeZone } = useClient();
   const navigation = useAppNavigation();
   const open = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'scheduled') ?? [];
@@ -53,10 +53,10 @@ export function OpenSurgeriesCard(): ReactNode {
   }
   return (
     <ListCard heading={t.openToday}>
-      {open.slice(0, MAX_LISTED).map(({ id, patientRef, eye, startsAt, room }) => (
+      {open.slice(0, MAX_LISTED).map(({ id, startsAt, room, ...patient }) => (
         <ListRow
           key={id}
-          title={`${patientRef} · ${keepTogether(words.eye[eye])}`}
+          title={patientText(patient)}
           subtitle={`${timeIn(startsAt, timeZone)} · ${room}`}
           actionIcon={ScanLine}
           onPress={() => scan(id)}

@@ -50,13 +50,14 @@ function WaitingBox({ seen, name, planned }: { seen: OfflineVerdict; name: strin
 /** Scans with no word from the server. They are red or plain, never green. */
 export function QueuedScan({ flow, offline }: ScanFlowControls): ReactNode {
   const t = useStrings(strings);
+  const common = useCommonStrings();
   const { productKind } = useWords();
   const { lens, injector } = offline.verdictsOf(flow);
   const refusal = flow.failure && !isUnreachable(flow.failure) ? flow.failure : undefined;
   return (
     <>
       {flow.isInDoubt && <Notice tone="amber" message={t.inDoubt} />}
-      {!flow.isInDoubt && !refusal && <Notice tone="amber" icon={WifiOff} message={t.connectionNeeded} />}
+      {!flow.isInDoubt && !refusal && <Notice tone="amber" icon={WifiOff} message={common.connectionNeeded} />}
       <FailureNotice failure={refusal} />
       {lens && <WaitingBox seen={lens} name={productKind.lens} planned={offline.planned} />}
       {injector && <WaitingBox seen={injector} name={productKind.injector} />}

@@ -40,7 +40,6 @@ export const strings = translations({
     restock: 'Reponer esta lente',
     confirm: 'Confirmar implante',
     notConfirmed: (reason: string) => `No se ha confirmado: ${reason}`,
-    connectionNeeded: 'Se necesita conexión para validar',
     queuedHint:
       'Sin validar: compare la caja con la lente prevista. El escaneo queda guardado para confirmarlo cuando haya conexión.',
     validateLater: 'Validar más tarde',
@@ -97,7 +96,6 @@ export const strings = translations({
     restock: 'Repor esta lente',
     confirm: 'Confirmar implante',
     notConfirmed: (reason) => `Não foi confirmado: ${reason}`,
-    connectionNeeded: 'É necessária ligação para validar',
     queuedHint:
       'Por validar: compare a caixa com a lente prevista. A leitura fica guardada para a confirmar quando houver ligação.',
     validateLater: 'Validar mais tarde',

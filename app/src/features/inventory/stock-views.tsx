@@ -2,7 +2,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageX from 'lucide-react-native/icons/package-x';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { EmptyState, Segmented, Text } from '../../ui';
+import { EmptyState, Segmented, Subheading } from '../../ui';
 import { PowersView } from '../targets';
 import { EntryList } from './entry-list';
 import { ExpiryView } from './expiry-view';
@@ -28,9 +28,7 @@ export function StockViews({ view, setView, window, setWindow, reads, onOpen }: 
       {view === 'expiry' && <ExpiryView units={reads.expiry} window={window} onChoose={setWindow} onOpen={onOpen} />}
       {view === 'missingOrDamaged' && (
         <>
-          <Text variant="strong" role="heading">
-            {t.view.missingOrDamaged}
-          </Text>
+          <Subheading>{t.view.missingOrDamaged}</Subheading>
           <EntryList
             read={reads.missingOrDamaged}
             whenEmpty={<EmptyState icon={PackageCheck} title={t.noneMissing} hint={t.noneMissingHint} />}

@@ -1,4 +1,4 @@
-import { counted, translations } from '@iol/domain';
+import { counted, translations, unitWords } from '@iol/domain';
 
 export const strings = translations({
   es: {
@@ -15,7 +15,7 @@ export const strings = translations({
     emptyHint: 'Las unidades aparecerán aquí cuando se reciban.',
     notSaved: 'Sin conexión solo se ven las series y los lotes que ya había abierto. Estos aparecerán al conectar.',
     usable: (count: number) => counted(count, 'unidad utilizable', 'unidades utilizables'),
-    units: (count: number) => counted(count, 'unidad', 'unidades'),
+    units: unitWords.es.units,
     marked: {
       recalled: (count: number) => counted(count, 'retirada', 'retiradas'),
       expired: (count: number) => counted(count, 'caducada', 'caducadas'),
@@ -46,7 +46,7 @@ export const strings = translations({
     notSaved:
       'Sem ligação só se veem as séries e os lotes que já tinha aberto. Estes aparecem quando a ligação voltar.',
     usable: (count) => counted(count, 'unidade utilizável', 'unidades utilizáveis'),
-    units: (count) => counted(count, 'unidade', 'unidades'),
+    units: unitWords.pt.units,
     marked: {
       recalled: (count) => `${count} em recolha`,
       expired: (count) => `${count} fora de validade`,

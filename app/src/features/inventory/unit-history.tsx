@@ -3,7 +3,7 @@ import { formatInstant } from '@iol/domain';
 import { Fragment, type ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Card, Divider, Row, Stack, Text } from '../../ui';
+import { Card, Divider, Row, Stack, Subheading, Text } from '../../ui';
 import { MarkedLine, StatusBadge } from './marks';
 import { strings } from './strings';
 
@@ -19,9 +19,7 @@ export function UnitHistory({ history }: { history: UnitEvent[] }): ReactNode {
 
   return (
     <>
-      <Text variant="strong" role="heading">
-        {t.history}
-      </Text>
+      <Subheading>{t.history}</Subheading>
       <Card>
         {history.map((event, index) => (
           <Fragment key={index}>

@@ -5,8 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsAllowed } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { Button, ListCard, space, TARGET, Text, Touchable, useAppNavigation, useColours } from '../../ui';
-import { FigureRow } from './invoice-row';
+import { Button, ListCard, space, SplitRow, TARGET, Text, Touchable, useAppNavigation, useColours } from '../../ui';
 import { strings } from './strings';
 
 type Line = Invoice['lines'][number];
@@ -33,11 +32,9 @@ function LineRow({ line, currency }: { line: Line; currency: string }): ReactNod
   return (
     <View style={styles.line}>
       <Text selectable>{line.description}</Text>
-      <FigureRow
-        figure={line.amount ? <Text variant="strong">{formatMoney(line.amount, currency, language)}</Text> : null}
-      >
+      <SplitRow end={line.amount ? <Text variant="strong">{formatMoney(line.amount, currency, language)}</Text> : null}>
         <Text variant="caption">{`${price} · ${words.tax} ${formatRate(line.taxRate, language)}`}</Text>
-      </FigureRow>
+      </SplitRow>
       {line.deliveryNotes.map((note) => (
         <NoteLink key={note.id} note={note} />
       ))}

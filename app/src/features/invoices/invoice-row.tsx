@@ -2,7 +2,7 @@ import type { InvoiceHeading } from '@iol/contract';
 import { formatDay, formatMoney, invoiceWords, type InvoiceStatus } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useLanguage, useStrings } from '../../i18n';
-import { Badge, Card, Fill, Row, Text, useAppNavigation, type Tone } from '../../ui';
+import { Badge, Card, SplitRow, Text, useAppNavigation, type Tone } from '../../ui';
 import { strings } from './strings';
 
 const tones: Record<InvoiceStatus, Tone> = { open: 'amber', overdue: 'red', paid: 'green' };
@@ -12,18 +12,6 @@ export function InvoiceBadge({ invoice: { status, isReplaced } }: { invoice: Inv
   return isReplaced ? <Badge label={words.replaced} /> : <Badge tone={tones[status]} label={words.status[status]} />;
 }
 
-/** Words with a figure at their right, which drops below them when large text leaves no room. */
-export function FigureRow({ figure, children }: { figure: ReactNode; children: ReactNode }): ReactNode {
-  return (
-    <Row wrap gap="s">
-      <Fill minWidth={130} gap="none">
-        {children}
-      </Fill>
-      {figure}
-    </Row>
-  );
-}
-
 export function InvoiceRow({ invoice }: { invoice: InvoiceHeading }): ReactNode {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
@@ -31,12 +19,12 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceHeading }): ReactNode 
   const amount = formatMoney(total, currency, useLanguage());
   return (
     <Card gap="xs" onPress={() => navigation.navigate('Invoice', { id })}>
-      <FigureRow figure={<Text variant={isReplaced ? 'caption' : 'strong'}>{amount}</Text>}>
+      <SplitRow end={<Text variant={isReplaced ? 'caption' : 'strong'}>{amount}</Text>}>
         <Text variant="strong">{number}</Text>
-      </FigureRow>
-      <FigureRow figure={<InvoiceBadge invoice={invoice} />}>
+      </SplitRow>
+      <SplitRow end={<InvoiceBadge invoice={invoice} />}>
         <Text variant="caption">{formatDay(issuedAt) + (type === 'credit' ? ` · ${t.credit}` : '')}</Text>
-      </FigureRow>
+      </SplitRow>
     </Card>
   );
 }

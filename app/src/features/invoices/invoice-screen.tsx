@@ -3,27 +3,28 @@ import { describeTotals, formatDay, invoiceWords } from '@iol/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { useDocument, useRead } from '../../api';
+import { useRead } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
 import {
-  Button,
   Card,
   Detail,
   Divider,
-  FailureNotice,
+  DocumentButton,
   ListCard,
   ListRow,
   Loaded,
   Notice,
   Row,
   Screen,
+  SplitRow,
   Stack,
+  Subheading,
   Text,
   useAppNavigation,
   type ScreenProps,
 } from '../../ui';
 import { InvoiceLines } from './invoice-lines';
-import { FigureRow, InvoiceBadge } from './invoice-row';
+import { InvoiceBadge } from './invoice-row';
 import { strings } from './strings';
 
 function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactNode {
@@ -31,11 +32,11 @@ function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactNode {
   const totals = describeTotals(invoice, useLanguage());
   return (
     <Card>
-      <FigureRow figure={<InvoiceBadge invoice={invoice} />}>
+      <SplitRow end={<InvoiceBadge invoice={invoice} />}>
         <Text variant="title" selectable>
           {invoice.number}
         </Text>
-      </FigureRow>
+      </SplitRow>
       <Row wrap gap="xl">
         <Detail label={words.issuedAt} value={formatDay(invoice.issuedAt)} />
         <Detail label={words.dueAt} value={invoice.dueAt && formatDay(invoice.dueAt)} />
@@ -43,9 +44,9 @@ function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactNode {
       <Divider />
       <Stack gap="s">
         {totals.map(({ label, value, isMain }, position) => (
-          <FigureRow key={position} figure={<Text variant={isMain ? 'title' : 'body'}>{value}</Text>}>
+          <SplitRow key={position} end={<Text variant={isMain ? 'title' : 'body'}>{value}</Text>}>
             <Text variant={isMain ? 'strong' : 'caption'}>{label}</Text>
-          </FigureRow>
+          </SplitRow>
         ))}
       </Stack>
     </Card>
@@ -74,22 +75,18 @@ export function InvoiceScreen({ id }: ScreenProps<'Invoice'>): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(invoiceWords);
   const read = useRead('getInvoice', { id });
-  const pdf = useDocument('getInvoicePdf');
   return (
     <Screen
       title={words.type[read.data?.type ?? 'invoice']}
       read={read}
       footer={
         read.data && (
-          <>
-            <FailureNotice failure={pdf.failure} />
-            <Button
-              icon={FileText}
-              label={read.data.hasOriginalPdf ? t.openPdf : t.openCopy}
-              busy={pdf.isPending}
-              onPress={() => pdf.run({ id })}
-            />
-          </>
+          <DocumentButton
+            name="getInvoicePdf"
+            input={{ id }}
+            icon={FileText}
+            label={read.data.hasOriginalPdf ? t.openPdf : t.openCopy}
+          />
         )
       }
     >
@@ -99,7 +96,7 @@ export function InvoiceScreen({ id }: ScreenProps<'Invoice'>): ReactNode {
             {invoice.isReplaced && <Notice tone="neutral" message={t.notSummed} />}
             <InvoiceSummary invoice={invoice} />
             <RelatedInvoices invoice={invoice} />
-            <Text variant="label">{words.lines}</Text>
+            <Subheading>{words.lines}</Subheading>
             <InvoiceLines invoice={invoice} />
           </>
         )}

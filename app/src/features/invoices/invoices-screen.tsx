@@ -4,10 +4,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { usePages, useToday } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
-import { Button, Card, EmptyState, keepTogether, Loaded, LongList, Screen, Text } from '../../ui';
+import { Button, Card, EmptyState, keepTogether, Loaded, LongList, Screen, SplitRow, Text } from '../../ui';
 import { DeliveryNotesButton } from '../delivery-notes';
 import { FilterBar } from './filter-bar';
-import { FigureRow, InvoiceRow } from './invoice-row';
+import { InvoiceRow } from './invoice-row';
 import { strings } from './strings';
 
 function Sums({ list: { sums, count } }: { list: Output<'listInvoices'> }): ReactNode {
@@ -16,16 +16,16 @@ function Sums({ list: { sums, count } }: { list: Output<'listInvoices'> }): Reac
   return (
     <Card gap="hair">
       {sums.map(({ currency, total }, index) => (
-        <FigureRow
+        <SplitRow
           key={currency}
-          figure={
+          end={
             <Text variant="heading" aria-live="polite">
               {formatMoney(total, currency, language)}
             </Text>
           }
         >
           {index === 0 && <Text variant="label">{`${t.sum} · ${keepTogether(t.documents(count))}`}</Text>}
-        </FigureRow>
+        </SplitRow>
       ))}
     </Card>
   );

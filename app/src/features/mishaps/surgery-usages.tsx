@@ -3,7 +3,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactNode } from 'react';
 import { useIsOnline, useRead } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, Loaded, Text, useAppNavigation } from '../../ui';
+import { Button, Loaded, Subheading, useAppNavigation } from '../../ui';
 import { AnotherLens } from './another-lens';
 import { ImplantCard } from './implant-card';
 import { strings } from './strings';
@@ -29,12 +29,12 @@ export function SurgeryUsages({ surgery }: { surgery: Surgery }): ReactNode {
         );
         return (
           <>
-            {own.length + wastes.length > 0 && <Text variant="strong">{t.usages}</Text>}
+            {own.length + wastes.length > 0 && <Subheading>{t.usages}</Subheading>}
             {own.map(cardOf)}
             {wastes.map((waste) => (
               <WasteCard key={waste.id} waste={waste} />
             ))}
-            {earlier.length > 0 && <Text variant="strong">{t.earlier}</Text>}
+            {earlier.length > 0 && <Subheading>{t.earlier}</Subheading>}
             {earlier.map(cardOf)}
             {status === 'done' && surgery.hasImplant && <AnotherLens surgeryId={id} implants={implants} />}
             <Button

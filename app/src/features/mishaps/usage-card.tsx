@@ -3,7 +3,7 @@ import { describeKnownLens, formatInstant } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { Badge, Button, Card, Fill, Row, Stack, Text, useAppNavigation, type Tone } from '../../ui';
+import { Badge, Button, Card, Row, SplitRow, Stack, Text, useAppNavigation, type Tone } from '../../ui';
 import { strings } from './strings';
 
 export function useLensText(): (implant: ImplantUsage) => { title: string; label: string } {
@@ -13,7 +13,7 @@ export function useLensText(): (implant: ImplantUsage) => { title: string; label
 
 export function useSignature(): (at: string, by: string | null) => string {
   const { timeZone } = useClient();
-  return (at, by) => `${formatInstant(at, timeZone)} · ${by}`;
+  return (at, by) => [formatInstant(at, timeZone), by].filter(Boolean).join(' · ');
 }
 
 interface Props {
@@ -32,12 +32,9 @@ export function UsageCard({ title, label, signature, status, note, correction, c
   return (
     <Card gap="s">
       <Stack gap="hair">
-        <Row wrap gap="s">
-          <Fill minWidth={140}>
-            <Text variant="heading">{title}</Text>
-          </Fill>
-          <Badge {...status} />
-        </Row>
+        <SplitRow end={<Badge {...status} />}>
+          <Text variant="heading">{title}</Text>
+        </SplitRow>
         <Text variant="caption">{`${label}\n${signature}`.trim()}</Text>
       </Stack>
       {children}

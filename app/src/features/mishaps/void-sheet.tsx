@@ -3,7 +3,7 @@ import { packStates, productKinds, replacedLensStates } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
-import { Field, Segmented, TextField, useForm } from '../../ui';
+import { SegmentedField, TextField, useForm } from '../../ui';
 import { strings } from './strings';
 import { useLensText } from './usage-card';
 import { WriteSheet } from './write-sheet';
@@ -34,22 +34,19 @@ export function VoidSheet({ implant, onClose }: { implant: ImplantUsage; onClose
       {productKinds
         .filter((kind) => implant[kind])
         .map((kind) => (
-          <Field key={kind} label={t.packOf[kind]} error={form.field(kind).error}>
-            <Segmented
-              label={t.packOf[kind]}
-              options={packStates.map((value) => ({ value, label: t.pack[kind][value] }))}
-              {...form.field(kind)}
-            />
-          </Field>
+          <SegmentedField
+            key={kind}
+            label={t.packOf[kind]}
+            options={packStates.map((value) => ({ value, label: t.pack[kind][value] }))}
+            {...form.field(kind)}
+          />
         ))}
       {replacesId && (
-        <Field label={t.whereIsReplaced} error={form.field('replaced').error}>
-          <Segmented
-            label={t.whereIsReplaced}
-            options={replacedLensStates.map((value) => ({ value, label: t.replacedIs[value] }))}
-            {...form.field('replaced')}
-          />
-        </Field>
+        <SegmentedField
+          label={t.whereIsReplaced}
+          options={replacedLensStates.map((value) => ({ value, label: t.replacedIs[value] }))}
+          {...form.field('replaced')}
+        />
       )}
       <TextField label={t.reason} hint={t.privateHint} kind="paragraph" {...form.field('reason')} />
     </WriteSheet>

@@ -3,7 +3,7 @@ import { choosableWasteReasons, describeProduct, wasteReasonWords, type Unit } f
 import type { ReactNode } from 'react';
 import { useClient, useWrite } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Checkbox, Field, Segmented, SelectField, TextField, useForm, useLabelText } from '../../ui';
+import { Checkbox, SegmentedField, SelectField, TextField, useForm, useLabelText } from '../../ui';
 import { strings } from './strings';
 import { WriteSheet } from './write-sheet';
 
@@ -39,13 +39,11 @@ export function WasteSheet({ surgeryId, units, onWasted, onClose }: Props): Reac
       onClose={onClose}
     >
       {units.length > 1 && (
-        <Field label={t.whichBox}>
-          <Segmented
-            label={t.whichBox}
-            options={units.map(({ id, product }) => ({ value: id, label: words.productKind[product.kind] }))}
-            {...form.field('stockItemId')}
-          />
-        </Field>
+        <SegmentedField
+          label={t.whichBox}
+          options={units.map(({ id, product }) => ({ value: id, label: words.productKind[product.kind] }))}
+          {...form.field('stockItemId')}
+        />
       )}
       <SelectField
         label={t.reason}

@@ -1,6 +1,6 @@
-import type { Failure } from '@iol/contract';
 import type { ReactNode } from 'react';
-import { Button, FailureNotice, Sheet, Stack, Text } from '../../ui';
+import type { AttemptState } from '../../api';
+import { AttemptButton, Sheet, Stack, Text } from '../../ui';
 
 interface Props {
   title: string;
@@ -9,7 +9,7 @@ interface Props {
   /** What follows from saying yes. */
   result: string;
   submitLabel?: string;
-  attempt: { isPending: boolean; failure: Failure | undefined };
+  attempt: AttemptState;
   onSubmit(): unknown;
   onClose(): void;
   children: ReactNode;
@@ -26,12 +26,7 @@ export function WriteSheet({
   onClose,
   children,
 }: Props): ReactNode {
-  const footer = (
-    <>
-      <FailureNotice failure={attempt.failure} />
-      <Button look="danger" label={submitLabel ?? title} busy={attempt.isPending} onPress={onSubmit} />
-    </>
-  );
+  const footer = <AttemptButton look="danger" label={submitLabel ?? title} attempt={attempt} onPress={onSubmit} />;
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       {subject && (

@@ -3,7 +3,7 @@ import { describeAddress, describeProduct, formatInstant, isUnshipped, type Orde
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Badge, Button, Card, Fill, Row, Text, useAppNavigation, type Tone } from '../../ui';
+import { Badge, Button, Card, Row, SplitRow, Text, useAppNavigation, type Tone } from '../../ui';
 import { strings } from './strings';
 
 const tones: Record<OrderStatus, Tone> = {
@@ -25,12 +25,9 @@ export function OrderCard({ order, onCancel }: { order: ListedOrder; onCancel():
     : t.origin[order.origin];
   return (
     <Card gap="hair">
-      <Row wrap gap="s">
-        <Fill minWidth={150}>
-          <Text variant="strong">{describeProduct(order.product)}</Text>
-        </Fill>
-        <Badge tone={tones[order.status]} label={words.orderStatus[order.status]} />
-      </Row>
+      <SplitRow end={<Badge tone={tones[order.status]} label={words.orderStatus[order.status]} />}>
+        <Text variant="strong">{describeProduct(order.product)}</Text>
+      </SplitRow>
       <Text>{purpose}</Text>
       <Text variant="caption">{`${t.order(order.number)} · ${t.units(order.qty)}`}</Text>
       {injector && <Text variant="caption">{`${words.productKind.injector}: ${injector.model}`}</Text>}

@@ -4,7 +4,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
 import { usePages, type PagedRead } from '../../api';
 import { useLanguage, useStrings } from '../../i18n';
-import { Card, EmptyState, Loaded, LongList, MonthSwitch, Stack, Text } from '../../ui';
+import { Card, EmptyState, Loaded, LongList, MonthSwitch, Stack, Subheading } from '../../ui';
 import { CancelOrderDialog } from './cancel-order-dialog';
 import { OrderCard } from './order-card';
 import { strings } from './strings';
@@ -39,7 +39,7 @@ export function OrdersByDate({ orders, ...month }: Props): ReactNode {
               {(order, index) => (
                 <Stack gap="s">
                   {order.deliveryDate !== items[index - 1]?.deliveryDate && (
-                    <Text variant="label">{spellDay(order.deliveryDate, language)}</Text>
+                    <Subheading>{spellDay(order.deliveryDate, language)}</Subheading>
                   )}
                   <OrderCard order={order} onCancel={() => setCancelling(order)} />
                 </Stack>

@@ -2,17 +2,7 @@ import { describeProduct, planRoles } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import {
-  Button,
-  Card,
-  Detail,
-  FailureNotice,
-  Field,
-  LeaveGuard,
-  Screen,
-  Segmented,
-  SurgeryHeadingText,
-} from '../../ui';
+import { Button, Card, Detail, FailureNotice, LeaveGuard, Screen, SegmentedField, SurgeryHeadingText } from '../../ui';
 import { useOutbox } from '../outbox';
 import { DeliveryFields } from './delivery-fields';
 import { LensPicker } from './lens-picker';
@@ -46,17 +36,13 @@ export function RequestLensForm(props: LensRequestProps): ReactNode {
           <SurgeryHeadingText surgery={surgery} />
           {line && <Detail label={words.productKind.lens} value={describeProduct(line.product)} />}
           {primary && !line && (
-            <Field
+            <SegmentedField
               label={t.planRoleQuestion(describeProduct(primary))}
-              error={form.field('planRole').error}
               warning={form.values.planRole === 'primary' ? t.replacing : undefined}
-            >
-              <Segmented
-                label={t.requestLens}
-                options={planRoles.map((value) => ({ value, label: t.planRole[value] }))}
-                {...form.field('planRole')}
-              />
-            </Field>
+
+              options={planRoles.map((value) => ({ value, label: t.planRole[value] }))}
+              {...form.field('planRole')}
+            />
           )}
         </Card>
       )}

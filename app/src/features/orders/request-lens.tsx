@@ -1,8 +1,8 @@
 import { permissions } from '@iol/domain';
 import type { ReactNode } from 'react';
-import { useIsAllowed, useRead, type Read } from '../../api';
+import { useIsAllowed, useRead } from '../../api';
 import { useStrings } from '../../i18n';
-import { Loaded, Screen, type ScreenProps } from '../../ui';
+import { LoadedScreen, type ScreenProps } from '../../ui';
 import { RequestLensForm } from './request-lens-form';
 import { strings } from './strings';
 import type { LensPurpose } from './use-lens-request';
@@ -14,15 +14,12 @@ export function RequestLens(purpose: LensPurpose): ReactNode {
   const catalogue = useRead('listCatalogue', {});
   const addresses = useRead('listAddresses', mayOrder ? {} : null);
 
-  if (catalogue.data && (addresses.data || !mayOrder)) {
-    const shipping = addresses.data?.items.filter(({ kind }) => kind === 'shipping');
-    return <RequestLensForm {...purpose} catalogue={catalogue.data} addresses={shipping} />;
-  }
-  const awaited: Read<unknown> = catalogue.data ? addresses : catalogue;
+  const shipping = addresses.data?.items.filter(({ kind }) => kind === 'shipping');
+
   return (
-    <Screen title={t.requestLens}>
-      <Loaded read={awaited}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={t.requestLens} read={mayOrder && !shipping ? { ...addresses, data: undefined } : catalogue}>
+      {(loaded) => <RequestLensForm {...purpose} catalogue={loaded} addresses={shipping} />}
+    </LoadedScreen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { counted, translations } from '@iol/domain';
+import { translations, unitWords } from '@iol/domain';
 
 export const strings = translations({
   es: {
@@ -20,7 +20,7 @@ export const strings = translations({
     noOrders: 'No hay pedidos este mes',
     noOrdersHint: 'Abra una cirugía y pulse «Solicitar lente».',
     order: (number: number) => `Pedido ${number}`,
-    units: (count: number) => counted(count, 'unidad', 'unidades'),
+    units: unitWords.es.units,
     origin: { manual: 'Para el almacén', restock: 'Reposición' },
     orderForShelf: 'Pedido para el almacén',
     submitLater: 'Guardar y enviar al conectar',
@@ -51,7 +51,7 @@ export const strings = translations({
     noOrders: 'Não há encomendas neste mês',
     noOrdersHint: 'Abra uma cirurgia e toque em «Pedir lente».',
     order: (number) => `Encomenda ${number}`,
-    units: (count) => counted(count, 'unidade', 'unidades'),
+    units: unitWords.pt.units,
     origin: { manual: 'Para o armazém', restock: 'Reposição' },
     orderForShelf: 'Encomenda para o armazém',
     submitLater: 'Guardar e enviar com ligação',

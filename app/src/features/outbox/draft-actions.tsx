@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, ConfirmDialog, Row, useAppNavigation } from '../../ui';
+import { Button, ConfirmDialog, Row, SheetButton, useAppNavigation } from '../../ui';
 import { ordersFor, type Draft } from './drafts';
 import { strings } from './strings';
 import { useOutbox } from './use-outbox';
@@ -10,7 +10,6 @@ export function DraftActions({ draft, onDiscard }: { draft: Draft; onDiscard?():
   const common = useCommonStrings();
   const navigation = useAppNavigation();
   const { unsent, keep, drop } = useOutbox();
-  const [isDiscarding, setDiscarding] = useState(false);
   const itsOrders = ordersFor(draft.id, unsent);
 
   function edit(): void {
@@ -28,18 +27,19 @@ export function DraftActions({ draft, onDiscard }: { draft: Draft; onDiscard?():
   return (
     <Row wrap gap="l">
       <Button look="plain" label={t.edit} onPress={edit} />
-      <Button look="plain" label={common.discard} onPress={() => setDiscarding(true)} />
+      <SheetButton look="plain" label={common.discard}>
+        {(close) => (
+          <ConfirmDialog
+            title={t.discardTitle}
+            message={t.discardMessage(itsOrders.length)}
+            confirmLabel={common.discard}
+            onConfirm={discard}
+            onClose={close}
+          />
+        )}
+      </SheetButton>
       {draft.failure && (
         <Button look="plain" label={common.tryAgain} onPress={() => keep({ ...draft, failure: undefined })} />
-      )}
-      {isDiscarding && (
-        <ConfirmDialog
-          title={t.discardTitle}
-          message={t.discardMessage(itsOrders.length)}
-          confirmLabel={common.discard}
-          onConfirm={discard}
-          onClose={() => setDiscarding(false)}
-        />
       )}
     </Row>
   );

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { useStrings, useWords } from '../../i18n';
+import { useStrings } from '../../i18n';
 import {
   Badge,
   Card,
@@ -14,6 +14,7 @@ import {
   Stack,
   SurgeryHeadingText,
   Text,
+  usePatientText,
   type Icon,
   type Tone,
 } from '../../ui';
@@ -34,12 +35,12 @@ export function DraftBadge({ draft }: { draft: Draft }): ReactNode {
 
 function OrderText({ draft }: { draft: OrderDraft }): ReactNode {
   const t = useStrings(strings);
-  const words = useWords();
+  const patientText = usePatientText();
   const { unsent } = useOutbox();
   const { qty, seen } = draft.input;
   return (
     <Stack gap="none">
-      <Text variant="caption">{seen ? `${seen.patientRef} · ${words.eye[seen.eye]}` : t.forShelf}</Text>
+      <Text variant="caption">{seen ? patientText(seen) : t.forShelf}</Text>
       <Text variant="heading">{`${qty} × ${describeProduct(draft.product)}`}</Text>
       {waitsForSurgery(draft, unsent) && <Text variant="caption">{t.waitsForSurgery}</Text>}
     </Stack>

@@ -6,7 +6,7 @@ import { useStrings } from '../../i18n';
 import { usePorts, type PasskeyMishap } from '../../ports';
 import { Button, FailureNotice, Notice, Sheet, TextField, useForm } from '../../ui';
 
-export function AddPasskeySheet({ onAdded, onClose }: { onAdded(): void; onClose(): void }): ReactNode {
+export function AddPasskeySheet({ onAdded, onClose }: { onAdded(name: string): void; onClose(): void }): ReactNode {
   const t = useStrings(passkeyWords);
   const { passkeys } = usePorts();
   const call = useCall();
@@ -18,7 +18,7 @@ export function AddPasskeySheet({ onAdded, onClose }: { onAdded(): void; onClose
     const credential = await passkeys.create(await call('startAddingPasskey', {}));
     if (typeof credential === 'string') return setMishap(credential);
     await call('addPasskey', { name, credential });
-    onAdded();
+    onAdded(name);
   });
   const create = form.submit(({ name }) => adding.run(name));
 

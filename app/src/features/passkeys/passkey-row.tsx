@@ -5,9 +5,27 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
-import { IconButton, ListRow } from '../../ui';
+import { ConfirmWrite, ListRow, SheetButton } from '../../ui';
 
-export function PasskeyRow({ passkey, onRemove }: { passkey: Passkey; onRemove(): void }): ReactNode {
+function RemovePasskey({ passkey: { id, name } }: { passkey: Passkey }): ReactNode {
+  const t = useStrings(passkeyWords);
+  return (
+    <SheetButton iconOnly icon={Trash} label={t.removeNamed(name)}>
+      {(close) => (
+        <ConfirmWrite
+          name="removePasskey"
+          input={{ id }}
+          title={t.removeTitle(name)}
+          message={t.removeMessage}
+          confirmLabel={t.remove}
+          onClose={close}
+        />
+      )}
+    </SheetButton>
+  );
+}
+
+export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
   const t = useStrings(passkeyWords);
   const { timeZone } = useClient();
   const dayOf = (instant: string): string => formatDay(dayIn(instant, timeZone));
@@ -17,7 +35,7 @@ export function PasskeyRow({ passkey, onRemove }: { passkey: Passkey; onRemove()
       icon={KeyRound}
       title={passkey.name}
       subtitle={`${t.addedOn(dayOf(passkey.createdAt))}\n${lastUse}`}
-      trailing={<IconButton icon={Trash} label={t.removeNamed(passkey.name)} onPress={onRemove} />}
+      trailing={<RemovePasskey passkey={passkey} />}
     />
   );
 }

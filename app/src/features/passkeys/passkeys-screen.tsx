@@ -1,4 +1,3 @@
-import type { Passkey } from '@iol/contract';
 import { passkeyWords } from '@iol/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,19 +8,18 @@ import { usePorts } from '../../ports';
 import { Button, EmptyState, ListCard, Loaded, Notice, Screen, Text } from '../../ui';
 import { AddPasskeySheet } from './add-passkey-sheet';
 import { PasskeyRow } from './passkey-row';
-import { RemovePasskeyDialog } from './remove-passkey-dialog';
-
-type Step = { kind: 'listing' | 'adding' | 'added' } | { kind: 'removing'; passkey: Passkey };
 
 export function PasskeysScreen(): ReactNode {
   const t = useStrings(passkeyWords);
   const canAdd = usePorts().passkeys.isSupported();
   const read = useRead('listPasskeys', {});
-  const [step, setStep] = useState<Step>({ kind: 'listing' });
+  const [isAdding, setAdding] = useState(false);
+  const [addedName, setAddedName] = useState<string>();
 
   // After a lost reply, even an addition that seemed to fail may be in the list.
-  function leaveAdding(kind: 'listing' | 'added'): void {
-    setStep({ kind });
+  function leaveAdding(name?: string): void {
+    setAdding(false);
+    setAddedName(name);
     read.refresh();
   }
 
@@ -29,9 +27,9 @@ export function PasskeysScreen(): ReactNode {
     <Screen
       title={t.title}
       read={read}
-      footer={canAdd && <Button icon={Plus} label={t.add} onPress={() => setStep({ kind: 'adding' })} />}
+      footer={canAdd && <Button icon={Plus} label={t.add} onPress={() => setAdding(true)} />}
     >
-      {step.kind === 'added' && <Notice tone="green" message={t.added} />}
+      {read.data?.items.some(({ name }) => name === addedName) && <Notice tone="green" message={t.added} />}
       {!canAdd && <Notice tone="neutral" message={t.unsupported} />}
       <Loaded read={read}>
         {({ items }) =>
@@ -41,11 +39,7 @@ export function PasskeysScreen(): ReactNode {
             <>
               <ListCard>
                 {items.map((passkey) => (
-                  <PasskeyRow
-                    key={passkey.id}
-                    passkey={passkey}
-                    onRemove={() => setStep({ kind: 'removing', passkey })}
-                  />
+                  <PasskeyRow key={passkey.id} passkey={passkey} />
                 ))}
               </ListCard>
               <Text variant="caption">{t.purpose}</Text>
@@ -53,12 +47,7 @@ export function PasskeysScreen(): ReactNode {
           )
         }
       </Loaded>
-      {step.kind === 'adding' && (
-        <AddPasskeySheet onAdded={() => leaveAdding('added')} onClose={() => leaveAdding('listing')} />
-      )}
-      {step.kind === 'removing' && (
-        <RemovePasskeyDialog passkey={step.passkey} onClose={() => setStep({ kind: 'listing' })} />
-      )}
+      {isAdding && <AddPasskeySheet onAdded={leaveAdding} onClose={() => leaveAdding()} />}
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
 import type { Address } from '@iol/contract';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
-import { Badge, Card, Fill, Row, Text, useColours } from '../../ui';
+import { Badge, Card, Chevron, Fill, Row, Text } from '../../ui';
 import { strings } from './strings';
 
 const kindIcons = { shipping: Truck, billing: ReceiptText };
@@ -12,7 +11,6 @@ const kindIcons = { shipping: Truck, billing: ReceiptText };
 export function AddressCard({ address, onEdit }: { address: Address; onEdit?(): void }): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const { muted } = useColours();
   const { kind, isDefault, line1, postalCode, city, country } = address;
 
   return (
@@ -22,7 +20,7 @@ export function AddressCard({ address, onEdit }: { address: Address; onEdit?(): 
           <Text variant="strong">{line1}</Text>
           <Text variant="caption">{`${postalCode} ${city} · ${words.country[country]}`}</Text>
         </Fill>
-        {onEdit && <ChevronRight size={20} color={muted} />}
+        {onEdit && <Chevron />}
       </Row>
       <Row gap="s" wrap>
         <Badge tone="brand" icon={kindIcons[kind]} label={words.addressKind[kind]} />

@@ -2,7 +2,7 @@ import type { Input } from '@iol/contract';
 import { addressKinds, countries } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
-import { Checkbox, Field, Segmented, TextField, type Form } from '../../ui';
+import { Checkbox, SegmentedField, TextField, type Form } from '../../ui';
 import { strings } from './strings';
 
 interface Props {
@@ -20,21 +20,17 @@ export function AddressInputs({ form, staysDefault }: Props): ReactNode {
 
   return (
     <>
-      <Field label={t.kind}>
-        <Segmented label={t.kind} options={kindOptions} {...form.field('kind')} />
-      </Field>
+      <SegmentedField label={t.kind} options={kindOptions} {...form.field('kind')} />
       <TextField label={t.line1} {...form.field('line1')} />
       <TextField label={t.postalCode} kind="postalCode" {...form.field('postalCode')} />
       <TextField label={t.city} {...form.field('city')} />
-      <Field label={t.country}>
-        <Segmented
-          label={t.country}
-          options={countryOptions}
-          value={form.values.country}
-          // Setting the postcode again checks it against the new country.
-          onChange={(country) => form.set({ country, postalCode: form.values.postalCode })}
-        />
-      </Field>
+      <SegmentedField
+        label={t.country}
+        options={countryOptions}
+        value={form.values.country}
+        // Setting the postcode again checks it against the new country.
+        onChange={(country) => form.set({ country, postalCode: form.values.postalCode })}
+      />
       <Checkbox
         {...form.field('isDefault')}
         label={t.isDefault}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Attempt } from '../../api';
 import { useCommonStrings } from '../../i18n';
-import { Button, FailureNotice, LeaveGuard, Screen, useAppNavigation, type Form } from '../../ui';
+import { AttemptButton, LeaveGuard, Screen, useAppNavigation, type Form } from '../../ui';
 
 interface Props<Valid> {
   title: string;
@@ -14,12 +14,7 @@ interface Props<Valid> {
 export function FormScreen<Valid>({ title, form, save, children }: Props<Valid>): ReactNode {
   const navigation = useAppNavigation();
   const submit = form.submit(async (values) => (await save.run(values)).ok && navigation.popTo('Profile'));
-  const footer = (
-    <>
-      <FailureNotice failure={save.failure} />
-      <Button label={useCommonStrings().save} busy={save.isPending} onPress={submit} />
-    </>
-  );
+  const footer = <AttemptButton label={useCommonStrings().save} attempt={save} onPress={submit} />;
   return (
     <Screen title={title} footer={footer}>
       {children}

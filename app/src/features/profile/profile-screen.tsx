@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useIsAllowed, useRead } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Button, Loaded, Notice, Screen, Text, useAppNavigation } from '../../ui';
+import { Button, Loaded, Notice, Screen, Subheading, Text, useAppNavigation } from '../../ui';
 import { AddressCard } from './address-card';
 import { RecordCard } from './record-card';
 import { strings } from './strings';
@@ -21,9 +21,7 @@ export function ProfileScreen(): ReactNode {
       footer={mayEdit && <Button icon={Plus} label={t.addAddress} onPress={() => navigation.navigate('NewAddress')} />}
     >
       <RecordCard />
-      <Text variant="strong" role="heading">
-        {t.addresses}
-      </Text>
+      <Subheading>{t.addresses}</Subheading>
       <Loaded read={addresses}>
         {({ items }) => (
           <>

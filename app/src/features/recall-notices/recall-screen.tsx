@@ -14,7 +14,6 @@ import { useState, type ReactNode } from 'react';
 import { useClient, useIsAllowed, useRead } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
 import {
-  Button,
   Card,
   ConfirmWrite,
   Detail,
@@ -22,6 +21,7 @@ import {
   Notice,
   Screen,
   Segmented,
+  SheetButton,
   Text,
   type ScreenProps,
 } from '../../ui';
@@ -38,22 +38,20 @@ function Standing({ notice: { liftedAt, tally } }: { notice: RecallNotice }): Re
 
 function ReturnThese({ notice: { id, tally } }: { notice: RecallNotice }): ReactNode {
   const t = useStrings(strings);
-  const [isAsking, setAsking] = useState(false);
   const label = t.returnThese(useStrings(unitWords).units(countRecalled(tally, 'onShelf')));
   return (
-    <>
-      <Button icon={Undo2} label={label} onPress={() => setAsking(true)} />
-      {isAsking && (
+    <SheetButton icon={Undo2} label={label}>
+      {(close) => (
         <ConfirmWrite
           name="returnRecalledUnits"
           input={{ id }}
           title={label}
           message={tally.reserved ? `${t.consequence} ${t.heldConsequence}` : t.consequence}
           confirmLabel={t.confirm}
-          onClose={() => setAsking(false)}
+          onClose={close}
         />
       )}
-    </>
+    </SheetButton>
   );
 }
 

@@ -16,7 +16,7 @@ interface Props {
 export function FinishSheet({ shipment: { id, inTransit }, draft, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
-  const write = useWrite('receiveShipment');
+  const write = useWrite('receiveShipment', draft.collector.edition);
   const { received, damaged, unexpected, rest: unscanned } = draft.receipt;
   const counts = [
     { label: t.good, count: received.length },
@@ -27,7 +27,9 @@ export function FinishSheet({ shipment: { id, inTransit }, draft, onClose }: Pro
 
   async function finish(rest: Input<'receiveShipment'>['rest']): Promise<void> {
     const boxes = draft.boxes.map(({ gtin, serial, lot, qty, damaged }) => ({ gtin, serial, lot, qty, damaged }));
-    if ((await write.run({ id, inTransit, boxes, rest })).ok) navigation.popTo('Shipment', { id });
+    if (!(await write.run({ id, inTransit, boxes, rest })).ok) return;
+    draft.collector.forget();
+    navigation.popTo('Shipment', { id });
   }
 
   const isShort = unscanned.length > 0;

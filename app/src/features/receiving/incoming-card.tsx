@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useStrings } from '../../i18n';
 import { Card, ListRow, useAppNavigation } from '../../ui';
+import { useForgetArrived } from './shipment-piles';
 import { strings } from './strings';
 
 /** The way to receiving, while something is on its way. */
@@ -11,7 +12,9 @@ export function IncomingCard(): ReactNode {
   const t = useStrings(strings);
   const { units } = useStrings(shippingWords);
   const navigation = useAppNavigation();
-  const { items = [], next } = usePages('listIncomingShipments', {}).data ?? {};
+  const shipments = usePages('listIncomingShipments', {});
+  useForgetArrived(shipments);
+  const { items = [], next } = shipments.data ?? {};
   const [first, second] = items;
   if (!first) return null;
 

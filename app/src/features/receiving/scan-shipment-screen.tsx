@@ -7,15 +7,13 @@ import { useStrings } from '../../i18n';
 import {
   Badge,
   Button,
-  Card,
   CollectingScanner,
-  Fill,
   LeaveGuard,
   ListCard,
-  Loaded,
-  Row,
+  LoadedScreen,
+  ScanProgress,
   Screen,
-  Text,
+  Subheading,
   type ScreenProps,
 } from '../../ui';
 import { FinishSheet } from './finish-sheet';
@@ -41,9 +39,7 @@ function Section<Item>({
   if (items.length === 0) return null;
   return (
     <>
-      <Text variant="label" role="heading">
-        {title}
-      </Text>
+      <Subheading>{title}</Subheading>
       {children(items.slice(0, limit))}
       {items.length > limit && (
         <Button
@@ -59,21 +55,14 @@ function Section<Item>({
 function ScanShipment({ shipment }: { shipment: ShipmentDetail }): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
-  const draft = useReceipt(shipment.lines);
+  const draft = useReceipt(shipment);
   const [isFinishing, setFinishing] = useState(false);
   const { collector, boxes, receipt, unscanned } = draft;
 
   const progress = (
-    <Card>
-      <Row wrap>
-        <Fill minWidth={160}>
-          <Text variant="power" aria-live="polite">
-            {t.progress(shipment.inTransit - receipt.rest.length, shipment.inTransit)}
-          </Text>
-        </Fill>
-        {unscanned.length === 0 && <Badge tone="green" icon={Check} label={t.complete} />}
-      </Row>
-    </Card>
+    <ScanProgress count={shipment.inTransit - receipt.rest.length} of={shipment.inTransit}>
+      {unscanned.length === 0 && <Badge tone="green" icon={Check} label={t.complete} />}
+    </ScanProgress>
   );
   const footer = <Button label={t.finish} disabled={!collector.isSettled} onPress={() => setFinishing(true)} />;
   return (
@@ -92,18 +81,15 @@ function ScanShipment({ shipment }: { shipment: ShipmentDetail }): ReactNode {
         )}
       </Section>
       {isFinishing && <FinishSheet shipment={shipment} draft={draft} onClose={() => setFinishing(false)} />}
-      <LeaveGuard when={shipment.inTransit > 0 && (boxes.length > 0 || !collector.isSettled)} />
+      <LeaveGuard when={shipment.inTransit > 0 && !collector.isEmpty} onDiscard={collector.forget} />
     </Screen>
   );
 }
 
 export function ScanShipmentScreen({ id }: ScreenProps<'ScanShipment'>): ReactNode {
-  const t = useStrings(strings);
-  const read = useRead('getIncomingShipment', { id });
-  if (read.data) return <ScanShipment shipment={read.data} />;
   return (
-    <Screen title={t.title}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={useStrings(strings).title} read={useRead('getIncomingShipment', { id })}>
+      {(shipment) => <ScanShipment shipment={shipment} />}
+    </LoadedScreen>
   );
 }

@@ -2,22 +2,23 @@ import type { Shipment } from '@iol/contract';
 import { shippingWords, statusOfShipment } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
-import { useState, type ReactNode } from 'react';
-import { useRead, useWrite } from '../../api';
+import type { ReactNode } from 'react';
+import { useRead } from '../../api';
 import { useStrings } from '../../i18n';
 import {
   Button,
-  FailureNotice,
+  ConfirmWrite,
   Loaded,
   LongList,
   Notice,
+  ResumePile,
   Screen,
-  Sheet,
-  Text,
+  SheetButton,
   useAppNavigation,
   type ScreenProps,
 } from '../../ui';
 import { LineRow } from './line-row';
+import { pileOfShipment } from './shipment-piles';
 import { strings } from './strings';
 
 function Standing({ shipment }: { shipment: Shipment }): ReactNode {
@@ -36,20 +37,22 @@ function ReceiveFooter({ shipment: { id, inTransit } }: { shipment: Shipment }):
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
   const navigation = useAppNavigation();
-  const write = useWrite('receiveShipment');
-  const [isAsking, setAsking] = useState(false);
-  const receiveWhole = async (): Promise<void> => setAsking(!(await write.run({ id, inTransit, rest: 'received' })).ok);
   return (
     <>
-      <Button look="plain" label={t.whole} onPress={() => setAsking(true)} />
+      <SheetButton look="plain" label={t.whole}>
+        {(close) => (
+          <ConfirmWrite
+            isHarmless
+            name="receiveShipment"
+            input={{ id, inTransit, rest: 'received' }}
+            title={t.whole}
+            message={t.wholeConsequence(words.units(inTransit))}
+            confirmLabel={t.confirm}
+            onClose={close}
+          />
+        )}
+      </SheetButton>
       <Button icon={ScanLine} label={t.byScanning} onPress={() => navigation.navigate('ScanShipment', { id })} />
-      {isAsking && (
-        <Sheet title={t.whole} onClose={() => setAsking(false)}>
-          <Text>{t.wholeConsequence(words.units(inTransit))}</Text>
-          <FailureNotice failure={write.failure} />
-          <Button label={t.confirm} busy={write.isPending} onPress={receiveWhole} />
-        </Sheet>
-      )}
     </>
   );
 }
@@ -57,6 +60,7 @@ function ReceiveFooter({ shipment: { id, inTransit } }: { shipment: Shipment }):
 export function ShipmentScreen({ id }: ScreenProps<'Shipment'>): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
+  const navigation = useAppNavigation();
   const read = useRead('getIncomingShipment', { id });
   return (
     <Screen
@@ -69,6 +73,13 @@ export function ShipmentScreen({ id }: ScreenProps<'Shipment'>): ReactNode {
         {(shipment) => (
           <>
             <Standing shipment={shipment} />
+            {shipment.inTransit > 0 && (
+              <ResumePile
+                id={pileOfShipment(id)}
+                title={t.resume}
+                onPress={() => navigation.navigate('ScanShipment', { id })}
+              />
+            )}
             <LongList joined items={shipment.lines} rowHeight={72} read={read}>
               {(line) => <LineRow line={line} />}
             </LongList>

@@ -1,7 +1,7 @@
-import { MAX_RECEIVED_BOXES, type ShipmentLine } from '@iol/contract';
+import { MAX_RECEIVED_BOXES, type ShipmentDetail, type ShipmentLine } from '@iol/contract';
 import { keyOfBox, matchReceipt, type ArrivedBox, type BoxIdentity, type Product, type Receipt } from '@iol/domain';
-import { useState } from 'react';
 import { useCollector, type Collector } from '../../ui';
+import { pileOfShipment } from './shipment-piles';
 import { useStrangers } from './use-strangers';
 
 export interface ScannedBox extends ArrivedBox {
@@ -21,26 +21,28 @@ export interface ReceiptDraft {
   unscanned: ShipmentLine[];
 }
 
+type DamagedByBox = Record<string, number>;
+
 function tally(keys: string[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
   return counts;
 }
 
-export function useReceipt(lines: ShipmentLine[]): ReceiptDraft {
+export function useReceipt({ id: shipmentId, lines }: ShipmentDetail): ReceiptDraft {
   const units = lines.flatMap((line) =>
     Array<ShipmentLine & BoxIdentity>(line.qty).fill({ ...line, gtin: line.product.gtin }),
   );
   const awaited = tally(units.filter(({ outcome }) => outcome === 'in_transit').map(keyOfBox));
-  const [damaged, setDamaged] = useState<Record<string, number>>({});
-  const { collector, strangers } = useStrangers(
-    useCollector({
-      receiving: true,
-      maxLines: MAX_RECEIVED_BOXES,
-      judge: (unit) => (awaited.has(keyOfBox(unit)) ? 'green' : 'amber'),
-    }),
-    lines,
-  );
+  const collected = useCollector<DamagedByBox>({
+    id: pileOfShipment(shipmentId),
+    details: {},
+    receiving: true,
+    maxLines: MAX_RECEIVED_BOXES,
+    judge: (unit) => (awaited.has(keyOfBox(unit)) ? 'green' : 'amber'),
+  });
+  const { details: damaged, setDetails: setDamaged } = collected;
+  const { collector, strangers } = useStrangers(collected, lines);
 
   const known = collector.lines.map(({ unit, qty }) => ({
     ...unit,

@@ -1,6 +1,5 @@
 import type { ShipmentLine } from '@iol/contract';
 import { keyOfBox, readLabel, type BoxIdentity } from '@iol/domain';
-import { useState } from 'react';
 import { useToday } from '../../api';
 import type { Collector } from '../../ui';
 
@@ -15,8 +14,6 @@ interface Strangers {
 /** Boxes that are not this client's but bear a device's label. Any other code could be a patient's, and stays refused. */
 export function useStrangers(collector: Collector, expected: ShipmentLine[]): Strangers {
   const today = useToday();
-  const [dismissed, setDismissed] = useState<RefusedScan[]>([]);
-  const [removed, setRemoved] = useState<RefusedScan[]>([]);
 
   function boxOf({ key: code, unit }: RefusedScan): BoxIdentity | null {
     const { gtin, serial = null, lot = null } = (unit ? undefined : readLabel(code, today).readings[0]) ?? {};
@@ -24,18 +21,13 @@ export function useStrangers(collector: Collector, expected: ShipmentLine[]): St
     return gtin && !isPartialCode ? { gtin, serial, lot } : null;
   }
 
-  const scans = [...collector.refused, ...dismissed].flatMap((scan) => {
-    const box = !removed.includes(scan) && boxOf(scan);
+  const scans = collector.refused.flatMap((scan) => {
+    const box = boxOf(scan);
     return box ? { scan, box, key: keyOfBox(box) } : [];
   });
   const strangers = [...new Map(scans.map(({ key, box }) => [key, box]))].map(([key, box]) => ({
     ...box,
-    remove: () => setRemoved([...removed, ...scans.filter((each) => each.key === key).map(({ scan }) => scan)]),
+    remove: () => collector.dismiss(scans.filter((each) => each.key === key).map(({ scan }) => scan)),
   }));
-
-  const dismiss: Collector['dismiss'] = (list) => {
-    setDismissed(scans.map(({ scan }) => scan));
-    collector.dismiss(list);
-  };
-  return { strangers, collector: { ...collector, refused: collector.refused.filter((scan) => !boxOf(scan)), dismiss } };
+  return { strangers, collector: { ...collector, refused: collector.refused.filter((scan) => !boxOf(scan)) } };
 }

@@ -2,8 +2,8 @@ import type { RegisterEntry } from '@iol/contract';
 import { describeProduct, formatInstant, nameUnit, type RegisterState } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
-import { useLanguage, useStrings, useWords } from '../../i18n';
-import { Badge, Card, Fill, Row, Text, useAppNavigation, type Tone } from '../../ui';
+import { useLanguage, useStrings } from '../../i18n';
+import { Badge, Card, SplitRow, Text, useAppNavigation, usePatientText, type Tone } from '../../ui';
 import { strings } from './strings';
 
 const tones: Record<Exclude<RegisterState, 'implanted'>, Tone> = {
@@ -23,12 +23,9 @@ export function EntryRow({
   const identity = lens.serial || lens.lot ? nameUnit(lens, language) : lensCode;
   return (
     <Card gap="hair" onPress={() => navigation.navigate('RegisterEntry', { id })}>
-      <Row wrap gap="s">
-        <Fill minWidth={150}>
-          <Text variant="strong">{`${surgery.patientRef} · ${useWords().eye[surgery.eye]}`}</Text>
-        </Fill>
-        {state !== 'implanted' && <Badge tone={tones[state]} label={t.state[state]} />}
-      </Row>
+      <SplitRow end={state !== 'implanted' && <Badge tone={tones[state]} label={t.state[state]} />}>
+        <Text variant="strong">{usePatientText()(surgery)}</Text>
+      </SplitRow>
       <Text>{lens.product ? describeProduct(lens.product) : t.unknownLens}</Text>
       <Text variant="caption">
         {[formatInstant(implantedAt, useClient().timeZone), identity].filter(Boolean).join(' · ')}

@@ -1,10 +1,9 @@
 import type { SurgeryHeading } from '@iol/contract';
 import { registerWords } from '@iol/domain';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings, useWords } from '../../i18n';
-import { Card, Detail, Fill, SurgeryHeadingText, TARGET, Touchable, useAppNavigation, useColours } from '../../ui';
+import { Card, Chevron, Detail, Fill, SurgeryHeadingText, TARGET, Touchable, useAppNavigation } from '../../ui';
 
 interface Props {
   surgery: SurgeryHeading;
@@ -22,7 +21,7 @@ export function SurgeryCard({ surgery, surgeonName, scannedByName, children }: P
         <Fill>
           <SurgeryHeadingText surgery={surgery} />
         </Fill>
-        <ChevronRight size={20} color={useColours().muted} />
+        <Chevron />
       </Touchable>
       <Detail label={useWords().role.surgeon} value={surgeonName} />
       <Detail label={useStrings(registerWords).scannedBy} value={scannedByName} />

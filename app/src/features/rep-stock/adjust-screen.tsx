@@ -1,24 +1,23 @@
 import { repStockRoutes, stockLine, type StockEntry } from '@iol/contract';
 import { possibleFindings } from '@iol/domain';
 import type { ReactNode } from 'react';
-import { useClient, useWrite } from '../../api';
+import { useClient, useRead, useWrite } from '../../api';
 import { useStrings } from '../../i18n';
 import {
-  Button,
-  FailureNotice,
-  Field,
+  AttemptButton,
   LeaveGuard,
+  LoadedScreen,
   Notice,
   Screen,
-  Segmented,
+  SegmentedField,
   TextField,
   useAppNavigation,
   useForm,
   type ScreenProps,
 } from '../../ui';
 import { UnitCard } from '../inventory';
+import { QuantityField } from './quantity-field';
 import { strings } from './strings';
-import { QuantityField, WithUnit } from './unit-form';
 
 const shape = repStockRoutes.adjustStock.input.omit({ lines: true }).extend({ qty: stockLine.shape.qty });
 
@@ -36,23 +35,17 @@ function AdjustForm({ unit }: { unit: StockEntry }): ReactNode {
     if (result.ok) navigation.popTo('RepUnit', { clientId, id: unit.id });
   });
 
-  const footer = (
-    <>
-      <FailureNotice failure={adjust.failure} />
-      <Button label={t.saveAdjustment} busy={adjust.isPending} onPress={save} />
-    </>
-  );
+  const footer = <AttemptButton label={t.saveAdjustment} attempt={adjust} onPress={save} />;
   return (
     <Screen overline={clientName} title={t.adjust} footer={footer}>
       <UnitCard unit={unit} />
       {unit.status === 'reserved' && <Notice tone="amber" message={t.losesHold} />}
-      <Field label={t.finding} hint={finding && t.outcome[finding]} error={form.field('finding').error}>
-        <Segmented
-          label={t.finding}
-          options={findings.map((value) => ({ value, label: t.findings[value] }))}
-          {...form.field('finding')}
-        />
-      </Field>
+      <SegmentedField
+        label={t.finding}
+        hint={finding && t.outcome[finding]}
+        options={findings.map((value) => ({ value, label: t.findings[value] }))}
+        {...form.field('finding')}
+      />
       <QuantityField unit={unit} {...form.field('qty')} />
       <TextField label={t.comment} hint={t.commentHint} kind="paragraph" {...form.field('comment')} />
       <LeaveGuard when={form.isDirty} />
@@ -62,8 +55,8 @@ function AdjustForm({ unit }: { unit: StockEntry }): ReactNode {
 
 export function AdjustScreen({ id }: ScreenProps<'AdjustUnit'>): ReactNode {
   return (
-    <WithUnit id={id} title={useStrings(strings).adjust}>
+    <LoadedScreen read={useRead('getUnit', { id })} title={useStrings(strings).adjust}>
       {(unit) => <AdjustForm unit={unit} />}
-    </WithUnit>
+    </LoadedScreen>
   );
 }

@@ -4,7 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, IconButton, Screen, useAppNavigation, type ScreenProps } from '../../ui';
+import { Button, IconButton, ResumePile, Screen, useAppNavigation, type ScreenProps } from '../../ui';
 import { StockFinder, StockViews, useStockViews } from '../inventory';
 import { strings } from './strings';
 
@@ -13,6 +13,7 @@ export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): Rea
   const { counts } = useStrings(countWords);
   const navigation = useAppNavigation();
   const views = useStockViews();
+  const transfer = (): void => navigation.navigate('ScanTransfer', { clientId });
   const openUnit = (id: string): void => navigation.navigate('RepUnit', { clientId, id });
 
   return (
@@ -21,13 +22,7 @@ export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): Rea
       overline={t.title}
       title={useClient().clientName}
       read={views.reads[views.view]}
-      actions={
-        <IconButton
-          icon={ArrowLeftRight}
-          label={t.scanTransfer}
-          onPress={() => navigation.navigate('ScanTransfer', { clientId })}
-        />
-      }
+      actions={<IconButton icon={ArrowLeftRight} label={t.scanTransfer} onPress={transfer} />}
       footer={
         views.view === 'tree' && (
           <Button
@@ -39,6 +34,7 @@ export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): Rea
       }
     >
       <StockFinder onOpen={openUnit}>
+        <ResumePile id="transfer" title={t.resumeTransfer} onPress={transfer} />
         <StockViews {...views} onOpen={openUnit} />
       </StockFinder>
     </Screen>

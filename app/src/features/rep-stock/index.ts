@@ -1,7 +1,9 @@
 import { permissions } from '@iol/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { Feature } from '../../ui';
+import { loadNewReturnScreen } from '../returns';
 import { forAssignedClient, useAssignedSummary } from './assigned-clients';
+import { repReturnScreen } from './rep-return-screen';
 import { strings } from './strings';
 import { ChosenClientVisit } from './visit-card';
 
@@ -54,7 +56,7 @@ export const repStock: Feature = {
     RepReturn: {
       path: 'rep-stock/:clientId/units/:id/return',
       permission,
-      load: async () => forAssignedClient((await import('./rep-return-screen')).RepReturnScreen),
+      load: async () => forAssignedClient(repReturnScreen(await loadNewReturnScreen())),
     },
     ScanTransfer: {
       path: 'rep-stock/:clientId/transfer',

@@ -1,10 +1,12 @@
-import { lazy, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../ui';
-import { loadNewReturnScreen } from '../returns';
 
-const NewReturn = lazy(async () => ({ default: await loadNewReturnScreen() }));
+type Params = ScreenProps<'RepReturn'>;
 
-export function RepReturnScreen(unit: ScreenProps<'RepReturn'>): ReactNode {
-  const navigation = useAppNavigation();
-  return <NewReturn unitId={unit.id} onSent={() => navigation.popTo('RepUnit', unit)} />;
+/** The clinic's own return form, leading back to the unit that the rep came from. */
+export function repReturnScreen(NewReturn: ComponentType<{ unitId: string; onSent(): void }>): ComponentType<Params> {
+  return function RepReturnScreen(unit: Params): ReactNode {
+    const navigation = useAppNavigation();
+    return <NewReturn unitId={unit.id} onSent={() => navigation.popTo('RepUnit', unit)} />;
+  };
 }

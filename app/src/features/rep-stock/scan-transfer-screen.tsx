@@ -1,6 +1,6 @@
 import { MAX_STOCK_LINES, type FailureCode } from '@iol/contract';
 import { countUnits, judgeForTransfer, unitWords, type Unit } from '@iol/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useClient, useToday } from '../../api';
 import { useStrings } from '../../i18n';
 import { Button, CollectingScanner, FailureNotice, Notice, Screen, useCollector } from '../../ui';
@@ -9,13 +9,20 @@ import { TransferLineCard } from './transfer-line-card';
 import { DestinationField, TransferEnding } from './transfer-parts';
 import { useTransfer } from './use-transfer';
 
+/** For a scanned lot, its twin in the warehouse that the rep takes it from. */
+type Sources = Record<string, Unit>;
+
 export function ScanTransferScreen(): ReactNode {
   const t = { ...useStrings(unitWords), ...useStrings(strings) };
   const today = useToday();
-  const transfer = useTransfer();
-  const collector = useCollector({ judge: (unit) => judgeForTransfer(unit, today), maxLines: MAX_STOCK_LINES });
-  // For a scanned lot, its twin in the warehouse that the rep takes it from.
-  const [sources, setSources] = useState<Record<string, Unit>>({});
+  const collector = useCollector<Sources>({
+    id: 'transfer',
+    details: {},
+    judge: (unit) => judgeForTransfer(unit, today),
+    maxLines: MAX_STOCK_LINES,
+  });
+  const { details: sources, setDetails: setSources } = collector;
+  const transfer = useTransfer(collector);
   const { failure } = transfer;
 
   const problemOf = (unit: Unit): FailureCode | null =>
@@ -55,7 +62,7 @@ export function ScanTransferScreen(): ReactNode {
           onRemove={() => collector.remove(unit)}
         />
       ))}
-      <TransferEnding transfer={transfer} hasScans={lines.length > 0 || !collector.isSettled} />
+      <TransferEnding transfer={transfer} scanned={collector} />
     </Screen>
   );
 }

@@ -1,21 +1,9 @@
 import type { FailureCode } from '@iol/contract';
 import { describeProduct, type Unit } from '@iol/domain';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useStrings } from '../../i18n';
-import {
-  Card,
-  FailureNotice,
-  Fill,
-  IconButton,
-  Row,
-  SelectField,
-  Stepper,
-  Text,
-  useLabelText,
-  type Binding,
-} from '../../ui';
+import { FailureNotice, ScannedCard, SelectField, Stepper, useLabelText, type Binding } from '../../ui';
 import { strings } from './strings';
 
 interface Props {
@@ -51,19 +39,14 @@ function LotFields({ unit, qty, onTakeFrom }: Omit<Props, 'problem' | 'onRemove'
 }
 
 export function TransferLineCard({ unit, problem, onRemove, ...lot }: Props): ReactNode {
-  const t = useStrings(strings);
-  const label = useLabelText()(unit);
   return (
-    <Card gap="s">
-      <Row gap="xs">
-        <Fill>
-          <Text variant="strong">{describeProduct(unit.product)}</Text>
-          <Text variant="caption">{`${label}\n${unit.warehouseName}`}</Text>
-        </Fill>
-        <IconButton icon={Trash2} label={t.remove(label)} onPress={onRemove} />
-      </Row>
+    <ScannedCard
+      title={describeProduct(unit.product)}
+      label={`${useLabelText()(unit)}\n${unit.warehouseName}`}
+      onRemove={onRemove}
+    >
       {problem && <FailureNotice failure={{ code: problem }} />}
       {unit.serial === null && <LotFields unit={unit} {...lot} />}
-    </Card>
+    </ScannedCard>
   );
 }

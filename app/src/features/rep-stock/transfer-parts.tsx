@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, LeaveGuard, Loaded, Notice, SelectField, Sheet, TextField, useAppNavigation } from '../../ui';
+import {
+  Button,
+  LeaveGuard,
+  Loaded,
+  Notice,
+  SelectField,
+  Sheet,
+  TextField,
+  useAppNavigation,
+  type Collector,
+} from '../../ui';
 import { strings } from './strings';
 import { placeOf, type Transfer } from './use-transfer';
 
@@ -27,7 +37,7 @@ export function DestinationField({ transfer, except }: { transfer: Transfer; exc
 }
 
 /** The comment and the ways out. A transfer leads back to the tree, because its units may no longer be this client's. */
-export function TransferEnding({ transfer, hasScans }: { transfer: Transfer; hasScans?: boolean }): ReactNode {
+export function TransferEnding({ transfer, scanned }: { transfer: Transfer; scanned?: Collector }): ReactNode {
   const t = { ...useCommonStrings(), ...useStrings(strings) };
   const navigation = useAppNavigation();
   const { clientId } = useClient();
@@ -36,7 +46,7 @@ export function TransferEnding({ transfer, hasScans }: { transfer: Transfer; has
   return (
     <>
       <TextField label={t.optionalComment} hint={t.commentHint} kind="paragraph" {...form.field('comment')} />
-      <LeaveGuard when={(hasScans || form.isDirty) && !outcome} />
+      <LeaveGuard when={((scanned && !scanned.isEmpty) || form.isDirty) && !outcome} onDiscard={scanned?.forget} />
       {outcome ? (
         <Sheet title={t.done} onClose={leave} footer={<Button label={t.continue} onPress={leave} />}>
           <Notice tone="green" message={outcome} />

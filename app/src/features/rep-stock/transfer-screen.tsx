@@ -1,12 +1,12 @@
 import type { StockEntry } from '@iol/contract';
 import { useState, type ReactNode } from 'react';
-import { useClient } from '../../api';
+import { useClient, useRead } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, FailureNotice, Screen, type ScreenProps } from '../../ui';
+import { Button, FailureNotice, LoadedScreen, Screen, type ScreenProps } from '../../ui';
 import { UnitCard } from '../inventory';
+import { QuantityField } from './quantity-field';
 import { strings } from './strings';
 import { DestinationField, TransferEnding } from './transfer-parts';
-import { QuantityField, WithUnit } from './unit-form';
 import { useTransfer } from './use-transfer';
 
 function TransferForm({ unit }: { unit: StockEntry }): ReactNode {
@@ -39,8 +39,8 @@ function TransferForm({ unit }: { unit: StockEntry }): ReactNode {
 
 export function TransferScreen({ id }: ScreenProps<'TransferUnit'>): ReactNode {
   return (
-    <WithUnit id={id} title={useStrings(strings).transfer}>
+    <LoadedScreen read={useRead('getUnit', { id })} title={useStrings(strings).transfer}>
       {(unit) => <TransferForm unit={unit} />}
-    </WithUnit>
+    </LoadedScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type * as z from 'zod';
 import { useClient, useRead, useToday, useWrite, type Read } from '../../api';
 import { useStrings } from '../../i18n';
-import { useForm, type Form } from '../../ui';
+import { useForm, type Collector, type Form } from '../../ui';
 import { strings } from './strings';
 
 const shape = repStockRoutes.transferStock.input.omit({ lines: true });
@@ -23,12 +23,12 @@ export interface Transfer {
   outcome: string | undefined;
 }
 
-export function useTransfer(): Transfer {
+export function useTransfer(scanned?: Collector): Transfer {
   const t = useStrings(strings);
   const today = useToday();
   const { clientId } = useClient();
   const warehouses = useRead('listRepWarehouses', {});
-  const { run, isPending, failure } = useWrite('transferStock');
+  const { run, isPending, failure } = useWrite('transferStock', scanned?.edition);
   const form = useForm(shape, { toWarehouseId: '', comment: '' });
   const [outcome, setOutcome] = useState<string>();
 
@@ -47,7 +47,9 @@ export function useTransfer(): Transfer {
     send: (lines) =>
       form.submit(async (details) => {
         const result = await run({ ...details, lines });
-        if (result.ok && destination) setOutcome(t.transferred(result.value.count, placeOf(destination)));
+        if (!result.ok) return;
+        scanned?.forget();
+        if (destination) setOutcome(t.transferred(result.value.count, placeOf(destination)));
       })(),
   };
 }

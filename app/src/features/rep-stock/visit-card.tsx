@@ -1,10 +1,9 @@
 import type { Visit } from '@iol/contract';
 import { isCountDue } from '@iol/domain';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useClient, useRead } from '../../api';
 import { useStrings } from '../../i18n';
-import { Badge, Card, Fill, Row, Text, useAppNavigation, useColours } from '../../ui';
+import { Badge, Card, Chevron, Fill, Row, Text, useAppNavigation } from '../../ui';
 import { useMarkBadges } from '../inventory';
 import { strings } from './strings';
 
@@ -18,7 +17,6 @@ interface Props {
 
 export function VisitCard({ title, visit, remark, onPress }: Props): ReactNode {
   const t = useStrings(strings);
-  const { muted } = useColours();
   const short = visit?.short ? [{ label: t.short(visit.short), tone: 'amber' as const }] : [];
   const reasons = [...useMarkBadges(visit ?? {}), ...short];
   return (
@@ -30,7 +28,7 @@ export function VisitCard({ title, visit, remark, onPress }: Props): ReactNode {
             {visit ? t.counted(visit.daysSinceCount) : (remark ?? ' ')}
           </Text>
         </Fill>
-        {onPress && <ChevronRight size={20} color={muted} />}
+        {onPress && <Chevron />}
       </Row>
       {reasons.length > 0 && (
         <Row wrap gap="xs">

@@ -1,16 +1,12 @@
 import { MAX_RETURN_QTY } from '@iol/contract';
 import { describeProduct, needsReasonText, returnReasonsFor, returnWords } from '@iol/domain';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import {
   Button,
-  Card,
-  Fill,
-  IconButton,
   Notice,
-  Row,
+  ScannedCard,
   SelectField,
   Stack,
   Stepper,
@@ -46,14 +42,7 @@ export function DraftLineCard({ line, collector }: Props): ReactNode {
   const { unit, problem, shareReason } = line;
   const label = useLabelText()(unit);
   return (
-    <Card gap="s">
-      <Row gap="xs">
-        <Fill>
-          <Text variant="strong">{describeProduct(unit.product)}</Text>
-          <Text variant="caption">{label}</Text>
-        </Fill>
-        <IconButton icon={Trash2} label={t.remove(label)} onPress={() => collector.remove(unit)} />
-      </Row>
+    <ScannedCard title={describeProduct(unit.product)} label={label} onRemove={() => collector.remove(unit)}>
       {problem ? <Notice tone="red" message={`${t.notReturnable}: ${problem.toLowerCase()}`} /> : null}
       {unit.heldFor ? <Notice tone="amber" message={t.held} /> : null}
       {unit.recalled && <Notice tone="neutral" message={words.reason.recalled} />}
@@ -67,6 +56,6 @@ export function DraftLineCard({ line, collector }: Props): ReactNode {
         <TextField label={t.reasonText} hint={t.reasonTextHint} {...line.reasonText} />
       )}
       {shareReason && <Button look="plain" label={t.sameForAll} onPress={shareReason} />}
-    </Card>
+    </ScannedCard>
   );
 }

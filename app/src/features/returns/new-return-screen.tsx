@@ -44,7 +44,7 @@ function ReturnForm({ first, onSent }: { first?: Unit } & Ending): ReactNode {
       {lines.map((line) => (
         <DraftLineCard key={line.unit.id} line={line} collector={collector} />
       ))}
-      <LeaveGuard when={hasLines || !collector.isSettled} />
+      <LeaveGuard when={!collector.isEmpty} onDiscard={collector.forget} />
     </Screen>
   );
 }

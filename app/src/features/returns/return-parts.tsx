@@ -3,7 +3,7 @@ import { describeProduct, formatInstant, returnWords, statusWhenKept, type Retur
 import type { ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
-import { Badge, Fill, Row, Stack, Text, useLabelText, type Tone } from '../../ui';
+import { Badge, SplitRow, Stack, Text, useLabelText, type Tone } from '../../ui';
 
 const tones: Record<ReturnStatus, Tone> = {
   pending: 'amber',
@@ -16,13 +16,10 @@ const tones: Record<ReturnStatus, Tone> = {
 /** The title beside the return's status, over when it was asked for. */
 export function ReturnHeading({ title, request }: { title: string; request: ReturnRequest }): ReactNode {
   return (
-    <Row wrap>
-      <Fill minWidth={140}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="caption">{formatInstant(request.createdAt, useClient().timeZone)}</Text>
-      </Fill>
-      <Badge tone={tones[request.status]} label={useStrings(returnWords).status[request.status]} />
-    </Row>
+    <SplitRow end={<Badge tone={tones[request.status]} label={useStrings(returnWords).status[request.status]} />}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="caption">{formatInstant(request.createdAt, useClient().timeZone)}</Text>
+    </SplitRow>
   );
 }
 
@@ -31,14 +28,15 @@ export function ReturnLineText({ line }: { line: ReturnLine }): ReactNode {
   const product = describeProduct(line.product);
   return (
     <Stack gap="hair">
-      <Row wrap gap="s">
-        <Fill minWidth={140}>
-          <Text variant="label">{line.serial ? product : `${line.qty} × ${product}`}</Text>
-        </Fill>
-        <Text variant="label" colour={tones[line.outcome]}>
-          {words.status[line.outcome]}
-        </Text>
-      </Row>
+      <SplitRow
+        end={
+          <Text variant="label" colour={tones[line.outcome]}>
+            {words.status[line.outcome]}
+          </Text>
+        }
+      >
+        <Text variant="label">{line.serial ? product : `${line.qty} × ${product}`}</Text>
+      </SplitRow>
       <Text variant="caption">{useLabelText()(line)}</Text>
       <Text variant="caption">{[words.reason[line.reason], line.reasonText].filter(Boolean).join(': ')}</Text>
       {line.outcome === 'rejected' && <Text variant="caption">{words.kept[statusWhenKept(line.reason)]}</Text>}

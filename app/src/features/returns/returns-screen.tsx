@@ -5,7 +5,18 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Button, Card, Divider, EmptyState, Loaded, LongList, Screen, Text, useAppNavigation } from '../../ui';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Loaded,
+  LongList,
+  ResumePile,
+  Screen,
+  Text,
+  useAppNavigation,
+} from '../../ui';
 import { ReturnHeading, ReturnLineText } from './return-parts';
 import { strings } from './strings';
 
@@ -35,9 +46,11 @@ export function ReturnsScreen(): ReactNode {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
   const returns = usePages('listReturns', {});
-  const footer = <Button icon={ScanLine} label={t.newReturn} onPress={() => navigation.navigate('NewReturn')} />;
+  const scan = (): void => navigation.navigate('NewReturn');
+  const footer = <Button icon={ScanLine} label={t.newReturn} onPress={scan} />;
   return (
     <Screen fixed title={useWords().module.returns} read={returns} footer={footer}>
+      <ResumePile id="return" title={t.resume} onPress={scan} />
       <Loaded read={returns}>
         {({ items }) =>
           items.length === 0 ? (

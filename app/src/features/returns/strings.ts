@@ -1,4 +1,4 @@
-import { counted, translations } from '@iol/domain';
+import { counted, translations, unitWords } from '@iol/domain';
 
 export const strings = translations({
   es: {
@@ -8,6 +8,7 @@ export const strings = translations({
     emptyHint: 'Escanee las lentes que no vaya a implantar para devolverlas al proveedor.',
     moreLines: (count: number) => `y ${count} más`,
     newReturn: 'Nueva devolución',
+    resume: 'Continuar la devolución',
     notReturnable: 'No se puede devolver',
     held: 'Está asignada a una cirugía, que se quedará sin ella.',
     qty: 'Unidades',
@@ -16,8 +17,7 @@ export const strings = translations({
     reasonText: 'Explicación',
     reasonTextHint: 'Solo la lee el personal del centro. No escriba nombres de pacientes.',
     sameForAll: 'Mismo motivo para todas',
-    remove: (label: string) => `Quitar ${label}`,
-    units: (count: number) => counted(count, 'unidad', 'unidades'),
+    units: unitWords.es.units,
     incomplete: (count: number) => `Falta el motivo en ${counted(count, 'línea', 'líneas')}`,
     submit: 'Enviar devolución',
     aReturn: 'Devolución',
@@ -37,6 +37,7 @@ export const strings = translations({
     emptyHint: 'Leia o código das lentes que não vai implantar para as devolver ao fornecedor.',
     moreLines: (count) => `e mais ${count}`,
     newReturn: 'Nova devolução',
+    resume: 'Continuar a devolução',
     notReturnable: 'Não pode ser devolvida',
     held: 'Está atribuída a uma cirurgia, que ficará sem ela.',
     qty: 'Unidades',
@@ -45,8 +46,7 @@ export const strings = translations({
     reasonText: 'Explicação',
     reasonTextHint: 'Só é lida pelo pessoal da instituição. Não escreva nomes de doentes.',
     sameForAll: 'O mesmo motivo para todas',
-    remove: (label) => `Remover ${label}`,
-    units: (count) => counted(count, 'unidade', 'unidades'),
+    units: unitWords.pt.units,
     incomplete: (count) => `Falta o motivo em ${counted(count, 'linha', 'linhas')}`,
     submit: 'Enviar devolução',
     aReturn: 'Devolução',

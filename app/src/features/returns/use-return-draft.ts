@@ -10,6 +10,11 @@ interface Why {
   reasonText?: string;
 }
 
+interface Reasons {
+  shared?: Why;
+  own: Record<string, Why>;
+}
+
 export interface DraftLine extends CollectedLine {
   reason: Binding<ReturnReason>;
   reasonText: Binding<string>;
@@ -33,9 +38,15 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
   const today = useToday();
   const error = fieldErrorsIn(useLanguage());
   const navigation = useAppNavigation();
-  const write = useWrite('requestReturn');
-  const collector = useCollector({ first, judge: judgeForReturn, maxLines: MAX_RETURN_LINES });
-  const [{ shared, own }, setReasons] = useState<{ shared?: Why; own: Record<string, Why> }>({ own: {} });
+  const collector = useCollector<Reasons>({
+    id: 'return',
+    details: { own: {} },
+    first,
+    judge: judgeForReturn,
+    maxLines: MAX_RETURN_LINES,
+  });
+  const { shared, own } = collector.details;
+  const write = useWrite('requestReturn', collector.edition);
   // By line and not by unit, so that a new quantity or a new scan clears the problem.
   const [problems, setProblems] = useState<Map<CollectedLine, string | undefined>>();
 
@@ -52,10 +63,10 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
     const bind = <Name extends keyof Why>(name: Name): Binding<NonNullable<Why[Name]>> => ({
       value: why[name] ?? undefined,
       error: problems && parsed.error?.issues.find(({ path }) => path[0] === name)?.message,
-      onChange: (value) => setReasons({ shared, own: { ...own, [unit.id]: { ...why, [name]: value } } }),
+      onChange: (value) => collector.setDetails({ shared, own: { ...own, [unit.id]: { ...why, [name]: value } } }),
     });
     const differs = drafts.some((other) => other.why.reason !== why.reason || other.why.reasonText !== why.reasonText);
-    const shareReason = parsed.success && differs ? () => setReasons({ shared: why, own: {} }) : undefined;
+    const shareReason = parsed.success && differs ? () => collector.setDetails({ shared: why, own: {} }) : undefined;
     return { unit, qty, reason: bind('reason'), reasonText: bind('reasonText'), problem, shareReason };
   });
 
@@ -63,7 +74,10 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
     setProblems(new Map());
     if (valid.length < drafts.length) return;
     const result = await write.run({ lines: valid });
-    if (result.ok) return onSent ? onSent() : navigation.replace('Return', result.value);
+    if (result.ok) {
+      collector.forget();
+      return onSent ? onSent() : navigation.replace('Return', result.value);
+    }
 
     const problemAt = (index: number): string | undefined =>
       result.failure?.errors?.find(({ field }) => field === `lines.${index}`)?.message;

@@ -5,7 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { chooseClient, useAppDispatch, useClient, useFreshProfile, useMe } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { LanguageSwitch, ListCard, ListRow, Screen, Text, useAppNavigation } from '../../ui';
+import { LanguageSwitch, ListCard, ListRow, Screen, Subheading, useAppNavigation } from '../../ui';
 import { RecallsLink } from '../recall-notices';
 import { AutoRestock } from './auto-restock';
 import { ExpiryMail } from './expiry-mail';
@@ -37,9 +37,7 @@ export function SettingsScreen(): ReactNode {
         />
       </ListCard>
       <ExpiryMail />
-      <Text variant="strong" role="heading">
-        {clientName}
-      </Text>
+      <Subheading>{clientName}</Subheading>
       <AutoRestock />
       <RecallsLink />
       {memberships.length > 1 && (

@@ -29,17 +29,19 @@ export function ChooseClientScreen(): ReactNode {
     >
       {memberships.length === 0 && <FailureNotice failure={{ code: 'account_not_enabled' }} />}
       {isRep && <VisitList read={visits} onPick={choose} />}
-      <ListCard>
-        {unranked.map(({ clientId, clientName, role }) => (
-          <ListRow
-            key={clientId}
-            icon={Hospital}
-            title={clientName}
-            subtitle={words.role[role]}
-            onPress={() => choose(clientId)}
-          />
-        ))}
-      </ListCard>
+      {unranked.length > 0 && (
+        <ListCard>
+          {unranked.map(({ clientId, clientName, role }) => (
+            <ListRow
+              key={clientId}
+              icon={Hospital}
+              title={clientName}
+              subtitle={words.role[role]}
+              onPress={() => choose(clientId)}
+            />
+          ))}
+        </ListCard>
+      )}
     </Screen>
   );
 }

@@ -2,13 +2,21 @@ import type { Surgery } from '@iol/contract';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useClient, useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
-import { Button, FailureNotice, LeaveGuard, Screen, useAppNavigation, useForm, type ScreenProps } from '../../ui';
+import {
+  Button,
+  FailureNotice,
+  LeaveGuard,
+  LoadedScreen,
+  Screen,
+  useAppNavigation,
+  useForm,
+  type ScreenProps,
+} from '../../ui';
 import { ChangedMeanwhile, EditConsequences } from './edit-notices';
 import { strings } from './strings';
 import { SurgeryFields } from './surgery-fields';
 import { detailsOf, surgeryForm, valuesOf } from './surgery-form';
-import { useSurgeons } from './use-surgeries';
-import { WithSurgery } from './with-surgery';
+import { useSurgeons, useSurgery } from './use-surgeries';
 
 function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
   const t = useStrings(strings);
@@ -60,8 +68,8 @@ function EditSurgeryForm({ surgery }: { surgery: Surgery }): ReactNode {
 
 export function EditSurgeryScreen({ id }: ScreenProps<'EditSurgery'>): ReactNode {
   return (
-    <WithSurgery id={id} title={useStrings(strings).editSurgery}>
+    <LoadedScreen read={useSurgery(id)} title={useStrings(strings).editSurgery}>
       {(surgery) => <EditSurgeryForm surgery={surgery} />}
-    </WithSurgery>
+    </LoadedScreen>
   );
 }

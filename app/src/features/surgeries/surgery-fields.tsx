@@ -5,10 +5,9 @@ import type * as z from 'zod';
 import { useStrings, useWords } from '../../i18n';
 import {
   DayField,
-  Field,
   Fill,
   Row,
-  Segmented,
+  SegmentedField,
   SelectField,
   TextField,
   TimeField,
@@ -31,7 +30,7 @@ interface Props {
 export function SurgeryFields({ form, surgeons }: Props): ReactNode {
   const t = useStrings(strings);
   const words = useWords();
-  const eye = form.field('eye');
+
   return (
     <>
       <Row top wrap>
@@ -57,13 +56,11 @@ export function SurgeryFields({ form, surgeons }: Props): ReactNode {
         kind="reference"
         {...form.field('patientRef')}
       />
-      <Field label={t.eye} error={eye.error}>
-        <Segmented
-          label={t.eye}
-          options={eyes.map((value) => ({ value, label: `${words.eyeShort[value]} · ${words.eye[value]}` }))}
-          {...eye}
-        />
-      </Field>
+      <SegmentedField
+        label={t.eye}
+        options={eyes.map((value) => ({ value, label: `${words.eyeShort[value]} · ${words.eye[value]}` }))}
+        {...form.field('eye')}
+      />
       <TextField label={t.notes} kind="paragraph" {...form.field('notes')} />
     </>
   );

@@ -3,8 +3,8 @@ import { canReopen, needsConfirming, permissions } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useIsAllowed, useWrite } from '../../api';
-import { useStrings, useWords } from '../../i18n';
-import { Button, FailureNotice, Notice, useAppNavigation } from '../../ui';
+import { useStrings } from '../../i18n';
+import { AttemptButton, Button, Notice, useAppNavigation, usePatientText } from '../../ui';
 import { changeStrings, sentences } from './change-strings';
 import { strings } from './strings';
 
@@ -12,7 +12,7 @@ import { strings } from './strings';
 export function SurgeryFooter({ surgery }: { surgery: Surgery }): ReactNode {
   const t = useStrings(strings);
   const says = useStrings(changeStrings);
-  const words = useWords();
+  const patientText = usePatientText();
   const navigation = useAppNavigation();
   const mayScan = useIsAllowed(permissions.implants);
   const reopen = useWrite('reopenSurgery');
@@ -24,11 +24,10 @@ export function SurgeryFooter({ surgery }: { surgery: Surgery }): ReactNode {
       canReopen(surgery) && (
         <>
           <Notice tone="neutral" message={sentences([says.ended[status], plan.length > 0 && says.reopenHint])} />
-          <FailureNotice failure={reopen.failure} />
-          <Button
+          <AttemptButton
             look="secondary"
             label={says.reopen}
-            busy={reopen.isPending}
+            attempt={reopen}
             onPress={() => reopen.run({ id, version })}
           />
         </>
@@ -42,9 +41,8 @@ export function SurgeryFooter({ surgery }: { surgery: Surgery }): ReactNode {
     <>
       {next === 'confirm' && (
         <>
-          <Notice tone="amber" message={says.confirmQuestion(`${surgery.patientRef} · ${words.eye[surgery.eye]}`)} />
-          <FailureNotice failure={confirm.failure} />
-          <Button label={says.confirmPlan} busy={confirm.isPending} onPress={() => confirm.run({ id, version })} />
+          <Notice tone="amber" message={says.confirmQuestion(patientText(surgery))} />
+          <AttemptButton label={says.confirmPlan} attempt={confirm} onPress={() => confirm.run({ id, version })} />
         </>
       )}
       <Button

@@ -7,6 +7,13 @@ export function useLastRoom(): { room: string | undefined; remember(room: string
   const { cache } = usePorts();
   const key = `last-room/${useMe().id}/${useClient().clientId}`;
   const [room, setRoom] = useState<string>();
-  useEffect(() => void cache.read<string>(key).then((saved) => setRoom(saved[key] ?? '')), [cache, key]);
+  useEffect(
+    () =>
+      void cache.read<string>(key).then(
+        (saved) => setRoom(saved[key] ?? ''),
+        () => setRoom(''),
+      ),
+    [cache, key],
+  );
   return { room, remember: (used) => cache.write(key, used) };
 }

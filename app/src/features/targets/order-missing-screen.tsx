@@ -4,7 +4,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState, type ReactNode } from 'react';
 import { useRead, useWrite } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, Detail, EmptyState, FailureNotice, ListRow, Loaded, LongList, Notice, Screen, Text } from '../../ui';
+import { AttemptButton, Detail, EmptyState, ListRow, Loaded, LongList, Notice, Screen, Text } from '../../ui';
 import { strings } from './strings';
 
 export function OrderMissingScreen(): ReactNode {
@@ -26,10 +26,7 @@ export function OrderMissingScreen(): ReactNode {
   }
 
   const footer = lines.length > 0 && (
-    <>
-      <FailureNotice failure={write.failure} />
-      <Button label={t.order(units(countUnits(lines)))} busy={write.isPending} onPress={order} />
-    </>
+    <AttemptButton label={t.order(units(countUnits(lines)))} attempt={write} onPress={order} />
   );
   return (
     <Screen fixed title={t.orderMissing} read={read} footer={footer}>

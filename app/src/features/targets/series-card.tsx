@@ -1,9 +1,8 @@
 import type { PowerLevel } from '@iol/contract';
 import { formatCylinder, formatPower, holesOf, missingOf, type PowerSeries } from '@iol/domain';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n';
-import { Badge, Card, Fill, Row, Text, useColours } from '../../ui';
+import { useCommonStrings, useStrings } from '../../i18n';
+import { Badge, Card, Chevron, Fill, Row, Text } from '../../ui';
 import { LevelChart } from './level-bars';
 import { strings } from './strings';
 
@@ -15,7 +14,7 @@ export const nameSeries = ({ model, cylinder }: Series): string => `${model} ${f
 
 export function SeriesCard({ series, onPress }: { series: Series; onPress(): void }): ReactNode {
   const t = useStrings(strings);
-  const { muted } = useColours();
+  const { outOf } = useCommonStrings();
   const { levels } = series;
   const holes = holesOf(levels);
   const available = t.available(levels.reduce((sum, level) => sum + level.available, 0));
@@ -28,7 +27,7 @@ export function SeriesCard({ series, onPress }: { series: Series; onPress(): voi
           <Text variant="strong">{nameSeries(series)}</Text>
           <Text variant="caption">{`${available} · ${holes.length > 0 ? t.holes(holes.length) : noHoles}`}</Text>
         </Fill>
-        <ChevronRight size={20} color={muted} />
+        <Chevron />
       </Row>
       <LevelChart levels={levels} />
       {holes.length > 0 && (
@@ -37,7 +36,7 @@ export function SeriesCard({ series, onPress }: { series: Series; onPress(): voi
             <Badge
               key={hole.dioptre}
               tone={missingOf(hole) > 0 ? 'red' : 'brand'}
-              label={`${formatPower(hole.dioptre)}: ${t.ofTarget(hole.available, hole.target)}`}
+              label={`${formatPower(hole.dioptre)}: ${outOf(hole.available, hole.target)}`}
             />
           ))}
           {holes.length > HOLES_NAMED && <Badge label={t.moreHoles(holes.length - HOLES_NAMED)} />}

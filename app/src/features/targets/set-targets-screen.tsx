@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useRead, useWrite } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
 import {
-  Button,
-  FailureNotice,
+  AttemptButton,
   LeaveGuard,
   Loaded,
   Notice,
@@ -41,12 +40,7 @@ export function SetTargetsScreen({ model, cylinder }: ScreenProps<'SetTargets'>)
     if ((await write.run(range)).ok) navigation.popTo('Inventory', { view: 'powers' });
   });
 
-  const footer = (
-    <>
-      <FailureNotice failure={write.failure} />
-      <Button label={t.save} busy={write.isPending} onPress={save} />
-    </>
-  );
+  const footer = <AttemptButton label={t.save} attempt={write} onPress={save} />;
   return (
     <Screen title={t.setTargets} footer={footer}>
       <Loaded read={catalogue}>

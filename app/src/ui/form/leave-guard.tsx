@@ -7,8 +7,8 @@ import { useAppNavigation } from '../navigation';
 // A screen that has saved leaves with `replace` or `popTo`; every way of going back is something else.
 const AFTER_SAVING = ['REPLACE', 'POP_TO'];
 
-/** Asks before going back would lose what the user typed. */
-export function LeaveGuard({ when }: { when: boolean }): ReactNode {
+/** Asks before going back would lose what the user typed or scanned. */
+export function LeaveGuard({ when, onDiscard }: { when: boolean; onDiscard?(): void }): ReactNode {
   const t = useCommonStrings();
   const navigation = useAppNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -22,7 +22,10 @@ export function LeaveGuard({ when }: { when: boolean }): ReactNode {
         title={t.discardTitle}
         message={t.discardMessage}
         confirmLabel={t.discard}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
         onClose={() => setLeaving(undefined)}
       />
     )

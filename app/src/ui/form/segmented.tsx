@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../text';
 import { radius, space, TARGET, themed, useColours, type Icon } from '../theme';
 import { Touchable } from '../touchable';
-import type { Binding, Option } from './field';
+import { Field, type Binding, type FieldProps, type Option } from './field';
 
 type Props<Value> = Binding<NoInfer<Value>> & {
   /** For screen readers. */ label: string;
@@ -41,6 +41,19 @@ export function Segmented<Value extends string>({ label, options, value, onChang
         );
       })}
     </View>
+  );
+}
+
+export function SegmentedField<Value extends string>({
+  hint,
+  warning,
+  error,
+  ...choice
+}: FieldProps & Props<Value>): ReactNode {
+  return (
+    <Field label={choice.label} hint={hint} warning={warning} error={error}>
+      <Segmented {...choice} />
+    </Field>
   );
 }
 

@@ -48,7 +48,7 @@ function RefusedScans({ collector: { refused, dismiss }, statusRefusal }: Props)
       {refused.map((scan) => (
         <Notice key={scan.key} tone="red" message={explain(scan)} />
       ))}
-      <Button look="plain" label={t.understood} onPress={() => dismiss('refused')} />
+      <Button look="plain" label={t.understood} onPress={() => dismiss(refused)} />
     </>
   );
 }
@@ -58,7 +58,7 @@ function UncheckedScans({ unchecked, retry, dismiss }: Collector): ReactNode {
   const language = useLanguage();
   const last = unchecked.at(-1);
   if (!last) return null;
-  const why = isUnreachable(last.failure) ? t.connectionNeeded : describeFailure(last.failure, language);
+  const why = isUnreachable(last.failure) ? `${t.connectionNeeded}.` : describeFailure(last.failure, language);
   return (
     <>
       <Notice tone="red" message={`${t.unchecked(unchecked.length)} ${why}`} />
@@ -66,7 +66,7 @@ function UncheckedScans({ unchecked, retry, dismiss }: Collector): ReactNode {
         <Fill>
           <Button look="secondary" label={t.tryAgain} onPress={retry} />
         </Fill>
-        <Button look="plain" label={t.discard} onPress={() => dismiss('unchecked')} />
+        <Button look="plain" label={t.discard} onPress={() => dismiss(unchecked)} />
       </Row>
     </>
   );
@@ -74,12 +74,13 @@ function UncheckedScans({ unchecked, retry, dismiss }: Collector): ReactNode {
 
 /** The scanner, and below it every scan that did not become a line. The screen draws the lines. */
 export function CollectingScanner({ collector, statusRefusal, paused }: Props): ReactNode {
-  const t = useStrings(collectorStrings);
+  const t = { ...useCommonStrings(), ...useStrings(collectorStrings) };
   const { lines, checking, duplicate, choices, scan, pick } = collector;
   const prompt = lines.length > 0 ? t.next : t.first;
   return (
     <>
-      <Scanner prompt={checking > 0 ? t.checking : prompt} onScan={({ code }) => paused || scan(code)} />
+      {collector.isResumed && !collector.isEmpty && <Notice message={t.resumed} />}
+      <Scanner prompt={checking.length > 0 ? t.checking : prompt} onScan={({ code }) => paused || scan(code)} />
       {duplicate && <Notice tone="amber" message={duplicate.serial ? t.duplicate(duplicate.serial) : t.duplicateLot} />}
       <RefusedScans collector={collector} statusRefusal={statusRefusal} />
       <UncheckedScans {...collector} />

@@ -14,17 +14,26 @@ export interface RefusedScan {
   unit: Unit | null;
 }
 
+export interface UncheckedScan {
+  code: string;
+  failure: Failure;
+}
+
 /** Every scan ends in one of these lists, or as the duplicate. Lines and refusals come newest first. */
 export interface Collection {
   lines: CollectedLine[];
   refused: RefusedScan[];
   /** For each code that fits several boxes, its candidates. The user answers the oldest first. */
   choices: Unit[][];
-  unchecked: { code: string; failure: Failure }[];
+  unchecked: UncheckedScan[];
   /** The last unit taken, if it was already in the list. */
   duplicate: Unit | null;
-  checking: number;
+  /** The codes that the server has yet to answer. */
+  checking: string[];
 }
+
+export const countScans = ({ lines, refused, choices, unchecked, checking }: Collection): number =>
+  lines.length + refused.length + choices.length + unchecked.length + checking.length;
 
 export interface CollectionRules {
   maxLines: number;

@@ -4,10 +4,11 @@ import { createCollector } from './collector';
 const unit = (id, fields) => ({ id, gtin: '09521234000006', serial: id, lot: null, status: 'in_stock', ...fields });
 const found = (item) => ({ reason: null, item, candidates: [] });
 
-function collect(identify, maxLines = 100) {
+function collect(identify, maxLines = 100, kept) {
   const signals = [];
   const judge = ({ status }) => (status === 'in_stock' ? 'green' : 'red');
-  const { actions, read } = createCollector({ maxLines, judge }, { identify, signal: (each) => signals.push(each) });
+  const outside = { kept, identify, newId: () => crypto.randomUUID(), signal: (each) => signals.push(each) };
+  const { actions, read } = createCollector({ maxLines, judge }, outside);
   return { ...actions, read, signals, ids: () => read().lines.map((line) => line.unit.id) };
 }
 
@@ -17,13 +18,13 @@ test('a burst of scans answered in reverse keeps every unit, in order, with one 
   const codes = Array.from({ length: 50 }, (_, index) => `S${index}`);
 
   const scans = [...codes, 'S0'].map(collector.scan);
-  expect(collector.read().checking).toBe(51);
+  expect(collector.read().checking).toHaveLength(51);
   for (const reply of replies) reply();
   await Promise.all(scans);
 
   expect(collector.ids().reverse()).toEqual(codes);
   expect(collector.signals).toEqual([...codes.map(() => 'green'), 'amber']);
-  expect(collector.read()).toMatchObject({ checking: 0, duplicate: { id: 'S0' } });
+  expect(collector.read()).toMatchObject({ checking: [], duplicate: { id: 'S0' } });
 });
 
 test('a scan made with no connection is kept for another try', async () => {
@@ -77,4 +78,19 @@ test('a listed box that comes back into view does not answer for another', async
   const collector = collect(async (code) => (code === '1D' ? ambiguous : found(unit(code))));
   await Promise.all(['A', '1D', 'A'].map(collector.scan));
   expect(collector.read().choices).toHaveLength(1);
+});
+
+test('a restart keeps the lines, their details and their key, and a code that was being checked', async () => {
+  const before = collect((code) => (code === 'B' ? new Promise(() => {}) : Promise.resolve(found(unit(code)))));
+  await before.scan('A');
+  before.setDetails({ A: 'expired' });
+  void before.scan('B');
+  const { edition } = before.read();
+
+  const after = collect(async (code) => found(unit(code)), 100, JSON.parse(JSON.stringify(before.read())));
+  expect(after.read()).toMatchObject({ edition, details: { A: 'expired' }, unchecked: [{ code: 'B' }], checking: [] });
+  await after.retry();
+
+  expect(after.ids()).toEqual(['B', 'A']);
+  expect(after.read().edition).not.toBe(edition);
 });

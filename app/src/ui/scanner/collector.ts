@@ -1,40 +1,71 @@
 import { failureOf, type Output } from '@iol/contract';
 import type { Unit, VerdictColour } from '@iol/domain';
-import { takeAnswer, takeUnit, type Collection, type CollectionRules, type Step } from './collection';
+import { newId } from '../../api';
+import {
+  takeAnswer,
+  takeUnit,
+  type Collection,
+  type CollectionRules,
+  type RefusedScan,
+  type Step,
+  type UncheckedScan,
+} from './collection';
 
-export interface CollectorOptions extends CollectionRules {
-  /** A unit that the list starts with. */
+export interface Pile<Details = unknown> extends Collection {
+  /** What the user has said about the boxes, such as why they go back. */
+  details: Details;
+  /** Its `Idempotency-Key`, so that sending it again after a restart books nothing twice. New at each change. */
+  edition: string;
+}
+
+export interface CollectorOptions<Details> extends CollectionRules {
+  details: Details;
+  /** A unit that joins the list from the start. */
   first?: Unit;
 }
 
-interface Outside {
+interface Outside<Details> {
+  /** The pile as it was when the app last closed. */
+  kept?: Pile<Details>;
+  newId(): string;
   identify(code: string): Promise<Output<'identifyScan'>>;
   signal(verdict: VerdictColour): void;
 }
 
-export interface CollectorActions {
+export interface CollectorActions<Details> {
   scan(code: string): Promise<void>;
   retry(): Promise<unknown>;
   /** Answers the oldest choice. Null is "none of these". */
   pick(unit: Unit | null): void;
   setQty(unit: Unit, qty: number): void;
   remove(unit: Unit): void;
-  dismiss(list: 'refused' | 'unchecked'): void;
+  setDetails(details: Details): void;
+  dismiss(scans: (RefusedScan | UncheckedScan)[]): void;
 }
 
-interface CollectorStore {
-  actions: CollectorActions;
-  read(): Collection;
+interface CollectorStore<Details> {
+  actions: CollectorActions<Details>;
+  read(): Pile<Details>;
   subscribe(listener: () => void): () => void;
 }
 
-export function createCollector({ first, ...rules }: CollectorOptions, outside: Outside): CollectorStore {
+function resume<Details>(kept: Pile<Details>): Pile<Details> {
+  const unanswered = kept.checking.map((code): UncheckedScan => ({ code, failure: { code: 'offline' } }));
+  return { ...kept, unchecked: [...kept.unchecked, ...unanswered], checking: [], duplicate: null };
+}
+
+const nothing: Collection = { lines: [], refused: [], choices: [], unchecked: [], duplicate: null, checking: [] };
+
+export function createCollector<Details>(
+  { first, details, ...rules }: CollectorOptions<Details>,
+  outside: Outside<Details>,
+): CollectorStore<Details> {
   const listeners = new Set<() => void>();
-  let state: Collection = { lines: [], refused: [], choices: [], unchecked: [], duplicate: null, checking: 0 };
+  let state = outside.kept ? resume(outside.kept) : { ...nothing, details, edition: outside.newId() };
   let queue = Promise.resolve();
 
-  function change(changes: Partial<Collection>): void {
-    state = { ...state, ...changes };
+  function change(changes: Partial<Pile<Details>>): void {
+    state = { ...state, ...changes, edition: changes.lines || changes.details ? outside.newId() : state.edition };
     for (const listener of listeners) listener();
   }
 
@@ -45,14 +76,14 @@ export function createCollector({ first, ...rules }: CollectorOptions, outside: 
 
   // Codes are looked up at once, so a slow network builds no backlog, and their answers are taken in scan order.
   function scan(code: string): Promise<void> {
-    change({ checking: state.checking + 1, unchecked: state.unchecked.filter((each) => each.code !== code) });
+    change({ checking: [...state.checking, code], unchecked: state.unchecked.filter((each) => each.code !== code) });
     const answered = outside.identify(code).then(
       (answer) => (): Step => takeAnswer(state, { ...answer, code }, rules),
       (error: unknown) => (): Step => [{ unchecked: [...state.unchecked, { code, failure: failureOf(error) }] }, 'red'],
     );
     queue = queue.then(async () => {
       const [changes, signal] = (await answered)();
-      apply([{ ...changes, checking: state.checking - 1 }, signal]);
+      apply([{ ...changes, checking: state.checking.slice(1) }, signal]);
     });
     return queue;
   }
@@ -73,7 +104,12 @@ export function createCollector({ first, ...rules }: CollectorOptions, outside: 
       },
       setQty: (unit, qty) => change({ lines: state.lines.map((line) => (line.unit === unit ? { unit, qty } : line)) }),
       remove: (unit) => change({ lines: state.lines.filter((line) => line.unit !== unit), duplicate: null }),
-      dismiss: (list) => change({ [list]: [] }),
+      setDetails: (changed) => change({ details: changed }),
+      dismiss: (scans) =>
+        change({
+          refused: state.refused.filter((each) => !scans.includes(each)),
+          unchecked: state.unchecked.filter((each) => !scans.includes(each)),
+        }),
     },
   };
 }
