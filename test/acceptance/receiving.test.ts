@@ -28,6 +28,8 @@ test('a shipment is received by scanning, and only its differences reach the sup
   await tap(page, 'Han llegado las 12');
   await expect(page).toShow('14 de 15');
   await screenshot(page, 'receiving-scan');
+  await page.reload();
+  await expect(page).toShow('La lista incluye lo que dejó sin enviar');
   await tap(page, 'Terminar recepción');
   await expect(page).toShow('¿Qué pasa con las que no ha escaneado?');
   await screenshot(page, 'receiving-finish');

@@ -29,6 +29,10 @@ test('check 9: two lenses, one scanned twice, give one notice and a return of tw
   await pickFirstReason(page, 'No se necesita');
   await screenshot(page, 'returns-duplicate');
   await tap(page, 'Mismo motivo para todas');
+  camera.showNothing();
+  await expect(page).not.toShow('Mismo motivo para todas');
+  await page.goto('/returns');
+  await tap(page, '2 escaneos sin enviar');
   await tap(page, 'Enviar devolución');
 
   await expect(page).toShow('Enviada al proveedor');
@@ -36,7 +40,9 @@ test('check 9: two lenses, one scanned twice, give one notice and a return of tw
   expect(await returnsOf(clinic)).toMatchObject([{ lines: [{ reason: 'not_needed' }, { reason: 'not_needed' }] }]);
   expect([await clinic.statusOf(first), await clinic.statusOf(second)]).toEqual(['pending_return', 'pending_return']);
   await page.goto('/');
-  await expect(page).toShow('1 pendiente');
+  await tap(page, '1 pendiente');
+  await expect(page).toShow(first.serial);
+  await expect(page).not.toShow('sin enviar');
 });
 
 test('twenty boxes scanned with no pause all enter the list', async () => {
@@ -113,13 +119,14 @@ test('in Portuguese, a lens that a colleague returned meanwhile is named, and th
   await tap(page, 'Voltar');
   await tap(page, 'Descartar');
   await expect(page).toShow('Embalagem danificada');
+  await expect(page).not.toShow('por enviar');
   await screenshot(page, 'returns-list-pt');
   await tap(page, 'Devolução n.º');
-  await tap(page, 'Retirar devolução');
+  await tap(page, 'Cancelar devolução');
   await expect(page).toShow('1 unidade fica como danificada');
   await screenshot(page, 'returns-withdraw-pt');
-  await tap(page, 'Sim, retirar');
+  await tap(page, 'Sim, cancelar');
 
-  await expect(page).toShow(/^Retirada$/);
+  await expect(page).toShow(/^Cancelada$/);
   expect([await clinic.statusOf(lens), await clinic.statusOf(crushed)]).toEqual(['in_stock', 'damaged']);
 });

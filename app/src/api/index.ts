@@ -8,13 +8,14 @@ export {
   ActingFor,
   useAppDispatch,
   useClient,
+  useClientId,
   useIsAllowed,
   useIsOnline,
   useMe,
   useSession,
   useToday,
 } from './use-session';
-export { useUnsent, useUnsentCount, type UnsentShelf } from './use-unsent';
+export { useUnsent, useUnsentCount, useUnsentCountAt, type UnsentShelf } from './use-unsent';
 export { useWrite } from './use-write';
 export { chooseClient, chooseLanguage, readAgain, signIn, signOut } from './session-actions';
 export { v4 as newId } from 'uuid';

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { session } from './session';
 
+export type UnsentKind = 'draft' | 'implant-scan' | 'count-scans' | 'pile';
+
 export interface UnsentRecord {
   order: number;
   work: { id: string };

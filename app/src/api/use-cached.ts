@@ -5,7 +5,7 @@ import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { reads, type Stamped } from './reads';
 import type { AppState } from './store';
 import { useKey } from './use-read';
-import { useAppDispatch, useSession } from './use-session';
+import { useAppDispatch, useClientId, useSession } from './use-session';
 
 const FRESH_FOR_MS = 5 * 60_000;
 
@@ -15,8 +15,9 @@ export interface CachedAnswer<Name extends ReadName> extends Stamped {
 
 /** Every answer of that route that the device holds for this client, whatever the input was. */
 export function useCachedAnswers<Name extends ReadName>(name: Name): CachedAnswer<Name>[] {
+  const clientId = useClientId();
   return useSelector((state: AppState) => {
-    const { me, clientId } = state.session;
+    const { me } = state.session;
     return reads.util
       .selectCachedArgsForQuery(state, 'read')
       .filter((key) => key.name === name && key.userId === me?.id && key.clientId === clientId)

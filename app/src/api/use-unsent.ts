@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { usePorts } from '../ports';
 import type { AppState } from './store';
-import { unsent, unsentPrefix, type UnsentRecord } from './unsent';
+import { unsent, unsentPrefix, type UnsentKind, type UnsentRecord } from './unsent';
 import { useClient, useMe } from './use-session';
 
 export interface UnsentShelf<Work> {
@@ -15,16 +15,19 @@ export interface UnsentShelf<Work> {
   catchUp(id: string): Promise<boolean>;
 }
 
+const prefixOf = (userId: string, clientId: string, kind: UnsentKind): string =>
+  `${unsentPrefix(userId)}${clientId}/${kind}/`;
+
 let lastOrder = 0;
 // Work that the device has not managed to store is missing there, though no other tab has dropped it.
 const unstored = new Set<string>();
 
 /** One kind of this user's unsent work for this client. It outlives restarts and signing out. */
-export function useUnsent<Work extends { id: string }>(kind: string): UnsentShelf<Work> {
+export function useUnsent<Work extends { id: string }>(kind: UnsentKind): UnsentShelf<Work> {
   const { cache } = usePorts();
   const store = useStore<AppState>();
   const records = useSelector((state: AppState) => state.unsent);
-  const prefix = `${unsentPrefix(useMe().id)}${useClient().clientId}/${kind}/`;
+  const prefix = prefixOf(useMe().id, useClient().clientId, kind);
 
   const all = useMemo(() => {
     const ofKind = Object.entries(records).filter(([key]) => key.startsWith(prefix));
@@ -66,3 +69,9 @@ export function useUnsent<Work extends { id: string }>(kind: string): UnsentShel
 
 /** Of every kind and client. */
 export const useUnsentCount = (): number => useSelector((state: AppState) => Object.keys(state.unsent).length);
+
+export function useUnsentCountAt(clientId: string, kinds: UnsentKind[]): number {
+  const userId = useMe().id;
+  const isCounted = (key: string): boolean => kinds.some((kind) => key.startsWith(prefixOf(userId, clientId, kind)));
+  return useSelector((state: AppState) => Object.keys(state.unsent).filter(isCounted).length);
+}

@@ -9,3 +9,5 @@ export const useStrings = <Strings>(tables: Translations<Strings>): Strings => t
 export const useWords = (): (typeof words)[Language] => useStrings(words);
 
 export const useCommonStrings = (): (typeof commonStrings)[Language] => useStrings(commonStrings);
+
+export { sentences } from './sentences';

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { profile, tokens } from '../../../test/stand-ins/answers';
+import { now, profile, surgery, tokens } from '../../../test/stand-ins/answers';
 import { noConnection, refusal } from '../../../test/stand-ins/scripted-backend';
 import { openApp, openSignedIn, see, signIn, tap, type } from '../../../test/support/screens';
 
@@ -71,4 +71,36 @@ describe('the home tiles', () => {
     const menu = within(screen.getByLabelText('Menú'));
     expect(titles.filter((title) => menu.queryByText(title))).toEqual(expected);
   });
+
+  test('warn of the coming week, and not of later or cancelled surgeries', async () => {
+    const on = (day, fields) => ({ ...surgery, id: day, startsAt: `2027-03-${day}T09:00:00Z`, ...fields });
+    const items = [
+      on('09'),
+      on('10', { readiness: 'ready' }),
+      on('11'),
+      on('12', { status: 'cancelled' }),
+      on('15', { readiness: 'on_its_way' }),
+      on('17'),
+      on('18'),
+    ];
+    await openSignedIn({ listSurgeries: { items } });
+
+    expect(await see('1 hoy Próximos 7 días: 2 sin lente, 1 en camino')).toBeOnTheScreen();
+  });
+});
+
+test('a scan left unconfirmed at another client shows on the home screen', async () => {
+  const other = { clientId: '00000000-0000-4000-8000-000000000099', clientName: 'Clínica Lejana' };
+  const me = profile();
+  me.memberships.push({ ...me.memberships[0], ...other });
+  const { cache } = openApp({ getMe: me });
+  const work = { id: 'S', lens: { id: 'S', at: now, surgery, input: { code: 'SN11' } } };
+  await cache.write(`unsent/${tokens.userId}/${other.clientId}/implant-scan/S`, { order: 1, work });
+  await signIn();
+  await tap(/Clínica del Ejemplo/);
+
+  await see('Tiene 1 registro sin enviar en Clínica Lejana');
+  await tap('Cambiar a Clínica Lejana');
+
+  expect(await see(/^1 escaneo sin confirmar/)).toBeOnTheScreen();
 });

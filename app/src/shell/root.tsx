@@ -1,11 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { useSession } from '../api';
 import { ChooseClientScreen, SignInScreen } from '../features/sign-in';
 import { useLanguage, useWords } from '../i18n';
 import { usePorts } from '../ports';
-import { useColours } from '../ui';
+import { palettes, useColours } from '../ui';
 import { ClientNavigator, linkingFor } from './client-navigator';
 
 const AT_HOME = { routes: [{ name: 'Home' }] };
@@ -18,7 +18,7 @@ export function Root(): ReactNode {
   const { links, locale, Stack } = usePorts();
   const { appName } = useWords();
   const language = useLanguage();
-  const dark = useColorScheme() === 'dark';
+  const dark = useColours() === palettes.dark;
   const { page } = useColours();
   const isRestored = useSession((session) => session.isRestored);
   const clientId = useSession((session) => session.clientId);

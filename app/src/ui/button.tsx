@@ -81,6 +81,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: 54,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

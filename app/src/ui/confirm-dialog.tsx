@@ -28,9 +28,8 @@ export function ConfirmDialog({
   onClose,
 }: Props): ReactNode {
   const t = useCommonStrings();
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text>{message}</Text>
+  const footer = (
+    <>
       <AttemptButton
         look={isHarmless ? 'primary' : 'danger'}
         label={confirmLabel}
@@ -38,6 +37,11 @@ export function ConfirmDialog({
         onPress={onConfirm}
       />
       <Button look="plain" label={t.back} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text>{message}</Text>
     </Sheet>
   );
 }

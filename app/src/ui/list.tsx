@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile } from './card';
-import { Fill, Row, Stack } from './layout';
+import { Fill, Row } from './layout';
 import { Text } from './text';
 import { space, useColours, type Icon } from './theme';
 import { Touchable } from './touchable';
@@ -75,15 +75,16 @@ export function ListRow({ title, subtitle, icon, trailing, actionIcon: Action, o
 export function Detail({ label, value }: { label: string; value: string | null | undefined }): ReactNode {
   if (!value) return null;
   return (
-    <Stack gap="none">
+    <View style={styles.detail}>
       <Text variant="caption">{label}</Text>
       <Text selectable>{value}</Text>
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.l, paddingVertical: space.m },
+  detail: { maxWidth: '100%' },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -14,6 +14,13 @@ import { Bar, Text } from './text';
 import { radius, space, TARGET, themed } from './theme';
 import { Touchable } from './touchable';
 
+export interface DayMark {
+  /** For screen readers. */
+  label: string;
+  /** A red dash in place of the dot. */
+  isUrgent?: boolean;
+}
+
 interface Props {
   /** Any day of the month to show. */
   month: Day;
@@ -23,8 +30,7 @@ interface Props {
   earliest?: Day;
   /** Adds steps of a year, for dates far from today. */
   byYear?: boolean;
-  /** A day with a mark gets a dot; screen readers hear the mark's words. */
-  markOf?(day: Day): string | undefined;
+  markOf?(day: Day): DayMark | undefined;
 }
 
 function DayCell({ day, selected, onSelect, earliest = day, markOf }: Props & { day: Day }): ReactNode {
@@ -32,7 +38,7 @@ function DayCell({ day, selected, onSelect, earliest = day, markOf }: Props & { 
   const isToday = day === useToday();
   const isSelected = day === selected;
   const mark = markOf?.(day);
-  const label = [spellDay(day, useLanguage()), mark].filter(Boolean).join(', ');
+  const label = [spellDay(day, useLanguage()), mark?.label].filter(Boolean).join(', ');
   const colour = isSelected ? 'onFill' : day < earliest ? 'outline' : 'ink';
   return (
     <Touchable
@@ -46,7 +52,14 @@ function DayCell({ day, selected, onSelect, earliest = day, markOf }: Props & { 
       <Text variant={isSelected || isToday ? 'strong' : 'body'} colour={colour}>
         {Number(day.slice(8))}
       </Text>
-      <View style={[styles.dot, Boolean(mark) && (isSelected ? styles.dotOnFill : styles.filled)]} />
+      <View
+        style={[
+          styles.dot,
+          mark && styles.filled,
+          mark?.isUrgent && styles.dash,
+          mark && isSelected && styles.dotOnFill,
+        ]}
+      />
     </Touchable>
   );
 }
@@ -115,5 +128,6 @@ const useStyles = themed((colours) => ({
   today: { backgroundColor: colours.brandSoft },
   filled: { backgroundColor: colours.brand },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
+  dash: { width: space.l, backgroundColor: colours.red },
   dotOnFill: { backgroundColor: colours.onFill },
 }));

@@ -1,12 +1,13 @@
 import { formatInstant } from '@iol/domain';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useIsOnline, useSession, type Read } from '../api';
+import { useClientId, useIsOnline, useSession, type Read } from '../api';
 import { useCommonStrings } from '../i18n';
 import { Notice } from './notice';
 import { ScreenHeader, type HeaderProps } from './screen-header';
+import { ScrollArea } from './scroll-area';
 import { Bar } from './text';
 import { COLUMN_WIDTH, space, themed } from './theme';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -28,9 +29,8 @@ interface Props extends HeaderProps {
 
 function OfflineBanner({ updatedAt }: { updatedAt?: string }): ReactNode {
   const t = useCommonStrings();
-  const timeZone = useSession(
-    ({ me, clientId }) => me?.memberships.find((each) => each.clientId === clientId)?.timeZone,
-  );
+  const clientId = useClientId();
+  const timeZone = useSession(({ me }) => me?.memberships.find((each) => each.clientId === clientId)?.timeZone);
   const message = updatedAt && timeZone ? t.offlineSince(formatInstant(updatedAt, timeZone)) : t.offline;
   return (
     <Bar>
@@ -66,13 +66,9 @@ export function Screen({ read, pinned, footer, lesserActions, fixed, children, .
             <Bar>{body}</Bar>
           </View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.body]}
-            refreshControl={refreshControl}
-          >
+          <ScrollArea contentContainerStyle={[styles.column, styles.body]} refreshControl={refreshControl}>
             {body}
-          </ScrollView>
+          </ScrollArea>
         )}
         {footer || lesserActions ? (
           <View style={[styles.column, styles.footer]}>

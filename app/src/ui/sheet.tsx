@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonStrings } from '../i18n';
 import { IconButton } from './button';
 import { Fill } from './layout';
+import { ScrollArea } from './scroll-area';
 import { Bar, Scrolling, Text } from './text';
 import { COLUMN_WIDTH, space, themed } from './theme';
 
@@ -21,7 +22,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const t = useCommonStrings();
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width > COLUMN_WIDTH;
-  const outside = <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />;
+  // A tap outside is how people put the keyboard away, so it must not lose what waits for the footer.
+  const tapOutside = footer ? Keyboard.dismiss : onClose;
+  const outside = (
+    <View style={styles.outside} onStartShouldSetResponder={() => true} onResponderRelease={tapOutside} />
+  );
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
@@ -37,11 +42,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             </Fill>
             <IconButton icon={X} label={t.close} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+          <ScrollArea contentContainerStyle={styles.body}>
             <Scrolling>{children}</Scrolling>
-          </ScrollView>
+          </ScrollArea>
           {footer ? (
-            <View style={styles.part}>
+            <View style={styles.footer}>
               <Bar>{footer}</Bar>
             </View>
           ) : null}
@@ -66,7 +71,8 @@ const useStyles = themed((colours) => ({
     // In the dark, the scrim alone does not show where the sheet starts.
     boxShadow: `0 0 0 1px ${colours.line}`,
   },
-  centred: { maxWidth: 480, borderRadius: space.xl },
+  centred: { maxWidth: 480, borderRadius: space.xl, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
-  part: { gap: space.m, padding: space.l, paddingTop: space.hair },
+  footer: { gap: space.s, padding: space.l, paddingTop: space.s },
+  body: { gap: space.m, padding: space.l, paddingTop: space.hair },
 }));

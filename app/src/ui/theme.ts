@@ -1,5 +1,5 @@
-import type { ComponentType } from 'react';
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { createContext, use, type ComponentType } from 'react';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   ink: '#10262E',
@@ -74,7 +74,12 @@ export const typography = {
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } satisfies Record<string, TextStyle>;
 
-export const useColours = (): Colours => (useColorScheme() === 'dark' ? dark : light);
+export const palettes = { light, dark };
+
+/** The device is asked in one place. Asked by each part, a browser can change its answer and leave half a screen behind. */
+export const ColoursContext = createContext(light);
+
+export const useColours = (): Colours => use(ColoursContext);
 
 /** Makes a hook that gives these styles in the device's colour scheme. */
 export function themed<const Styles extends Record<string, ViewStyle | TextStyle>>(

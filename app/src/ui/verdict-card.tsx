@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from './card';
 import { Fill } from './layout';
-import { Text } from './text';
+import { Bar, Text } from './text';
 import { space, themed, useColours } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 const icons = { green: CircleCheck, amber: TriangleAlert, red: OctagonX };
 
-/** Colour, icon and words together, so that no one of them carries the verdict alone. */
+/** Colour, icon and words together, so that no one of them carries the verdict alone. It must be read with no scrolling. */
 export function VerdictCard({
   colour,
   headlines,
@@ -26,19 +26,21 @@ export function VerdictCard({
   const Symbol = icons[colour];
   useAnnouncement(headlines.join('. '));
   return (
-    <Card flush>
-      <View role="alert" style={[useStyles().band, { backgroundColor: colours[colour] }]}>
-        <Symbol size={26} color={colours.onFill} />
-        <Fill>
-          {headlines.map((headline, index) => (
-            <Text key={headline} variant={index === 0 ? 'heading' : 'strong'} colour="onFill">
-              {headline}
-            </Text>
-          ))}
-        </Fill>
-      </View>
-      {children}
-    </Card>
+    <Bar>
+      <Card flush>
+        <View role="alert" style={[useStyles().band, { backgroundColor: colours[colour] }]}>
+          <Symbol size={26} color={colours.onFill} />
+          <Fill>
+            {headlines.map((headline, index) => (
+              <Text key={headline} variant={index === 0 ? 'heading' : 'strong'} colour="onFill">
+                {headline}
+              </Text>
+            ))}
+          </Fill>
+        </View>
+        {children}
+      </Card>
+    </Bar>
   );
 }
 

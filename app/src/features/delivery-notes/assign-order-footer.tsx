@@ -25,7 +25,7 @@ export function AssignOrderFooter({ list: { items, idsWithoutOrder }, chosen, on
           onPress={() => onChoose(idsWithoutOrder)}
         />
       )}
-      <SheetButton label={t.assignTo(chosen.length)} disabled={chosen.length === 0}>
+      <SheetButton label={chosen.length > 0 ? t.assignTo(chosen.length) : t.chooseNotes} disabled={chosen.length === 0}>
         {(close) => (
           <PurchaseOrderSheet
             noteIds={chosen}

@@ -21,8 +21,8 @@ export function ContactTile(): ReactNode {
 
   return (
     <Card gap="xs">
-      <Row gap="s">
-        <Fill>
+      <Row wrap gap="s">
+        <Fill minWidth={96}>
           <Text variant="strong">{t.contact}</Text>
           <Text variant="caption">{t.specialist}</Text>
         </Fill>

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n';
-import { Card, IconTile, space, Stack, Text, useAppNavigation, useTextScale, type Tile } from '../../ui';
+import { Card, IconTile, space, Stack, Text, useAppNavigation, useIsCramped, useTextScale, type Tile } from '../../ui';
 import { ContactTile } from './contact-tile';
 import { strings } from './strings';
 
 function ModuleTile({ tile: { screen, icon, title, useSummary } }: { tile: Tile }): ReactNode {
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   return (
     <Card stretch gap="s" onPress={() => navigation.navigate(screen as never)}>
-      <IconTile icon={icon} />
+      {!isCramped && <IconTile icon={icon} />}
       <Stack gap="hair">
         <Text variant="strong">{title(useLanguage())}</Text>
         {/* The blank keeps the tile's height while its summary loads. */}

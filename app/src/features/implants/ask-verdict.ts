@@ -14,6 +14,12 @@ function isLens(check: ScanCheck): boolean {
 const isSameBox = (check: ScanCheck, lens: Unit): boolean =>
   isLens(check) && check.reason !== 'label_mismatch' && unitsOf(check).every(({ id }) => id === lens.id);
 
+/** A lens that fits the server's plan is not green while this device knows of another plan. */
+export const doubtPlan = (check: ScanCheck): ScanCheck =>
+  check.ok && isLens(check)
+    ? { ...check, warnings: [...new Set(['plan_unconfirmed' as const, ...check.warnings])] }
+    : check;
+
 export async function asLens(ask: CheckScan, scan: Scan): Promise<Checked> {
   return {
     scan,

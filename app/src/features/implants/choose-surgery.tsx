@@ -38,12 +38,8 @@ export function ChooseSurgery({
     <Screen
       title={t.title}
       read={surgeries}
-      footer={
-        <>
-          <RegisterButton />
-          <Button look="secondary" icon={Plus} label={t.newSurgery} onPress={create} />
-        </>
-      }
+      lesserActions={<RegisterButton />}
+      footer={<Button look="secondary" icon={Plus} label={t.newSurgery} onPress={create} />}
     >
       <Subheading>{t.chooseSurgery}</Subheading>
       <DayField label={t.day} value={day} onChange={setDay} />

@@ -18,16 +18,18 @@ export function ConfirmFooter({ onReport, ...controls }: ScanFlowControls & { on
   const [restock, setRestock] = useState(flow.sent?.input.restock ?? autoRestock);
   const confirm = useConfirm(controls);
   const isReady = Boolean(flow.sent ?? confirmationOf(flow));
-  // On a small screen the camera needs the checkbox's room until the injector is read.
   const isCramped = useIsCramped();
   // The injector was refused, or the lens may be none of those offered.
   const mayReport = !flow.sent && (flow.injector?.check?.ok === false || flow.lens?.check?.reason === 'ambiguous');
+
+  // On a small screen the camera needs this room until the injector is read.
+  if (isCramped && !isReady && !mayReport) return null;
 
   return (
     <>
       {flow.isInDoubt && <FailureNotice failure={confirm.failure} />}
       {mayReport && <Button look="plain" label={says.report} disabled={flow.isChecking} onPress={onReport} />}
-      {acceptedLens(flow) && !mayReport && (isReady || !isCramped) && (
+      {acceptedLens(flow) && !mayReport && (
         <Checkbox label={t.restock} value={restock} disabled={Boolean(flow.sent)} onChange={setRestock} />
       )}
       <Button

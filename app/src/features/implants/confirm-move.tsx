@@ -1,24 +1,15 @@
 import { typedReason, type ImplantUsage, type Surgery } from '@iol/contract';
-import { checkAgainstPlan, colourOf, opticalDifferences, overridesToMove, primaryOf, type Product } from '@iol/domain';
+import { checkAgainstPlan, colourOf, overridesToMove, primaryOf, type Product } from '@iol/domain';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { useWrite } from '../../api';
 import { useStrings } from '../../i18n';
-import {
-  AttemptButton,
-  Notice,
-  Screen,
-  Text,
-  TextField,
-  useAppNavigation,
-  useForm,
-  VerdictCard,
-  VerdictPart,
-} from '../../ui';
+import { AttemptButton, Notice, Screen, Text, TextField, useAppNavigation, useForm, VerdictCard } from '../../ui';
 import { ChosenSurgery } from './chosen-surgery';
 import { mishapStrings } from './mishap-strings';
+import { ScannedOptics } from './scanned-optics';
 import { strings } from './strings';
-import { OpticsText, PlannedPart, useHeadlines } from './verdict-cards';
+import { useHeadlines } from './verdict-cards';
 
 const shape = z.object({ reason: typedReason });
 
@@ -27,10 +18,7 @@ function PlanVerdict({ product, surgery }: { product: Product; surgery: Surgery 
   const planned = verdict.ok ? undefined : primaryOf(surgery.plan)?.product;
   return (
     <VerdictCard colour={colourOf(verdict)} headlines={useHeadlines(verdict, useStrings(mishapStrings).fitsPlan)}>
-      <VerdictPart>
-        <OpticsText optics={product} wrong={planned && opticalDifferences(product, planned)} />
-      </VerdictPart>
-      {planned && <PlannedPart planned={planned} />}
+      <ScannedOptics optics={product} against={planned} />
     </VerdictCard>
   );
 }

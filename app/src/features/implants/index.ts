@@ -2,7 +2,7 @@ import { permissions, words } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { Feature } from '../../ui';
 import { ImplantsHomeCard } from './home-card';
-import { useImplantSummary } from './open-surgeries-card';
+import { useImplantSummary } from './use-implant-summary';
 
 declare module '../../ui/navigation' {
   interface Screens {

@@ -12,18 +12,11 @@ import {
   SurgeryHeadingText,
   Text,
   useAppNavigation,
+  useIsCramped,
   usePatientText,
 } from '../../ui';
 import { useSurgeriesOn } from '../surgeries';
 import { strings } from './strings';
-
-const MAX_LISTED = 4;
-
-export function useImplantSummary(): string | undefined {
-  const t = useStrings(strings);
-  const done = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'done');
-  return done && t.today(done.length);
-}
 
 /** One tap from the home screen to the scan. */
 export function OpenSurgeriesCard(): ReactNode {
@@ -31,6 +24,8 @@ export function OpenSurgeriesCard(): ReactNode {
   const patientText = usePatientText();
   const { timeZone } = useClient();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
+  const maxListed = isCramped ? 2 : 4;
   const open = useSurgeriesOn(useToday()).data?.filter(({ status }) => status === 'scheduled') ?? [];
   const scan = (surgeryId?: string): void => navigation.navigate('ScanImplant', surgeryId ? { surgeryId } : undefined);
 
@@ -52,8 +47,8 @@ export function OpenSurgeriesCard(): ReactNode {
     );
   }
   return (
-    <ListCard heading={t.openToday}>
-      {open.slice(0, MAX_LISTED).map(({ id, startsAt, room, ...patient }) => (
+    <ListCard heading={isCramped ? t.openToday : `${t.openToday} · ${t.tapToScan}`}>
+      {open.slice(0, maxListed).map(({ id, startsAt, room, ...patient }) => (
         <ListRow
           key={id}
           title={patientText(patient)}
@@ -62,7 +57,7 @@ export function OpenSurgeriesCard(): ReactNode {
           onPress={() => scan(id)}
         />
       ))}
-      {open.length > MAX_LISTED && <ListRow title={t.seeAll(open.length)} onPress={() => scan()} />}
+      {open.length > maxListed && <ListRow title={t.seeAll(open.length)} onPress={() => scan()} />}
     </ListCard>
   );
 }

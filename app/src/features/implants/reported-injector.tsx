@@ -2,7 +2,7 @@ import type { Unit } from '@iol/domain';
 import { useState, type ReactNode } from 'react';
 import { useAttempt, useCall } from '../../api';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { Button, CandidateList, ListCard, ListRow, Scanner, type Scan } from '../../ui';
+import { Button, CandidateList, ListCard, ListRow, Scanner, type EnteredCode } from '../../ui';
 import { mishapStrings } from './mishap-strings';
 import type { ScanInput } from './scan-flow';
 import { strings } from './strings';
@@ -24,7 +24,7 @@ export function ReportedInjector({ value, onChange }: Props): ReactNode {
   const [found, setFound] = useState<{ item: Unit | null; candidates: Unit[] }>();
 
   // The report takes the code whether or not it names a unit.
-  const identify = useAttempt(async ({ code }: Scan) => {
+  const identify = useAttempt(async ({ code }: EnteredCode) => {
     setScanning(false);
     setFound(undefined);
     onChange({ code });

@@ -11,7 +11,7 @@ import {
   verdict,
   weakerLens,
 } from '../../../../test/stand-ins/answers';
-import { noConnection, silence } from '../../../../test/stand-ins/scripted-backend';
+import { noConnection, refusal, silence } from '../../../../test/stand-ins/scripted-backend';
 import { openSignedIn, pass, see, tap, type } from '../../../../test/support/screens';
 
 const answering =
@@ -313,6 +313,20 @@ describe('with a change of lens in the outbox', () => {
     await app.show(lens);
 
     expect(await see('El tipo de lente difiere del pedido')).toBeOnTheScreen();
+  });
+
+  test('once it is refused, the lens that the server still plans is amber', async () => {
+    const app = await openOffline();
+    app.server.answer({ requestLens: refusal('surgery_changed'), getSurgery: surgery, checkScan: verdict(lens) });
+    await app.setConnected(true);
+    await see('Rechazado');
+    await tap('Escanear lente');
+    await see('Escribir serie');
+
+    await app.show(lens);
+
+    await see('Hay un cambio de lente sin enviar');
+    expect(signalsOf(app)).toEqual(['amber']);
   });
 
   test.each([

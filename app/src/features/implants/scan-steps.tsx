@@ -1,7 +1,8 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
-import { useStrings, useWords } from '../../i18n';
+import { useCommonStrings, useStrings, useWords } from '../../i18n';
 import { Button, Loaded, Scanner, Screen, useAppNavigation } from '../../ui';
+import { DraftCard } from '../outbox';
 import { RegisterButton } from '../register';
 import { useSurgery } from '../surgeries';
 import { AdditionNotice } from './addition-notice';
@@ -12,7 +13,6 @@ import { DiscardScan } from './discard-scan';
 import { FlowNotices } from './flow-notices';
 import { KeptScanList } from './kept-scan-list';
 import { mishapStrings } from './mishap-strings';
-import { QueuedFooter } from './queued-scan';
 import { stepOf } from './read-flow';
 import { RefusalActions } from './refusal-actions';
 import { acceptedLens, type Addition, type KeptScan } from './scan-flow';
@@ -21,6 +21,7 @@ import { strings } from './strings';
 import { useKeptScans } from './use-kept-flow';
 import { useMishaps } from './use-mishaps';
 import { useScanFlow } from './use-scan-flow';
+import { useUnsentLenses } from './use-unsent-lenses';
 
 interface Props {
   surgeryId: string;
@@ -35,12 +36,14 @@ interface Props {
 export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery, onMisplaced }: Props): ReactNode {
   const t = useStrings(strings);
   const says = useStrings(mishapStrings);
+  const common = useCommonStrings();
   const words = useWords();
   const navigation = useAppNavigation();
   const surgery = useSurgery(surgeryId);
   const controls = useScanFlow(surgery.data, scanId);
   const { flow } = controls;
   const mishaps = useMishaps(surgeryId, controls);
+  const unsentLenses = useUnsentLenses(surgeryId);
   const addition = flow.lens ? flow.lens.scan.addition : asked;
   const step = stepOf(flow);
   const currentId = flow.lens?.scan.id;
@@ -57,10 +60,21 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery,
   const queuesInjector = step === 'queued' && lens && steps === 2 && (!queued.injector || queued.injector.reason);
 
   function footer(): ReactNode {
-    if (step === 'refused') return <Button icon={ScanLine} label={t.scanAnother} onPress={controls.restart} />;
+    if (step === 'refused' || isStopped)
+      return <Button icon={ScanLine} label={t.scanAnother} onPress={controls.restart} />;
     if (step === 'recorded') return <RecordedFooter {...controls} />;
     if (step !== 'queued') return <ConfirmFooter {...controls} onReport={mishaps.report} />;
-    return <QueuedFooter {...controls} onGoOn={isStopped ? () => setGoneOnWith(currentId) : undefined} />;
+    return <Button label={t.validateLater} onPress={() => navigation.popTo('Home')} />;
+  }
+
+  function lesserActions(): ReactNode {
+    if (step === 'refused') return <RefusalActions {...controls} onReport={mishaps.report} />;
+    if (isStopped) return <Button look="plain" label={t.goOn} onPress={() => setGoneOnWith(currentId)} />;
+    return (
+      step === 'queued' && (
+        <Button look="plain" label={common.tryAgain} busy={flow.isChecking} onPress={controls.recheck} />
+      )
+    );
   }
 
   // The patient and eye on top are the ones that the verdict was given for.
@@ -77,13 +91,15 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery,
       actions={step === 'lens' && <RegisterButton iconOnly />}
       pinned={heading}
       footer={footer()}
-      lesserActions={step === 'refused' && <RefusalActions {...controls} onReport={mishaps.report} />}
+      lesserActions={lesserActions()}
     >
       {addition && step !== 'recorded' && <AdditionNotice surgeryId={surgeryId} addition={addition} />}
       <FlowNotices {...controls} />
       <ScanResults {...controls} />
+      {unsentLenses.map((draft) => draft.failure && <DraftCard key={draft.id} draft={draft} />)}
       {surgery.data && !flow.sent && (
         <Scanner
+          alone={!lens}
           prompt={lens ? t.promptInjector : t.promptLens}
           hidden={mishaps.isReporting || (step !== 'lens' && step !== 'injector' && !queuesInjector)}
           onScan={(scan) => mishaps.isReporting || controls.check(scan, addition)}

@@ -3,12 +3,13 @@ import { colourOf, MAX_CODE_LENGTH, placeOffline, type ProductKind } from '@iol/
 import { useEffect, useEffectEvent } from 'react';
 import { newId, useCall, useIsOnline, useSession } from '../../api';
 import { usePorts, type ScanOutcome } from '../../ports';
-import { verdictOn, verdictsAgain, type CheckScan } from './ask-verdict';
+import { doubtPlan, verdictOn, verdictsAgain, type CheckScan } from './ask-verdict';
 import { keptOf, stepOf } from './read-flow';
 import type { Addition, Checked, FlowEvent, KeptScan, Scan, ScanInput } from './scan-flow';
 import { useKeptFlow, useKeptScans, type KeptFlow } from './use-kept-flow';
 import { useOfflineCheck, type OfflineCheck } from './use-offline-check';
 import { useTurns } from './use-turns';
+import { useUnsentLenses } from './use-unsent-lenses';
 import { useVerdictWatch } from './use-verdict-watch';
 
 export interface ScanFlowControls extends Pick<KeptFlow, 'flow' | 'isUnsaved' | 'send' | 'latest'> {
@@ -40,7 +41,9 @@ export function useScanFlow(surgery: Surgery | undefined, resumedId?: string): S
   const offline = useOfflineCheck(surgery);
   const { flow, isUnsaved, latest, send, keep } = useKeptFlow(resumedId);
   const { inTurn, isLast, isOnScreen } = useTurns();
-  const ask: CheckScan = (input) => call('checkScan', input);
+  const isPlanInDoubt = useUnsentLenses(surgery?.id).length > 0;
+  const ask: CheckScan = (input) =>
+    call('checkScan', input).then((check) => (isPlanInDoubt ? doubtPlan(check) : check));
 
   function announce(outcome: ScanOutcome): void {
     monitor.noteScan(outcome);

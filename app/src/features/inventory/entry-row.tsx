@@ -1,10 +1,9 @@
 import type { StockEntry } from '@iol/contract';
-import { describeProduct, formatDay, isExpired } from '@iol/domain';
+import { describeProduct, nameUnit } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../api';
-import { useCommonStrings, useStrings } from '../../i18n';
-import { space, Text, Touchable } from '../../ui';
+import { useLanguage, useStrings } from '../../i18n';
+import { space, Text, Touchable, useExpiryText } from '../../ui';
 import { MarkedLine, UnitBadges } from './marks';
 import { strings } from './strings';
 
@@ -17,15 +16,15 @@ interface Props {
 
 export function EntryRow({ entry, standalone, onOpen }: Props): ReactNode {
   const t = useStrings(strings);
-  const { lot, expired, expires } = useCommonStrings();
-  const sayExpiry = isExpired(entry, useToday()) ? expired : expires;
+  const language = useLanguage();
+  const expiryText = useExpiryText();
   return (
     <Touchable onPress={() => onOpen(entry.id)} style={styles.row}>
       <MarkedLine badges={<UnitBadges unit={entry} />}>
-        <Text variant="strong">{entry.serial ?? lot(entry.lot ?? '')}</Text>
+        <Text variant="strong">{entry.serial ?? nameUnit(entry, language)}</Text>
         {entry.serial === null && <Text variant="label">{t.units(entry.qty)}</Text>}
         {standalone && <Text>{describeProduct(entry.product)}</Text>}
-        <Text variant="caption">{sayExpiry(formatDay(entry.expiry))}</Text>
+        <Text variant="caption">{expiryText(entry)}</Text>
         {standalone && <Text variant="caption">{entry.warehouseName}</Text>}
       </MarkedLine>
     </Touchable>

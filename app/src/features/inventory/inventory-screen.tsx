@@ -30,7 +30,7 @@ export function InventoryScreen({ view }: ScreenProps<'Inventory'>): ReactNode {
       }
     >
       <StockFinder onOpen={openUnit}>
-        <IncomingCard />
+        {views.view === 'tree' && <IncomingCard />}
         <StockViews {...views} onOpen={openUnit} />
       </StockFinder>
     </Screen>

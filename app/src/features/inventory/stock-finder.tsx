@@ -16,7 +16,7 @@ import {
   SearchBox,
   space,
   useSettled,
-  type Scan,
+  type EnteredCode,
 } from '../../ui';
 import { EntryList } from './entry-list';
 import { strings } from './strings';
@@ -55,7 +55,7 @@ export function StockFinder({ onOpen, children }: Props): ReactNode {
   }
 
   // A keyboard scanner types into the box when that has the focus, so Enter there is a look-up too.
-  async function lookUp({ code }: Pick<Scan, 'code'>, keepMatches = false): Promise<void> {
+  async function lookUp({ code }: Pick<EnteredCode, 'code'>, keepMatches = false): Promise<void> {
     const result = await identify.run(code);
     if (!result.ok) return setMiss(undefined);
     const { item, reason } = result.value;

@@ -1,5 +1,6 @@
 import { useRead } from '../../api';
 import { useStrings } from '../../i18n';
+import { keepTogether } from '../../ui';
 import { strings } from './strings';
 
 export function useInvoiceSummary(): string | undefined {
@@ -7,5 +8,5 @@ export function useInvoiceSummary(): string | undefined {
   const unpaid = useRead('countUnpaidInvoices', {}).data;
   if (!unpaid) return undefined;
   const statuses = (['open', 'overdue'] as const).filter((status) => unpaid[status] > 0);
-  return statuses.map((status) => t[status](unpaid[status])).join(' · ') || t.nothingUnpaid;
+  return statuses.map((status) => keepTogether(t[status](unpaid[status]))).join(' · ') || t.nothingUnpaid;
 }

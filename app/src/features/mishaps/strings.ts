@@ -12,20 +12,21 @@ export const strings = translations({
     reported: {
       waiting: 'Notificado: pendiente del proveedor',
       settled: 'Notificado y resuelto',
-      withdrawn: 'Notificación retirada',
+      withdrawn: 'Notificación anulada',
     },
     scannedCode: 'Código leído',
     seeNote: (number: string) => `Albarán ${number}`,
     correct: 'Corregir',
     reason: 'Motivo',
     privateHint: 'El proveedor no lo verá.',
+    inDoubt: 'Puede que ya se haya registrado. Reinténtelo desde aquí: no se registrará dos veces.',
 
     move: 'Mover a otra cirugía',
     moveHint: 'Se registró en la cirugía equivocada',
     void: 'Anular el implante',
     voidHint: 'Esta lente no se implantó',
     voidResult:
-      'La cirugía se reabre si no tiene otra lente, y el albarán queda anulado. Lo precintado vuelve al stock y, si es la lente, se retira su reposición aún no enviada. Lo abierto queda como abierto y no implantado.',
+      'La cirugía se reabre si no tiene otra lente, y el albarán queda anulado. Lo precintado vuelve al stock y, si es la lente, se cancela su reposición aún no enviada. Lo abierto queda como abierto y no implantado.',
     packOf: { lens: '¿La lente está precintada o abierta?', injector: '¿El inyector está precintado o abierto?' },
     pack: { lens: { sealed: 'Precintada', opened: 'Abierta' }, injector: { sealed: 'Precintado', opened: 'Abierto' } },
     whereIsReplaced: '¿Y la lente a la que sustituía?',
@@ -54,7 +55,7 @@ export const strings = translations({
     voidWaste: 'Anular',
     voidWasteTitle: '¿Se registró por error?',
     voidWasteResult:
-      'Anúlelo solo si el envase sigue precintado. La unidad vuelve al stock y se retira su reposición aún no enviada.',
+      'Anúlelo solo si el envase sigue precintado. La unidad vuelve al stock y se cancela su reposición aún no enviada.',
     backToStock: 'Devolver al stock',
   },
   pt: {
@@ -68,20 +69,21 @@ export const strings = translations({
     reported: {
       waiting: 'Comunicado: aguarda o fornecedor',
       settled: 'Comunicado e resolvido',
-      withdrawn: 'Comunicação retirada',
+      withdrawn: 'Comunicação anulada',
     },
     scannedCode: 'Código lido',
     seeNote: (number) => `Registo ${number}`,
     correct: 'Corrigir',
     reason: 'Motivo',
     privateHint: 'O fornecedor não o vê.',
+    inDoubt: 'Pode já ter ficado registado. Tente novamente aqui: não será registado duas vezes.',
 
     move: 'Mover para outra cirurgia',
     moveHint: 'Foi registada na cirurgia errada',
     void: 'Anular o implante',
     voidHint: 'Esta lente não foi implantada',
     voidResult:
-      'A cirurgia é reaberta se não tiver outra lente, e o registo de consumo fica anulado. O que está selado volta ao stock e, se for a lente, retira-se a reposição ainda não enviada. O que foi aberto fica como aberto e não implantado.',
+      'A cirurgia é reaberta se não tiver outra lente, e o registo de consumo fica anulado. O que está selado volta ao stock e, se for a lente, cancela-se a reposição ainda não enviada. O que foi aberto fica como aberto e não implantado.',
     packOf: { lens: 'A lente está selada ou aberta?', injector: 'O injetor está selado ou aberto?' },
     pack: { lens: { sealed: 'Selada', opened: 'Aberta' }, injector: { sealed: 'Selado', opened: 'Aberto' } },
     whereIsReplaced: 'E a lente que ia substituir?',
@@ -110,7 +112,7 @@ export const strings = translations({
     voidWaste: 'Anular',
     voidWasteTitle: 'Foi registada por engano?',
     voidWasteResult:
-      'Anule apenas se a embalagem continuar selada. A unidade volta ao stock e retira-se a reposição ainda não enviada.',
+      'Anule apenas se a embalagem continuar selada. A unidade volta ao stock e cancela-se a reposição ainda não enviada.',
     backToStock: 'Devolver ao stock',
   },
 });

@@ -12,7 +12,7 @@ import {
   Screen,
   SurgeryHeadingText,
   useGoBack,
-  type Scan,
+  type EnteredCode,
   type ScreenProps,
 } from '../../ui';
 import { strings } from './strings';
@@ -27,7 +27,7 @@ export function WasteUnitScreen({ surgeryId }: ScreenProps<'WasteUnit'>): ReactN
   const [found, setFound] = useState<Output<'identifyScan'>>();
   const [unit, setUnit] = useState<Unit>();
 
-  const identify = useAttempt(async ({ code }: Scan) => {
+  const identify = useAttempt(async ({ code }: EnteredCode) => {
     setFound(undefined);
     const answer = await call('identifyScan', { code });
     if (answer.item && isOnShelf(answer.item)) setUnit(answer.item);

@@ -1,6 +1,9 @@
+import { isAnswered } from '@iol/contract';
 import type { ReactNode } from 'react';
 import type { AttemptState } from '../../api';
-import { AttemptButton, Sheet, Stack, Text } from '../../ui';
+import { useStrings } from '../../i18n';
+import { AttemptButton, Notice, Sheet, Stack, Text } from '../../ui';
+import { strings } from './strings';
 
 interface Props {
   title: string;
@@ -26,9 +29,11 @@ export function WriteSheet({
   onClose,
   children,
 }: Props): ReactNode {
+  const t = useStrings(strings);
   const footer = <AttemptButton look="danger" label={submitLabel ?? title} attempt={attempt} onPress={onSubmit} />;
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
+      {attempt.failure && !isAnswered(attempt.failure) && <Notice tone="amber" message={t.inDoubt} />}
       {subject && (
         <Stack gap="none">
           <Text variant="strong">{subject.title}</Text>

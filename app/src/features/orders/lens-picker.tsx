@@ -17,6 +17,7 @@ export function LensPicker({
   value,
   onChange,
   error,
+  submitCount,
 }: Binding<string> & { catalogue: CatalogueEntry[] }): ReactNode {
   const t = useStrings(strings);
   const [unfinished, setUnfinished] = useState<string[]>([]);
@@ -58,6 +59,7 @@ export function LensPicker({
         value={path[index]}
         onChange={(choice) => choose([...path.slice(0, index), choice])}
         error={index === path.length ? error : undefined}
+        submitCount={submitCount}
       />
     ));
 }

@@ -30,10 +30,12 @@ export const stateOf = ({ sentAt, failure }: Draft): DraftState => (sentAt ? 'se
 export const ordersFor = (surgeryId: string, drafts: Draft[]): OrderDraft[] =>
   drafts.filter((draft) => draft.kind === 'order').filter(({ input }) => input.surgeryId === surgeryId);
 
+export const replacesPrimary = ({ input }: OrderDraft): boolean => !input.planLineId && input.planRole !== 'backup';
+
 /** The waiting order whose lens will be the surgery's primary one. */
 export const draftedPrimary = (surgeryId: string, drafts: Draft[]): OrderDraft | undefined =>
   ordersFor(surgeryId, drafts)
-    .filter(({ input, failure }) => !failure && !input.planLineId && input.planRole !== 'backup')
+    .filter((draft) => !draft.failure && replacesPrimary(draft))
     .at(-1);
 
 /** The plan that the surgery will have once its waiting orders are sent. */

@@ -23,6 +23,6 @@ export const outbox: Feature = {
 };
 
 export { DraftBadge, DraftCard } from './draft-card';
-export { draftedPlan, draftedPrimary, ordersFor, type Draft, type SurgeryDraft } from './drafts';
+export { draftedPlan, draftedPrimary, ordersFor, replacesPrimary, type Draft, type SurgeryDraft } from './drafts';
 export { OutboxCard } from './outbox-card';
 export { useDraftToEdit, useOutbox, useSendOrKeep } from './use-outbox';

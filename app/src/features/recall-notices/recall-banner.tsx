@@ -6,25 +6,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRead, useToday } from '../../api';
 import { useLanguage } from '../../i18n';
-import { Fill, radius, space, Text, Touchable, useAppNavigation, useColours } from '../../ui';
+import { Fill, radius, space, Text, Touchable, useAppNavigation, useColours, useIsCramped } from '../../ui';
 
 export function RecallBanner({ notice: { id, reference, tally } }: { notice: RecallNotice }): ReactNode {
   const language = useLanguage();
   const colours = useColours();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
+  const facts = describeTally(tally, language);
   const tone = hasUnitsToPull(tally) ? 'red' : 'amber';
   return (
     <Touchable
       onPress={() => navigation.navigate('Recall', { id })}
       style={[styles.banner, { backgroundColor: colours[`${tone}Soft`], borderColor: colours[tone] }]}
     >
-      <ShieldAlert size={24} color={colours[tone]} />
+      {!isCramped && <ShieldAlert size={24} color={colours[tone]} />}
       <Fill>
         <Text variant="strong" colour={tone}>
           {recallWords[language].named(reference)}
         </Text>
         <Text variant="caption" colour="ink">
-          {describeTally(tally, language).join(' · ')}
+          {(isCramped ? facts.slice(0, 1) : facts).join(' · ')}
         </Text>
       </Fill>
       <ChevronRight size={20} color={colours[tone]} />

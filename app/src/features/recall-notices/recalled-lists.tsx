@@ -25,7 +25,6 @@ function DeviceText({ device }: { device: RecalledDevice & Partial<RecalledUnit>
   const details = [
     serial && `${label.serial} ${serial}`,
     lot && `${label.lot} ${lot}`,
-    expiry && `${label.expiry} ${formatDay(expiry)}`,
     device.reported && words.reported,
   ];
   return (
@@ -34,6 +33,7 @@ function DeviceText({ device }: { device: RecalledDevice & Partial<RecalledUnit>
       <Text variant="caption" selectable>
         {details.filter(Boolean).join(' · ')}
       </Text>
+      {expiry ? <Text variant="caption">{`${label.expiry} ${formatDay(expiry)}`}</Text> : null}
       <Row gap="s" wrap>
         <Badge tone={isOnShelf(device) ? 'red' : 'neutral'} label={useWords().unitStatus[device.status]} />
         {device.lotUnknown && <Badge tone="amber" label={words.lotUnknown} />}
@@ -75,7 +75,7 @@ export function RecalledUnits({ id }: { id: string }): ReactNode {
 
 export function RecalledSurgeries({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();
-  const mayOpen = useIsAllowed(permissions.surgeries);
+  const mayOpen = useIsAllowed(permissions.theatre);
   return (
     <Pages read={usePages('listRecalledSurgeries', { id })} empty={useStrings(strings).noSurgeries}>
       {(surgery) => (

@@ -20,7 +20,12 @@ export function ScannedBoxCard({ box }: { box: ScannedBox }): ReactNode {
       )}
       {awaited > 0 &&
         (serial ? (
-          <Checkbox label={t.isDamaged} value={damaged > 0} onChange={(isDamaged) => setDamaged(Number(isDamaged))} />
+          <Checkbox
+            bare
+            label={t.isDamaged}
+            value={damaged > 0}
+            onChange={(isDamaged) => setDamaged(Number(isDamaged))}
+          />
         ) : (
           <Stepper label={t.damagedQty} min={0} max={qty} value={damaged} onChange={setDamaged} />
         ))}

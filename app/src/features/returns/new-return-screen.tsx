@@ -1,6 +1,6 @@
 import { countUnits, type Unit } from '@iol/domain';
 import { useState, type ReactNode } from 'react';
-import { useRead } from '../../api';
+import { useClient, useRead } from '../../api';
 import { useStrings } from '../../i18n';
 import {
   Button,
@@ -39,7 +39,7 @@ function ReturnForm({ first, onSent }: { first?: Unit } & Ending): ReactNode {
     </>
   );
   return (
-    <Screen title={t.newReturn} footer={footer}>
+    <Screen overline={useClient().clientName} title={t.newReturn} footer={footer}>
       <CollectingScanner collector={collector} statusRefusal={t.notReturnable} paused={isSending} />
       {lines.map((line) => (
         <DraftLineCard key={line.unit.id} line={line} collector={collector} />

@@ -22,13 +22,13 @@ export const strings = translations({
     submit: 'Enviar devolución',
     aReturn: 'Devolución',
     awaitingSupplier: 'Enviada al proveedor. Guarde las cajas aparte: mientras esté pendiente no se pueden implantar.',
-    withdraw: 'Retirar devolución',
-    withdrawTitle: '¿Retirar la devolución?',
+    withdraw: 'Cancelar devolución',
+    withdrawTitle: '¿Cancelar la devolución?',
     backInStock: (count: number) =>
       `${counted(count, 'unidad vuelve', 'unidades vuelven')} al stock, sin asignar a ninguna cirugía.`,
     staysDamaged: (count: number) =>
       `${counted(count, 'unidad queda como dañada', 'unidades quedan como dañadas')} por el estado de su envase.`,
-    confirmWithdraw: 'Sí, retirar',
+    confirmWithdraw: 'Sí, cancelar',
   },
   pt: {
     pending: (count) => counted(count, 'pendente', 'pendentes'),
@@ -52,11 +52,11 @@ export const strings = translations({
     aReturn: 'Devolução',
     awaitingSupplier:
       'Enviada ao fornecedor. Guarde as caixas à parte: enquanto estiver pendente não podem ser implantadas.',
-    withdraw: 'Retirar devolução',
-    withdrawTitle: 'Retirar a devolução?',
+    withdraw: 'Cancelar devolução',
+    withdrawTitle: 'Cancelar a devolução?',
     backInStock: (count) => `${counted(count, 'unidade volta', 'unidades voltam')} ao stock, sem cirurgia atribuída.`,
     staysDamaged: (count) =>
       `${counted(count, 'unidade fica como danificada', 'unidades ficam como danificadas')} devido à embalagem.`,
-    confirmWithdraw: 'Sim, retirar',
+    confirmWithdraw: 'Sim, cancelar',
   },
 });

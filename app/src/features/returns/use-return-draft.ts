@@ -49,6 +49,7 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
   const write = useWrite('requestReturn', collector.edition);
   // By line and not by unit, so that a new quantity or a new scan clears the problem.
   const [problems, setProblems] = useState<Map<CollectedLine, string | undefined>>();
+  const [submitCount, setSubmitCount] = useState(0);
 
   const drafts = collector.lines.map((line) => {
     const { unit, qty } = line;
@@ -63,6 +64,7 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
     const bind = <Name extends keyof Why>(name: Name): Binding<NonNullable<Why[Name]>> => ({
       value: why[name] ?? undefined,
       error: problems && parsed.error?.issues.find(({ path }) => path[0] === name)?.message,
+      submitCount,
       onChange: (value) => collector.setDetails({ shared, own: { ...own, [unit.id]: { ...why, [name]: value } } }),
     });
     const differs = drafts.some((other) => other.why.reason !== why.reason || other.why.reasonText !== why.reasonText);
@@ -71,6 +73,7 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
   });
 
   async function submit(): Promise<void> {
+    setSubmitCount(submitCount + 1);
     setProblems(new Map());
     if (valid.length < drafts.length) return;
     const result = await write.run({ lines: valid });

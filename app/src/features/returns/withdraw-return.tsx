@@ -1,7 +1,7 @@
 import type { ReturnRequest } from '@iol/contract';
 import { countUnits, statusWhenKept } from '@iol/domain';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n';
+import { sentences, useStrings } from '../../i18n';
 import { ConfirmWrite, SheetButton } from '../../ui';
 import { strings } from './strings';
 
@@ -19,7 +19,7 @@ export function WithdrawReturn({ request: { id, lines } }: { request: ReturnRequ
           name="withdrawReturn"
           input={{ id }}
           title={t.withdrawTitle}
-          message={consequences.filter(Boolean).join(' ')}
+          message={sentences(consequences)}
           confirmLabel={t.confirmWithdraw}
           onClose={close}
         />

@@ -1,5 +1,6 @@
 import { permissions } from '@iol/domain';
 import type { Feature } from '../../ui';
+import { WorkElsewhere } from './work-elsewhere';
 
 declare module '../../ui/navigation' {
   interface Screens {
@@ -15,6 +16,7 @@ export const settings: Feature = {
       load: async () => (await import('./settings-screen')).SettingsScreen,
     },
   },
+  homeCard: { permission: permissions.anyMember, Component: WorkElsewhere },
 };
 
 export { SettingsButton } from './settings-button';

@@ -13,6 +13,9 @@ export const strings = translations({
     autoRestockReadOnly: 'Solo los cirujanos y gestores del centro pueden cambiarla.',
     switchClient: 'Cambiar de centro',
     clients: (count: number) => `Tiene acceso a ${count} centros`,
+    unsentAt: (count: number, client: string) =>
+      `Tiene ${counted(count, 'registro', 'registros')} sin enviar en ${client}`,
+    switchTo: (client: string) => `Cambiar a ${client}`,
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar la sesión?',
     unsentWork: (count: number) =>
@@ -32,6 +35,8 @@ export const strings = translations({
     autoRestockReadOnly: 'Só os cirurgiões e gestores da instituição a podem alterar.',
     switchClient: 'Mudar de instituição',
     clients: (count) => `Tem acesso a ${count} instituições`,
+    unsentAt: (count, client) => `Tem ${counted(count, 'registo', 'registos')} por enviar em ${client}`,
+    switchTo: (client) => `Mudar para ${client}`,
     signOut: 'Terminar sessão',
     signOutTitle: 'Terminar a sessão?',
     unsentWork: (count) =>

@@ -3,7 +3,18 @@ import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { signIn, useAppDispatch, useAttempt, useSession, useWrite } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { Button, Card, FailureNotice, IconTile, LanguageSwitch, Notice, Screen, Text, TextField } from '../../ui';
+import {
+  Button,
+  Card,
+  FailureNotice,
+  IconTile,
+  LanguageSwitch,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+  useHasLargeText,
+} from '../../ui';
 import { PasskeyButton } from './passkey-button';
 import { strings } from './strings';
 import { useSoleField } from './use-sole-field';
@@ -12,6 +23,7 @@ const fields = signInRoutes.verifyCode.input.shape;
 
 function Frame({ footer, children }: { footer: ReactNode; children: ReactNode }): ReactNode {
   const t = useStrings(strings);
+  const hasLargeText = useHasLargeText();
   return (
     <Screen isRoot title={t.title} actions={<LanguageSwitch />} footer={footer}>
       <Card brand gap="s">
@@ -19,7 +31,7 @@ function Frame({ footer, children }: { footer: ReactNode; children: ReactNode })
         <Text variant="title" colour="onBrandCard">
           {useWords().appName}
         </Text>
-        <Text colour="onBrandCard">{t.tagline}</Text>
+        {!hasLargeText && <Text colour="onBrandCard">{t.tagline}</Text>}
       </Card>
       {children}
     </Screen>

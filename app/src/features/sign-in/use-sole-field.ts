@@ -12,12 +12,12 @@ interface SoleField {
 /** A form of one field. `useForm` would put its library in the first download. */
 export function useSoleField(shape: z.ZodType<string>, initial = ''): SoleField {
   const [value, onChange] = useState(initial);
-  const [isSubmitted, setSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const parsed = shape.safeParse(value, { error: fieldErrorsIn(useLanguage()) });
   return {
-    field: { value, onChange, error: isSubmitted ? parsed.error?.issues[0]?.message : undefined },
+    field: { value, onChange, submitCount, error: submitCount > 0 ? parsed.error?.issues[0]?.message : undefined },
     submit: (onValid) => () => {
-      setSubmitted(true);
+      setSubmitCount(submitCount + 1);
       if (parsed.success) onValid(parsed.data);
     },
   };

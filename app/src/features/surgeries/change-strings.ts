@@ -1,7 +1,5 @@
 import { counted, translations } from '@iol/domain';
 
-export const sentences = (parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
-
 /** The acts that change a surgery or its plan, and what follows from each. */
 export const changeStrings = translations({
   es: {

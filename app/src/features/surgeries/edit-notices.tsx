@@ -11,9 +11,9 @@ import {
 } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient, useToday } from '../../api';
-import { useStrings, useWords } from '../../i18n';
+import { sentences, useStrings, useWords } from '../../i18n';
 import { Button, Card, Detail, Notice, Sheet, Text } from '../../ui';
-import { changeStrings, sentences } from './change-strings';
+import { changeStrings } from './change-strings';
 import { strings } from './strings';
 import type { SurgeryValues } from './surgery-form';
 

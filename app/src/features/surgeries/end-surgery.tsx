@@ -2,9 +2,9 @@ import type { Surgery } from '@iol/contract';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import { useState, type ReactNode } from 'react';
-import { useStrings } from '../../i18n';
+import { sentences, useStrings } from '../../i18n';
 import { ConfirmWrite, ListCard, ListRow } from '../../ui';
-import { changeStrings, sentences } from './change-strings';
+import { changeStrings } from './change-strings';
 import { useGivingUp } from './use-giving-up';
 
 /** The two ways in which an open surgery ends without a scan. */

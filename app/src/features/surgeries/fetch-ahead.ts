@@ -11,6 +11,7 @@ export function FetchAhead({ children }: PropsWithChildren): ReactNode {
   useFetchAhead('listSurgeries', mayPlan ? wholeMonth(today) : null);
   useFetchAhead('listSurgeries', mayPlan ? wholeMonth(plusMonths(today, 1)) : null);
   useFetchAhead('listSurgeons', mayPlan ? {} : null);
+  // Without it, a wrong power could not be told offline.
   useFetchAhead('listCatalogue', mayPlan ? {} : null);
   useFetchAhead('listAddresses', mayOrder ? {} : null);
   return children;

@@ -2,7 +2,7 @@ import { permissions, words, type Day } from '@iol/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { Feature } from '../../ui';
 import { FetchAhead } from './fetch-ahead';
-import { useSurgerySummary } from './use-surgeries';
+import { useSurgerySummary } from './use-surgery-summary';
 
 declare module '../../ui/navigation' {
   interface Screens {

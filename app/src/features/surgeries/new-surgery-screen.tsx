@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { newId, useClient, useIsOnline, useMe, useToday } from '../../api';
 import { useCommonStrings, useStrings } from '../../i18n';
 import {
+  AttemptButton,
   Button,
-  FailureNotice,
   LeaveGuard,
   Notice,
   Screen,
@@ -66,17 +66,14 @@ function NewSurgeryForm({ lastRoom, ...params }: Props): ReactNode {
     });
 
   const footer = (
-    <>
-      <FailureNotice failure={create.failure} />
-      {!params.then && !draft && <Button look="plain" label={t.saveAndAdd} onPress={save(true)} />}
-      <Button label={isOnline ? common.save : t.saveForLater} busy={create.isPending} onPress={save(false)} />
-    </>
+    <AttemptButton label={isOnline ? common.save : t.saveForLater} attempt={create} onPress={save(false)} />
   );
   return (
     <Screen
       title={draft ? t.editSurgery : t.newSurgery}
       pinned={lastSaved && <Notice tone="green" message={t.saved(lastSaved)} />}
       footer={footer}
+      lesserActions={!params.then && !draft && <Button look="plain" label={t.saveAndAdd} onPress={save(true)} />}
     >
       <SurgeryFields form={form} surgeons={surgeons} />
       <LeaveGuard when={form.isDirty} />

@@ -6,10 +6,10 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWrite } from '../../api';
-import { useStrings } from '../../i18n';
+import { sentences, useStrings } from '../../i18n';
 import { ConfirmWrite, FailureNotice, ListCard, ListRow, Sheet } from '../../ui';
 import { CancelOrderDialog } from '../orders';
-import { changeStrings, sentences } from './change-strings';
+import { changeStrings } from './change-strings';
 import { useGivingUp } from './use-giving-up';
 
 interface Props {

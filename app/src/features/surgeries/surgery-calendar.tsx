@@ -5,7 +5,16 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import type { Read } from '../../api';
 import { useStrings, useWords } from '../../i18n';
-import { DocumentButton, EmptyState, Loaded, MonthGrid, SelectField, useAppNavigation, type Binding } from '../../ui';
+import {
+  DocumentButton,
+  EmptyState,
+  Loaded,
+  MonthGrid,
+  SelectField,
+  useAppNavigation,
+  type Binding,
+  type DayMark,
+} from '../../ui';
 import { strings } from './strings';
 import { surgeonOptions } from './surgery-fields';
 import { SurgeryRow } from './surgery-row';
@@ -29,9 +38,13 @@ export function SurgeryCalendar({ day, onDayChange, surgeon, surgeries }: Props)
     surgeries.data?.[listed]?.filter(({ surgeonId }) => !surgeon.value || surgeonId === surgeon.value) ?? [];
   const list = listOf(day);
 
-  function markOf(marked: Day): string | undefined {
+  function markOf(marked: Day): DayMark | undefined {
     const count = listOf(marked).filter(({ status }) => status !== 'cancelled').length;
-    return count ? t.surgeries(count) : undefined;
+    const lacking = listOf(marked).filter(
+      ({ status, readiness }) => status === 'scheduled' && readiness === 'no_lens',
+    ).length;
+    if (lacking > 0) return { label: `${t.surgeries(count)}, ${t.withoutLens(lacking)}`, isUrgent: true };
+    return count > 0 ? { label: t.surgeries(count) } : undefined;
   }
 
   return (

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useIsAllowed } from '../../api';
 import { useStrings, useWords } from '../../i18n';
 import {
-  Badge,
   Card,
   Detail,
   EmptyState,
@@ -23,7 +22,7 @@ import { DraftCard, ordersFor, useOutbox, type Draft } from '../outbox';
 import { EndSurgery } from './end-surgery';
 import { PlannedLensCard } from './planned-lens-card';
 import { strings } from './strings';
-import { SurgeryFooter } from './surgery-footer';
+import { OtherStep, SurgeryFooter } from './surgery-footer';
 import { useSurgery } from './use-surgeries';
 
 function SurgeryCard({ surgery, draft }: { surgery: Surgery; draft: Draft | undefined }): ReactNode {
@@ -57,16 +56,18 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
   const isOpen = read.data?.status === 'scheduled';
   const usages = useIsAllowed(permissions.implants) && read.data && !draft && <SurgeryUsages surgery={read.data} />;
 
-  const actions = read.data && !draft && (
-    <>
-      <Badge label={words.surgeryStatus[read.data.status]} />
-      {isOpen && (
-        <IconButton icon={Pencil} label={t.editSurgery} onPress={() => navigation.navigate('EditSurgery', { id })} />
-      )}
-    </>
+  const actions = isOpen && !draft && (
+    <IconButton icon={Pencil} label={t.editSurgery} onPress={() => navigation.navigate('EditSurgery', { id })} />
   );
   return (
-    <Screen title={t.surgery} read={read} actions={actions} footer={read.data && <SurgeryFooter surgery={read.data} />}>
+    <Screen
+      overline={read.data && !draft ? words.surgeryStatus[read.data.status] : undefined}
+      title={t.surgery}
+      lesserActions={read.data && isOpen && <OtherStep surgery={read.data} />}
+      read={read}
+      actions={actions}
+      footer={read.data && <SurgeryFooter surgery={read.data} />}
+    >
       <Loaded read={read}>
         {(surgery) => (
           <>

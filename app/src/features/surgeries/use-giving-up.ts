@@ -1,7 +1,7 @@
 import type { PlanLine, Surgery } from '@iol/contract';
 import { isUnshipped, ordersOfLines } from '@iol/domain';
-import { useStrings } from '../../i18n';
-import { changeStrings, sentences } from './change-strings';
+import { sentences, useStrings } from '../../i18n';
+import { changeStrings } from './change-strings';
 
 /** Says what becomes of the units and orders of planned lenses that are no longer wanted. */
 export function useGivingUp({ openOrders }: Surgery, lines: PlanLine[]): string {

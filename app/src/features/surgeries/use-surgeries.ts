@@ -1,10 +1,8 @@
 import type { Surgeon, Surgery } from '@iol/contract';
 import { dayIn, firstOfMonth, lastOfMonth, type Day } from '@iol/domain';
 import { useMemo } from 'react';
-import { useCachedAnswers, useClient, useRead, useToday, type Read } from '../../api';
-import { useStrings } from '../../i18n';
+import { useCachedAnswers, useClient, useRead, type Read } from '../../api';
 import { useOutbox, type SurgeryDraft } from '../outbox';
-import { strings } from './strings';
 
 export const wholeMonth = (day: Day): { from: Day; to: Day } => ({ from: firstOfMonth(day), to: lastOfMonth(day) });
 
@@ -37,14 +35,18 @@ export function useSurgeriesByDay(month: Day): Read<Record<Day, Surgery[]>> {
   const read = useRead('listSurgeries', wholeMonth(month));
   const drafts = useDraftSurgeries(read.updatedAt);
   const items = read.data?.items;
+  const firstDay = firstOfMonth(month);
   const data = useMemo(() => {
     if (!items) return undefined;
     const all = [...items, ...drafts.filter((draft) => !items.some(({ id }) => id === draft.id))];
     all.sort((one, other) => Date.parse(one.startsAt) - Date.parse(other.startsAt));
     const byDay: Record<Day, Surgery[]> = {};
-    for (const surgery of all) (byDay[dayIn(surgery.startsAt, timeZone)] ??= []).push(surgery);
+    for (const surgery of all) {
+      const day = dayIn(surgery.startsAt, timeZone);
+      if (firstOfMonth(day) === firstDay) (byDay[day] ??= []).push(surgery);
+    }
     return byDay;
-  }, [items, drafts, timeZone]);
+  }, [items, drafts, timeZone, firstDay]);
   return { ...read, data };
 }
 
@@ -71,13 +73,3 @@ export function useSurgery(id: string | undefined): Read<Surgery> {
 }
 
 export const useSurgeons = (): Surgeon[] => useRead('listSurgeons', {}).data?.items ?? [];
-
-export function useSurgerySummary(): string | undefined {
-  const t = useStrings(strings);
-  const surgeries = useSurgeriesOn(useToday()).data?.filter(({ status }) => status !== 'cancelled');
-  if (!surgeries) return undefined;
-  const withoutLens = surgeries.filter(
-    ({ status, readiness }) => status === 'scheduled' && readiness === 'no_lens',
-  ).length;
-  return withoutLens ? `${t.today(surgeries.length)} · ${t.withoutLens(withoutLens)}` : t.today(surgeries.length);
-}

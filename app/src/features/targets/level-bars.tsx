@@ -3,7 +3,7 @@ import { formatPower, gapOf, missingOf, type Level } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../i18n';
-import { Row, space, Text, themed } from '../../ui';
+import { Row, space, Text, themed, useHasLargeText } from '../../ui';
 import { strings } from './strings';
 
 const parts = ['available', 'coming', 'missing'] as const;
@@ -14,9 +14,10 @@ export const tallestOf = (levels: Level[]): number =>
 /** The available units, then what it takes to reach the target. The parts differ by fill as well as by colour. */
 export function LevelBar({ level, scale, upright }: { level: Level; scale: number; upright?: boolean }): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const units = { available: level.available, coming: gapOf(level) - missingOf(level), missing: missingOf(level) };
   return (
-    <View style={upright ? styles.upright : styles.lying}>
+    <View style={upright ? styles.upright : [styles.lying, hasLargeText && styles.wide]}>
       {parts.map((part) => {
         const length = { [upright ? 'height' : 'width']: `${(100 * units[part]) / scale}%` };
         return units[part] > 0 && <View key={part} style={[styles[part], length]} />;
@@ -29,7 +30,8 @@ export function LevelBar({ level, scale, upright }: { level: Level; scale: numbe
 export function LevelChart({ levels }: { levels: PowerLevel[] }): ReactNode {
   const styles = useStyles();
   const scale = tallestOf(levels);
-  const ticks = new Set([1, 3, 5, 7].map((eighths) => Math.floor((levels.length * eighths) / 8)));
+  const places = useHasLargeText() ? [2, 6] : [1, 3, 5, 7];
+  const ticks = new Set(places.map((eighths) => Math.floor((levels.length * eighths) / 8)));
   return (
     <View aria-hidden style={styles.chart}>
       {levels.map((level, index) => (
@@ -73,6 +75,7 @@ const useStyles = themed((colours) => ({
   missing: { borderWidth: 1.5, borderColor: colours.red, backgroundColor: colours.redSoft },
   upright: { height: 64, width: '80%', maxWidth: space.xxl, flexDirection: 'column-reverse' },
   lying: { height: space.m, width: '60%', marginLeft: 'auto', flexDirection: 'row' },
+  wide: { width: '100%' },
   chart: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
   axis: { alignSelf: 'stretch', height: 1, backgroundColor: colours.outline },

@@ -20,7 +20,7 @@ export function LevelList({ levels }: { levels: PowerLevel[] }): ReactNode {
           .map((name) => t[name](figures[name]));
         return (
           <View key={level.dioptre} accessible>
-            <Row wrap>
+            <Row wrap gap="xs">
               <Text variant="strong">{formatPower(level.dioptre)}</Text>
               <LevelBar level={level} scale={scale} />
             </Row>

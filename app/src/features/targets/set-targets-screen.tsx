@@ -11,6 +11,7 @@ import {
   Screen,
   SelectField,
   Stepper,
+  Text,
   useAppNavigation,
   useForm,
   type Option,
@@ -43,6 +44,7 @@ export function SetTargetsScreen({ model, cylinder }: ScreenProps<'SetTargets'>)
   const footer = <AttemptButton label={t.save} attempt={write} onPress={save} />;
   return (
     <Screen title={t.setTargets} footer={footer}>
+      <Text variant="caption">{t.purpose}</Text>
       <Loaded read={catalogue}>
         {() => (
           <SelectField

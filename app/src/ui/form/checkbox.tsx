@@ -3,13 +3,20 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { Fill } from '../layout';
 import { Text } from '../text';
-import { radius, space, themed, useColours } from '../theme';
+import { radius, space, TARGET, themed, useColours } from '../theme';
 import { Touchable } from '../touchable';
 import type { Binding } from './field';
 
-type Props = Binding<boolean> & { label: string; hint?: string; disabled?: boolean };
+type Props = Binding<boolean> & {
+  label: string;
+  hint?: string;
+  disabled?: boolean;
+  /** Inside a card, it needs none of its own. */
+  bare?: boolean;
+};
 
-export function Checkbox({ label, hint, value = false, onChange, disabled }: Props): ReactNode {
+export function Checkbox({ label, hint, value = false, onChange, disabled, bare }: Props): ReactNode {
+  const styles = useStyles();
   const colours = useColours();
   const Box = value ? SquareCheck : Square;
   return (
@@ -18,7 +25,7 @@ export function Checkbox({ label, hint, value = false, onChange, disabled }: Pro
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={useStyles().row}
+      style={[styles.row, bare && styles.bare]}
     >
       <Box size={24} color={value && !disabled ? colours.brand : colours.muted} />
       <Fill>
@@ -40,4 +47,5 @@ const useStyles = themed((colours) => ({
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },
+  bare: { minHeight: TARGET, paddingHorizontal: 0, paddingVertical: 0 },
 }));

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useCommonStrings } from '../../i18n';
-import { Fill, Stack } from '../layout';
+import { Fill } from '../layout';
+import { useReveal } from '../scroll-area';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
 import { radius, space, themed, useColours, type Icon } from '../theme';
@@ -10,6 +12,8 @@ export interface Binding<Value> {
   value: Value | undefined;
   onChange(value: Value): void;
   error?: string;
+  /** How often the user has tried to send the form. Each try brings the first error into view. */
+  submitCount?: number;
 }
 
 export interface Option<Value = string> {
@@ -18,17 +22,25 @@ export interface Option<Value = string> {
   badge?: string;
 }
 
-export interface FieldProps {
+export interface FieldProps extends Pick<Binding<never>, 'error' | 'submitCount'> {
   label: string;
   hint?: string;
   warning?: string;
-  error?: string;
 }
 
-export function Field({ label, hint, warning, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  warning,
+  error,
+  submitCount,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   const problem = error ?? warning;
+  const [countAtFirst] = useState(submitCount);
+  const ref = useReveal(Boolean(error) && submitCount !== countAtFirst, submitCount);
   return (
-    <Stack gap="xs">
+    <View ref={ref} style={{ gap: space.xs }}>
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (
@@ -37,7 +49,7 @@ export function Field({ label, hint, warning, error, children }: FieldProps & { 
         </Text>
       ) : null}
       {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
-    </Stack>
+    </View>
   );
 }
 

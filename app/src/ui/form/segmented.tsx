@@ -14,6 +14,8 @@ type Props<Value> = Binding<NoInfer<Value>> & {
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
   const colours = useColours();
+  // With no thumb, the track would not look like something to tap.
+  const isUndecided = value === undefined;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -28,7 +30,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isChosen && styles.chosen]}>
+            <View style={[styles.thumb, isUndecided && styles.offered, isChosen && styles.chosen]}>
               {option.icon ? (
                 <option.icon size={20} color={colours[ink]} />
               ) : (
@@ -45,14 +47,14 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 export function SegmentedField<Value extends string>({
-  hint,
-  warning,
-  error,
-  ...choice
+  options,
+  value,
+  onChange,
+  ...field
 }: FieldProps & Props<Value>): ReactNode {
   return (
-    <Field label={choice.label} hint={hint} warning={warning} error={error}>
-      <Segmented {...choice} />
+    <Field {...field}>
+      <Segmented label={field.label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
@@ -69,5 +71,6 @@ const useStyles = themed((colours) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  offered: { borderColor: colours.outline },
   chosen: { backgroundColor: colours.card, borderColor: colours.outline },
 }));

@@ -47,6 +47,8 @@ export function SelectField<Value extends string>({
   const hasLargeText = useHasLargeText();
   const isCramped = useIsCramped();
   const columns = hasLargeText ? 2 : isCramped ? 3 : 4;
+  // The powers at either end of a range are the rare ones.
+  const middle = options[Math.floor(options.length / 2)];
 
   function choices(close: () => void): ReactNode {
     function choose(chosen: Value): void {
@@ -54,7 +56,11 @@ export function SelectField<Value extends string>({
       close();
     }
     const choice = { options, value, onChange: choose };
-    return grid ? <OptionGrid label={field.label} columns={columns} {...choice} /> : <OptionList {...choice} />;
+    return grid ? (
+      <OptionGrid label={field.label} columns={columns} startAt={value || middle?.value} {...choice} />
+    ) : (
+      <OptionList {...choice} />
+    );
   }
 
   return (

@@ -16,27 +16,29 @@ export function Stepper({
 }: Binding<number> & { label: string; min?: number; max: number }): ReactNode {
   const t = useCommonStrings();
   return (
-    <Row gap="l">
-      <Fill>
+    <Row wrap gap="s">
+      <Fill minWidth={84}>
         <Text variant="label">{label}</Text>
       </Fill>
-      <IconButton
-        look="secondary"
-        icon={Minus}
-        label={`${label}: ${t.less}`}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <Text variant="heading" aria-live="polite">
-        {value}
-      </Text>
-      <IconButton
-        look="secondary"
-        icon={Plus}
-        label={`${label}: ${t.more}`}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
-      />
+      <Row gap="l">
+        <IconButton
+          look="secondary"
+          icon={Minus}
+          label={`${label}: ${t.less}`}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text variant="heading" aria-live="polite">
+          {value}
+        </Text>
+        <IconButton
+          look="secondary"
+          icon={Plus}
+          label={`${label}: ${t.more}`}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useCommonStrings } from '../../i18n';
+import { Bar } from '../text';
 import { Field, PickerField, type Binding, type FieldProps, type Option } from './field';
 import { OptionGrid } from './option-grid';
 
@@ -20,10 +21,10 @@ export function TimeField({ value, onChange, ...field }: FieldProps & Binding<st
   return (
     <PickerField {...field} icon={Clock} shown={value}>
       {(close) => (
-        <>
-          <Field label={t.hour}>
+        <Bar>
+          <Field label={t.hours}>
             <OptionGrid
-              label={t.hour}
+              label={t.hours}
               columns={6}
               options={HOURS}
               value={hour}
@@ -42,7 +43,7 @@ export function TimeField({ value, onChange, ...field }: FieldProps & Binding<st
               }}
             />
           </Field>
-        </>
+        </Bar>
       )}
     </PickerField>
   );

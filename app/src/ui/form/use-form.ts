@@ -33,7 +33,7 @@ export function useForm<Values extends FieldValues, Valid>(
     defaultValues: initial as DefaultValues<Values>,
   });
   const values = useWatch({ control: form.control }) as Partial<Values>;
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isDirty, isSubmitted, submitCount } = form.formState;
 
   function change(name: string, value: unknown): void {
     form.setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
@@ -48,6 +48,7 @@ export function useForm<Values extends FieldValues, Valid>(
     field: (name) => ({
       value: values[name],
       error: errors[name]?.message as string | undefined,
+      submitCount,
       onChange: (value) => change(name, value),
     }),
     set: (changes) => Object.entries(changes).forEach(([name, value]) => change(name, value)),

@@ -1,9 +1,9 @@
-import { describeProduct, type Optics, type Unit } from '@iol/domain';
+import { describeProduct, nameUnit, type Optics, type Unit } from '@iol/domain';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n';
+import { useLanguage, useStrings } from '../../i18n';
 import { ListCard, ListRow } from '../list';
 import { Notice } from '../notice';
-import { useLabelText } from '../use-label-text';
+import { useExpiryText } from '../use-label-text';
 import { strings } from './strings';
 
 type Box = Pick<Unit, 'id' | 'serial' | 'lot' | 'expiry'> & { product: Optics };
@@ -15,7 +15,8 @@ interface Props<Item> {
 
 /** For a code that fits several boxes: the user says which one is in their hand. */
 export function CandidateList<Item extends Box>({ candidates, onPick }: Props<Item>): ReactNode {
-  const labelText = useLabelText();
+  const language = useLanguage();
+  const expiryText = useExpiryText();
   return (
     <>
       <Notice message={useStrings(strings).pickHint} />
@@ -23,8 +24,8 @@ export function CandidateList<Item extends Box>({ candidates, onPick }: Props<It
         {candidates.map((unit) => (
           <ListRow
             key={unit.id}
-            title={labelText(unit)}
-            subtitle={describeProduct(unit.product)}
+            title={nameUnit(unit, language)}
+            subtitle={`${describeProduct(unit.product)}\n${expiryText(unit)}`}
             onPress={() => onPick(unit)}
           />
         ))}

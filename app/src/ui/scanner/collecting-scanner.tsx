@@ -1,5 +1,5 @@
 import { describeFailure, isUnreachable } from '@iol/contract';
-import { readLabel } from '@iol/domain';
+import { nameUnit, readLabel } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useToday } from '../../api';
 import { useCommonStrings, useLanguage, useStrings, useWords } from '../../i18n';
@@ -24,20 +24,20 @@ interface Props {
 /** They stay until dismissed, because whoever scans a pile looks at the boxes and not at the screen. */
 function RefusedScans({ collector: { refused, dismiss }, statusRefusal }: Props): ReactNode {
   const t = { ...useCommonStrings(), ...useStrings(collectorStrings) };
+  const language = useLanguage();
   const words = useWords();
   const today = useToday();
   const labelText = useLabelText();
   const reasons = { ...words.reason, wrong_status: statusRefusal, full: t.full };
 
-  function nameBox(code: string): string {
+  function nameCode(code: string): string {
     const { text, readings } = readLabel(code, today);
-    const { serial, lot } = readings[0] ?? {};
-    if (serial) return t.serial(serial);
-    return lot ? t.lot(lot) : text;
+    const { serial = null, lot = null } = readings[0] ?? {};
+    return serial || lot ? nameUnit({ serial, lot }, language) : text;
   }
 
   function explain({ key, reason, unit }: RefusedScan): string {
-    if (!unit) return `${reasons[reason]}\n${nameBox(key)}`;
+    if (!unit) return `${reasons[reason]}\n${nameCode(key)}`;
     const status = reason === 'wrong_status' ? `: ${words.unitStatus[unit.status].toLowerCase()}` : '';
     return `${reasons[reason]}${status}\n${labelText(unit)}`;
   }
@@ -62,8 +62,8 @@ function UncheckedScans({ unchecked, retry, dismiss }: Collector): ReactNode {
   return (
     <>
       <Notice tone="red" message={`${t.unchecked(unchecked.length)} ${why}`} />
-      <Row>
-        <Fill>
+      <Row wrap>
+        <Fill minWidth={160}>
           <Button look="secondary" label={t.tryAgain} onPress={retry} />
         </Fill>
         <Button look="plain" label={t.discard} onPress={() => dismiss(unchecked)} />

@@ -1,6 +1,5 @@
 import { failureOf, type Output } from '@iol/contract';
 import type { Unit, VerdictColour } from '@iol/domain';
-import { newId } from '../../api';
 import {
   takeAnswer,
   takeUnit,

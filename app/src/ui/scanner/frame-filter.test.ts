@@ -30,3 +30,10 @@ test('when several labels are wanted, each one in a frame is read once', () => {
   const frame = ['A', 'B'].map((text) => ({ text, isMatrix: true }));
   expect([see(frame, 0), see(frame, 100)]).toEqual([['A', 'B'], []]);
 });
+
+test('a lens is not read beside a refused one that is still in view', () => {
+  const { see } = createFrameFilter();
+  const refused = { text: 'refused', isMatrix: true };
+  const frames = [[refused], [refused, lens], [lens]];
+  expect(frames.map((frame) => see(frame, 0, { alone: true }))).toEqual([['refused'], ['refused', 'lens'], ['lens']]);
+});

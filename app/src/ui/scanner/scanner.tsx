@@ -8,22 +8,24 @@ import { strings } from './strings';
 import { TypedEntry } from './typed-entry';
 import { Viewfinder } from './viewfinder';
 
-export interface Scan {
+export interface EnteredCode {
   code: string;
   typed: boolean;
 }
 
 interface Props {
   prompt: string;
-  onScan(scan: Scan): unknown;
+  onScan(scan: EnteredCode): unknown;
   /** Puts the camera away. A keyboard scanner is still heard. */
   hidden?: boolean;
   /** Takes every label in a frame, where it would otherwise ask for one at a time. */
   several?: boolean;
+  /** Asks for one at a time even when the other label in view has been read: either could be the box in hand. */
+  alone?: boolean;
 }
 
 /** The one way a code enters the app: by camera, keyboard scanner or typing. */
-export function Scanner({ prompt, onScan, hidden, several }: Props): ReactNode {
+export function Scanner({ prompt, onScan, hidden, several, alone }: Props): ReactNode {
   const t = useStrings(strings);
   const { scanner } = usePorts();
   const isFocused = useIsFocused();
@@ -36,7 +38,7 @@ export function Scanner({ prompt, onScan, hidden, several }: Props): ReactNode {
 
   function onCodes(codes: SeenCode[]): void {
     if (isTyping) return;
-    const fresh = frames.see(codes, Date.now());
+    const fresh = frames.see(codes, Date.now(), { alone });
     const isCrowd = fresh.length > 1 && !several;
     setCrowded(isCrowd);
     if (!isCrowd) for (const code of fresh) onScan({ code, typed: false });

@@ -7,6 +7,7 @@ import { usePorts, type CameraProps, type CameraState } from '../../ports';
 import { Text } from '../text';
 import { radius, space, TARGET, themed, useColours, type Icon } from '../theme';
 import { Touchable } from '../touchable';
+import { useIsCramped } from '../use-room';
 import { NoCamera } from './no-camera';
 import { strings } from './strings';
 
@@ -48,6 +49,7 @@ interface Props extends Pick<CameraProps, 'onCodes'> {
 export function Viewfinder({ prompt, isActive, onCodes, onReady, onType }: Props): ReactNode {
   const styles = useStyles();
   const t = useStrings(strings);
+  const isCramped = useIsCramped();
   const { Camera } = usePorts().scanner;
   const [camera, setCamera] = useState<CameraState>({ kind: 'starting' });
   const [torch, setTorch] = useState(false);
@@ -72,7 +74,7 @@ export function Viewfinder({ prompt, isActive, onCodes, onReady, onType }: Props
           {prompt}
         </Text>
       </View>
-      <View style={styles.target} />
+      <View style={[styles.target, isCramped && styles.smallTarget]} />
       <View style={styles.controls}>
         {camera.kind === 'ready' && camera.hasTorch && (
           <Control icon={Flashlight} label={t.torch} isOn={torch} onPress={() => setTorch(!torch)} />
@@ -114,6 +116,7 @@ const useStyles = themed((colours) => ({
     // Most boxes are white.
     boxShadow: `0 0 0 2px ${colours.scrim}`,
   },
+  smallTarget: { width: 96, height: 96, marginTop: 0 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.s },
   control: {
     minHeight: TARGET,
