@@ -1,5 +1,6 @@
 import {
   memo,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -60,10 +61,28 @@ function renderContentContainer(props?: ViewProps, children?: ReactNode): ReactN
   return <View style={props?.style}>{rows.sort((one, other) => one.props.index - other.props.index)}</View>;
 }
 
-/** Measuring one row moves those below it, which need not be drawn again for that. */
-const RowContent = memo(({ draw, item, index }: { draw: Props<never>['children']; item: unknown; index: number }) =>
-  draw(item as never, index),
-);
+interface Row {
+  draw: Props<never>['children'];
+  item: unknown;
+  index: number;
+}
+
+const RowContent = memo(({ draw, item, index }: Row) => draw(item as never, index));
+
+/**
+ * A screenful of new rows is drawn in slices, between which taps are answered. Meanwhile each place keeps what it showed.
+ * Measuring one row moves those below it, which need not be drawn again for that.
+ */
+const UnhurriedRow = memo(({ draw, item, index, height }: Row & { height: number }) => {
+  const row = useMemo(() => ({ draw, item, index }), [draw, item, index]);
+  const drawn = useDeferredValue<Row | null>(row, null);
+  if (!drawn) return <View style={{ height }} />;
+  return (
+    <Scrolling>
+      <RowContent {...(drawn.index === index && drawn.item !== item ? drawn : row)} />
+    </Scrolling>
+  );
+});
 
 // The library draws 1,000 points ahead in a browser, which is three times the rows of a screen.
 const DRAW_AHEAD = 300;
@@ -128,9 +147,7 @@ export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, chil
           renderItemContainer={renderItemContainer}
           rowRenderer={(_, item: Item, index) => (
             <View style={[{ width }, styleAt(index)]}>
-              <Scrolling>
-                <RowContent draw={children} item={item} index={index} />
-              </Scrolling>
+              <UnhurriedRow draw={children} item={item} index={index} height={rowHeight} />
             </View>
           )}
           // The list tells of its end only once, and a busy read would not listen.

@@ -1,12 +1,12 @@
 import type { Inventory } from '@iol/contract';
 import Boxes from 'lucide-react-native/icons/boxes';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { usePages, type Read } from '../../api';
 import { useStrings } from '../../i18n';
 import { EmptyState, Loaded, LongList, TARGET } from '../../ui';
 import { strings } from './strings';
 import { TreeRowView } from './tree-row-view';
-import { nodesOf, rowsOf, type TreeNode, type UnitsRead } from './tree-rows';
+import { nodesOf, rowsOf, type TreeNode, type TreeRow, type UnitsRead } from './tree-rows';
 
 /** Reads an open power's units. Its row cannot, because rows are recycled as they scroll out of view. */
 function UnitsReader({ node, onRead }: { node: TreeNode; onRead(read: UnitsRead): void }): null {
@@ -32,6 +32,13 @@ export function StockTree({ inventory, onOpen }: Props): ReactNode {
   );
   const openPowers = rows.flatMap((row) => (row.type === 'node' && row.isOpen && row.node.power ? row.node : []));
 
+  const drawRow = useCallback(
+    (row: TreeRow) => (
+      <TreeRowView row={row} onOpen={onOpen} onToggle={(key, isOpen) => setOpened((all) => ({ ...all, [key]: isOpen }))} />
+    ),
+    [onOpen],
+  );
+
   function refresh(): void {
     inventory.refresh();
     for (const { key } of openPowers) units[key]?.refresh();
@@ -46,13 +53,7 @@ export function StockTree({ inventory, onOpen }: Props): ReactNode {
         {({ warehouses }) =>
           warehouses.some(({ categories }) => categories.length > 0) ? (
             <LongList joined items={rows} rowHeight={TARGET} read={{ ...inventory, refresh }}>
-              {(row) => (
-                <TreeRowView
-                  row={row}
-                  onOpen={onOpen}
-                  onToggle={(key, isOpen) => setOpened({ ...opened, [key]: isOpen })}
-                />
-              )}
+              {drawRow}
             </LongList>
           ) : (
             <EmptyState icon={Boxes} title={t.empty} hint={t.emptyHint} />
