@@ -1,6 +1,6 @@
 import type { Me } from '@iol/contract';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { syncProfile } from './call';
 import { session } from './session';
 import { useAttempt } from './use-attempt';
@@ -15,11 +15,8 @@ export function useFreshProfile(): Read<Me> {
     return dispatch(syncProfile());
   });
 
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  useEffect(() => {
-    if (isFocused && isOnline) void dispatch(syncProfile());
-  }, [dispatch, isFocused, isOnline]);
+  useFocusEffect(useCallback(() => void (isOnline && dispatch(syncProfile())), [dispatch, isOnline]));
 
   return {
     data: useMe(),

@@ -1,5 +1,5 @@
 import type { CallOptions, Failure, Input, Output, ReadName, RouteName } from '@iol/contract';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { call } from './call';
@@ -40,18 +40,20 @@ function useFresh({
   isUninitialized,
   refetch,
 }: Query): Pick<Read<never>, 'failure' | 'isFetching' | 'refresh'> {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const revision = useSession((session) => session.revision);
   const readAt = useRef<number | null>(revision);
   const refresh = useCallback(() => void (isUninitialized || refetch()), [isUninitialized, refetch]);
 
-  useEffect(() => {
-    if (!isFocused) readAt.current = null;
-    else if (!isFetching && readAt.current !== revision) {
+  // By events, since `useIsFocused` would draw the whole screen once more as it is left.
+  useEffect(() => navigation.addListener('blur', () => (readAt.current = null)), [navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isFetching || readAt.current === revision) return;
       readAt.current = revision;
       refresh();
-    }
-  }, [isFocused, isFetching, revision, refresh]);
+    }, [isFetching, revision, refresh]),
+  );
 
   return { failure: error as Failure | undefined, isFetching, refresh };
 }

@@ -34,7 +34,11 @@ export function StockTree({ inventory, onOpen }: Props): ReactNode {
 
   const drawRow = useCallback(
     (row: TreeRow) => (
-      <TreeRowView row={row} onOpen={onOpen} onToggle={(key, isOpen) => setOpened((all) => ({ ...all, [key]: isOpen }))} />
+      <TreeRowView
+        row={row}
+        onOpen={onOpen}
+        onToggle={(key, isOpen) => setOpened((all) => ({ ...all, [key]: isOpen }))}
+      />
     ),
     [onOpen],
   );
