@@ -73,6 +73,14 @@ test('every Android resource that is used is defined', () => {
   expect(defined).toEqual(expect.arrayContaining(['ic_launcher_foreground', ...used]));
 });
 
+test("Android opens a link to any of the app's sections", () => {
+  const sections = readdirSync('app/src/features').flatMap((feature) =>
+    found(`app/src/features/${feature}/index.ts`, /path: '([^/']+)/g),
+  );
+
+  expect(new Set(found(`${android}/AndroidManifest.xml`, /pathPrefix="\/(.+?)"/g))).toEqual(new Set(sections));
+});
+
 test('both projects start the component that JavaScript registers', () => {
   const name = JSON.stringify(JSON.parse(read('app/app.json')).name);
 

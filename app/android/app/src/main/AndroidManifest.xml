@@ -43,14 +43,20 @@
                 <data android:scheme="https" />
                 <data android:host="${serverHost}" />
                 <data android:path="/" />
-                <data android:pathPrefix="/surgeries" />
                 <data android:pathPrefix="/delivery-notes" />
                 <data android:pathPrefix="/implants" />
-                <data android:pathPrefix="/orders" />
                 <data android:pathPrefix="/inventory" />
-                <data android:pathPrefix="/returns" />
                 <data android:pathPrefix="/invoices" />
+                <data android:pathPrefix="/orders" />
+                <data android:pathPrefix="/outbox" />
+                <data android:pathPrefix="/profile" />
+                <data android:pathPrefix="/recalls" />
+                <data android:pathPrefix="/register" />
                 <data android:pathPrefix="/rep-stock" />
+                <data android:pathPrefix="/returns" />
+                <data android:pathPrefix="/settings" />
+                <data android:pathPrefix="/shipments" />
+                <data android:pathPrefix="/surgeries" />
             </intent-filter>
         </activity>
     </application>
