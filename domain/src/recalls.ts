@@ -72,7 +72,7 @@ export const recallWords = translations({
       inTransit: 'A caminho',
       used: 'Usadas em cirurgia',
       missing: 'Em falta',
-      toCollect: 'Por recolher',
+      toCollect: 'Por levantar',
       returned: 'Devolvidas',
     },
   },

@@ -31,11 +31,12 @@ const fontFile = (name: string): string => createRequire(import.meta.url).resolv
 const fonts = { regular: fontFile('DejaVuSansCondensed'), bold: fontFile('DejaVuSansCondensed-Bold') };
 
 function drawTitle(pdf: Pdf, { issuer, title, stamp = '' }: Cover): void {
+  layOutRow(pdf, [{ text: issuer, style: 'heading' }]).draw();
+  pdf.y += GAP / 2;
   layOutRow(pdf, [
-    { text: issuer, style: 'heading' },
-    { text: stamp, style: 'title', width: 140, align: 'right' },
+    { text: title, style: 'title' },
+    { text: stamp, style: 'title', width: 130, align: 'right' },
   ]).draw();
-  layOutRow(pdf, [{ text: title, style: 'title' }]).draw();
   pdf.y += GAP;
   drawRule(pdf);
   pdf.y += GAP;

@@ -14,12 +14,12 @@ import type { ClientScope } from '../../scope';
 
 const strings = translations({
   es: {
-    subject: (client: string) => `${client}: diferencias de recuento por resolver`,
+    subject: (client: string) => `Diferencias de recuento por resolver · ${client}`,
     intro: (rep: string, warehouse: string) =>
       `${rep} ha cerrado el recuento de «${warehouse}». Estas cajas están allí y un ajuste no las resuelve:`,
   },
   pt: {
-    subject: (client) => `${client}: diferenças de contagem por resolver`,
+    subject: (client) => `Diferenças de contagem por resolver · ${client}`,
     intro: (rep, warehouse) =>
       `${rep} fechou a contagem de «${warehouse}». Estas caixas estão lá e um acerto não as resolve:`,
   },

@@ -38,8 +38,8 @@ function drawNote(
     page.table<NoteHeading['lines'][number]>(
       [
         { heading: t.product, text: ({ product }) => `${describeProduct(product)}\nGTIN ${product.gtin}` },
-        { heading: t.serial, width: 120, text: ({ serial }) => serial ?? '—' },
-        { heading: t.lot, width: 84, text: ({ lot }) => lot ?? '—' },
+        { heading: t.serial, width: 124, text: ({ serial }) => serial ?? '—' },
+        { heading: t.lot, width: 124, text: ({ lot }) => lot ?? '—' },
         { heading: t.expiry, width: 64, text: ({ expiry }) => formatDay(expiry) },
         { heading: t.qty, width: 54, align: 'right', text: () => '1' },
       ],

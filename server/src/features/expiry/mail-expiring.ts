@@ -52,7 +52,7 @@ async function composeMails({ db, now, settings }: Scope): Promise<Mail[]> {
     if (!theirs[0]) return [];
     const language = locale ?? languageOfCountry[theirs[0].country];
     const { subject, seeUnits, turnOff } = strings[language];
-    const link = new URL('/inventory?view=expiry', settings.PUBLIC_URL).href;
+    const link = `${settings.PUBLIC_URL}/inventory?view=expiry`;
     const parts = [...theirs.map((client) => describeClient(client, language)), `${seeUnits}\n${link}`, turnOff];
     return { to: email, subject, text: parts.join('\n\n') };
   });

@@ -6,15 +6,15 @@ import type { ClientScope } from '../../scope';
 
 const strings = translations({
   es: {
-    subject: (client: string, number: number) => `${client}: nuevo pedido n.º ${number}`,
-    subjectOfMany: (client: string, count: number) => `${client}: ${count} pedidos nuevos`,
+    subject: (client: string, number: number) => `Nuevo pedido n.º ${number} · ${client}`,
+    subjectOfMany: (client: string, count: number) => `${count} pedidos nuevos · ${client}`,
     asks: (client: string) => `${client} ha pedido:`,
     due: (day: string) => `Entrega solicitada: ${day}`,
     noAddress: 'El pedido espera a que el centro añada una dirección de entrega.',
   },
   pt: {
-    subject: (client, number) => `${client}: nova encomenda n.º ${number}`,
-    subjectOfMany: (client, count) => `${client}: ${count} novas encomendas`,
+    subject: (client, number) => `Nova encomenda n.º ${number} · ${client}`,
+    subjectOfMany: (client, count) => `${count} novas encomendas · ${client}`,
     asks: (client) => `${client} encomendou:`,
     due: (day) => `Entrega pretendida: ${day}`,
     noAddress: 'A encomenda aguarda que a instituição adicione uma morada de entrega.',

@@ -5,11 +5,11 @@ import type { ClientScope } from '../../scope';
 
 const mails = translations({
   es: (client: string, products: string) => ({
-    subject: `${client}: producto descatalogado, sin reposición`,
+    subject: `Producto descatalogado, sin reposición · ${client}`,
     text: `No se ha pedido la reposición de ${products}, porque ya no está en catálogo. El centro y su especialista pueden acordar un sustituto.`,
   }),
   pt: (client, products) => ({
-    subject: `${client}: produto descontinuado, sem reposição`,
+    subject: `Produto descontinuado, sem reposição · ${client}`,
     text: `Não foi pedida a reposição de ${products}, porque já não está em catálogo. A instituição e o seu especialista podem combinar um substituto.`,
   }),
 });

@@ -1,5 +1,6 @@
 import type { PlanLine, Surgery } from '@iol/contract';
 import {
+  countUnits,
   describePower,
   isExpired,
   nameUnit,
@@ -41,7 +42,7 @@ export function lensColumns(
   }
 
   function stateText({ surgery, line }: LensRow): string {
-    if (!line) return t.readiness.no_lens;
+    if (!line) return `⚠ ${t.readiness.no_lens}`;
     if (line.heldUnit?.recalled) return `⚠ ${reason.recalled}`;
     if (line.heldUnit && isExpired(line.heldUnit, day)) return `⚠ ${t.expiresBefore}`;
     return needsConfirming(surgery) ? `⚠ ${t.unconfirmed}` : t.readiness[readinessOfLine(line, day)];
@@ -53,12 +54,12 @@ export function lensColumns(
   return [
     {
       heading: t.when,
-      width: 86,
+      width: 84,
       text: ({ surgery }) => `${timeIn(surgery.startsAt, client.timeZone)}\n${surgery.room}`,
     },
     {
       heading: t.patient,
-      width: 120,
+      width: 156,
       style: 'strong',
       text: ({ surgery }) => `${surgery.patientRef}\n${eye[surgery.eye]}`,
     },
@@ -67,9 +68,9 @@ export function lensColumns(
       style: 'strong',
       text: ({ line }) => (line ? `${line.product.model}\n${describePower(line.product)}` : t.noPlan),
     },
-    { heading: t.use, width: 130, text: ({ line }) => (line ? roleText(line) : '') },
-    { heading: t.unit, width: 150, text: ({ line }) => (line ? unitText(line) : '') },
-    { heading: t.state, width: 96, text: stateText },
+    { heading: t.use, width: 112, text: ({ line }) => (line ? roleText(line) : '') },
+    { heading: t.unit, width: 158, text: ({ line }) => (line ? unitText(line) : '') },
+    { heading: t.state, width: 88, text: stateText },
   ];
 }
 
@@ -77,12 +78,16 @@ export function injectorColumns(language: Language): Column<InjectorNeed>[] {
   const t = strings[language];
   const shelvesOf = ({ model, shelves }: StockedInjector): string[] =>
     shelves.map(({ qty, warehouseName }) => `${qty} × ${model} · ${warehouseName}`);
+
+  function stockText({ injectors, surgeryIds }: InjectorNeed): string {
+    const inStock = countUnits(injectors.flatMap(({ shelves }) => shelves));
+    const warning = inStock < surgeryIds.size ? [`⚠ ${inStock > 0 ? t.tooFew : t.noneAvailable}`] : [];
+    return [...injectors.flatMap(shelvesOf), ...warning].join('\n');
+  }
+
   return [
     { heading: words[language].productKind.injector, text: ({ injectors }) => `☐ ${nameInjectors(injectors)}` },
     { heading: t.surgeriesNeeding, width: 80, text: ({ surgeryIds }) => String(surgeryIds.size) },
-    {
-      heading: t.available,
-      text: ({ injectors }) => injectors.flatMap(shelvesOf).join('\n') || `⚠ ${t.noneAvailable}`,
-    },
+    { heading: t.available, text: stockText },
   ];
 }

@@ -22,7 +22,7 @@ async function reserve(surgery, product, planRole) {
 }
 
 test('lists each open surgery with its lenses, and the injectors that will be usable on the day', async () => {
-  const first = await scheduleAt('08:30', { eye: 'OS' });
+  const first = await scheduleAt('08:30', { eye: 'OS', patientRef: 'NHC-2027-00012345678' });
   const primary = await reserve(first, clinic.lensProduct, 'primary');
   const backup = await reserve(
     first,
@@ -50,7 +50,7 @@ test('lists each open surgery with its lenses, and the injectors that will be us
     `${backup.serial} Almacén de quirófano`,
     '−3,50 D cil. +2,25 D',
     'Lente de reserva Precargada',
-    `1 × ${clinic.injectorProduct.model} · Almacén de quirófano`,
+    `1 × ${clinic.injectorProduct.model} · Almacén de quirófano ⚠ No hay para todas las cirugías`,
   ])
     expect(text).toContain(part);
   expect(text).not.toContain(cancelled.patientRef);

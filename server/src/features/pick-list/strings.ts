@@ -15,6 +15,7 @@ export const strings = translations({
     surgeriesNeeding: 'Cirugías',
     available: 'En stock',
     noneAvailable: 'Sin stock',
+    tooFew: 'No hay para todas las cirugías',
     footer: (when: string) => `Datos del ${when}. Contiene datos de salud. Escanee cada lente antes de abrirla.`,
   },
   pt: {
@@ -31,6 +32,7 @@ export const strings = translations({
     surgeriesNeeding: 'Cirurgias',
     available: 'Em stock',
     noneAvailable: 'Sem stock',
+    tooFew: 'Não chegam para todas as cirurgias',
     footer: (when) => `Dados de ${when}. Contém dados de saúde. Leia o código de cada lente antes de a abrir.`,
   },
 });

@@ -7,6 +7,7 @@ import { selectRecalls } from './read-recalls';
 const strings = translations({
   es: {
     urgent: 'Aviso de seguridad',
+    reach: 'Producto retirado',
     affects: (client: string) => `Esta retirada afecta a ${client}. Sus unidades afectadas, a día de hoy:`,
     act: 'No las use: apártelas y devuélvalas. En la aplicación verá cuáles son y en qué cirugías se usó alguna:',
     subject: { lifted: 'levantada', narrowed: 'ya no le afecta' },
@@ -16,6 +17,7 @@ const strings = translations({
   },
   pt: {
     urgent: 'Aviso de segurança',
+    reach: 'Produto em recolha',
     affects: (client) => `Esta recolha afeta ${client}. As suas unidades afetadas, à data de hoje:`,
     act: 'Não as use: separe-as e devolva-as. Na aplicação, pode ver quais são e em que cirurgias foi usada alguma:',
     subject: { lifted: 'levantada', narrowed: 'já não se aplica' },
@@ -32,10 +34,10 @@ export async function mailAffected(scope: Scope, id: string, clients: ReachedCli
     const [t, words] = [strings[language], recallWords[language]];
     const counts = describeTally(tallies.get(clientId) ?? {}, language);
     const paragraphs = [
-      describeRecall(recall, language),
+      `${t.reach}: ${describeRecall(recall, language)}`,
       [t.affects(clientName), ...counts].join('\n- '),
       recall.instruction && `${words.instruction}:\n${recall.instruction}`,
-      `${t.act}\n${new URL(`/recalls/${id}`, scope.settings.PUBLIC_URL).href}`,
+      `${t.act}\n${scope.settings.PUBLIC_URL}/recalls/${id}`,
     ];
     return { subject: `${t.urgent}: ${words.named(recall.reference)}`, text: paragraphs.filter(Boolean).join('\n\n') };
   });

@@ -39,7 +39,7 @@ test('short, damaged and unexpected units are recorded and reach the supplier', 
     '2 missing',
     '1 missing',
   ]);
-  expect((await takeMail(server, clinic.specialistEmail, /diferencias/)).text).toContain(stranger.serial);
+  expect((await takeMail(server, clinic.specialistEmail, /Diferencias/)).text).toContain(stranger.serial);
 });
 
 test('a lens implanted before it was received is neither missing nor back in stock', async () => {

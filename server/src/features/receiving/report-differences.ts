@@ -17,8 +17,8 @@ type Findings = Record<ReceivingDifferenceKind, (BoxIdentity & { qty?: number })
 type Difference = BoxIdentity & { kind: ReceivingDifferenceKind; qty: number };
 
 const headings = translations({
-  es: (client: string, document: string) => `${client}: diferencias al recibir el envío ${document}`,
-  pt: (client, document) => `${client}: diferenças na receção do envio ${document}`,
+  es: (client: string, document: string) => `Diferencias al recibir el envío ${document} · ${client}`,
+  pt: (client, document) => `Diferenças na receção do envio ${document} · ${client}`,
 });
 
 export const productOfDifference = sql<Product | null>`(

@@ -5,12 +5,12 @@ import { deviceColumns } from '../implants';
 
 const strings = translations({
   es: {
-    subject: (client: string) => `${client}: implante notificado`,
+    subject: (client: string) => `Implante notificado · ${client}`,
     intro:
       'El centro ha notificado un implante que no superó las comprobaciones. No tendrá albarán hasta que se resuelva.',
   },
   pt: {
-    subject: (client) => `${client}: implante comunicado`,
+    subject: (client) => `Implante comunicado · ${client}`,
     intro:
       'A instituição comunicou um implante que não passou nas verificações. Não terá registo de consumo até ser resolvido.',
   },

@@ -1,4 +1,5 @@
 import {
+  counted,
   listUnitsInText,
   returnWords,
   statusWhenKept,
@@ -12,12 +13,18 @@ import type { ClosedUnit } from '../returns';
 
 const strings = translations({
   es: {
-    subject: 'respuesta del proveedor',
+    subject: {
+      accepted: (count: number) => counted(count, 'unidad aceptada', 'unidades aceptadas'),
+      rejected: (count: number) => counted(count, 'unidad rechazada', 'unidades rechazadas'),
+    },
     accepted: (units: string, client: string) => `Se ha aceptado la devolución de ${units} de ${client}.`,
     rejected: (units: string, client: string) => `Se ha rechazado la devolución de ${units} de ${client}.`,
   },
   pt: {
-    subject: 'resposta do fornecedor',
+    subject: {
+      accepted: (count) => counted(count, 'unidade aceite', 'unidades aceites'),
+      rejected: (count) => counted(count, 'unidade recusada', 'unidades recusadas'),
+    },
     accepted: (units, client) => `Foi aceite a devolução de ${units} de ${client}.`,
     rejected: (units, client) => `Foi recusada a devolução de ${units} de ${client}.`,
   },
@@ -43,10 +50,10 @@ export function mailDecision(scope: Scope, decision: Decision): Promise<void> {
       t[outcome](unitWords[language].units(units.length), clientName),
       listUnitsInText(units, language, remarkOn),
       supplierComment && words.supplierComment(supplierComment),
-      new URL(`/returns/${id}`, scope.settings.PUBLIC_URL).href,
+      `${scope.settings.PUBLIC_URL}/returns/${id}`,
     ];
     return {
-      subject: `${words.numbered(number)}: ${t.subject}`,
+      subject: `${words.numbered(number)}: ${t.subject[outcome](units.length)}`,
       text: paragraphs.filter(Boolean).join('\n\n'),
     };
   });

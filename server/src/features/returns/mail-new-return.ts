@@ -13,11 +13,11 @@ export async function mailNewReturn(scope: ClientScope, id: string, units: UnitT
   const request = scope.db.selectFrom('returnRequest').select('number').where('id', '=', id);
   const { number } = await request.executeTakeFirstOrThrow();
   await mailSpecialist(scope, scope.client.id, ({ language, clientName }) => ({
-    subject: `${clientName}: ${returnWords[language].numbered(number)}`,
+    subject: `${returnWords[language].numbered(number)} · ${clientName}`,
     text: [
       strings[language].asks(clientName, unitWords[language].units(units.length)),
       listUnitsInText(units, language, ({ reason }) => returnWords[language].reason[reason]),
-      new URL(`/admin/returns/${id}`, scope.settings.PUBLIC_URL).href,
+      `${scope.settings.PUBLIC_URL}/admin/returns/${id}`,
     ].join('\n\n'),
   }));
 }

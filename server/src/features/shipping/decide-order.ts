@@ -18,11 +18,11 @@ interface LockedOrder {
 const cancellationMail = translations({
   es: ({ number, product, deliveryDate }: LockedOrder, client: string) => ({
     subject: `Cancelación en el pedido n.º ${number}`,
-    text: `El proveedor ha cancelado lo que quedaba por enviar a ${client} del pedido n.º ${number}: ${describeProduct(product)}, para el ${formatDay(deliveryDate)}.\n\nSi era para una cirugía, asígnele otra lente o hable con su especialista.`,
+    text: `El proveedor ha cancelado lo que quedaba por enviar del pedido n.º ${number} de ${client}: ${describeProduct(product)}, para el ${formatDay(deliveryDate)}.\n\nSi era para una cirugía, asígnele otra lente o hable con su especialista.`,
   }),
   pt: ({ number, product, deliveryDate }, client) => ({
     subject: `Cancelamento na encomenda n.º ${number}`,
-    text: `O fornecedor cancelou o que faltava enviar para ${client} da encomenda n.º ${number}: ${describeProduct(product)}, para ${formatDay(deliveryDate)}.\n\nSe era para uma cirurgia, atribua-lhe outra lente ou fale com o seu especialista.`,
+    text: `O fornecedor cancelou o que faltava enviar da encomenda n.º ${number} de ${client}: ${describeProduct(product)}, para ${formatDay(deliveryDate)}.\n\nSe era para uma cirurgia, atribua-lhe outra lente ou fale com o seu especialista.`,
   }),
 });
 
@@ -57,7 +57,7 @@ export async function cancelUnshipped(scope: Scope, { id }: Given<'cancelUnshipp
   await settleOrders(scope, [id]);
   await mailMembers(scope, [order.clientId], ['manager'], ({ language, clientName }) => {
     const { subject, text } = cancellationMail[language](order, clientName);
-    return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}` };
+    return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}/surgeries?tab=orders&day=${order.deliveryDate}` };
   });
   return accept({});
 }

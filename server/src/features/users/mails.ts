@@ -29,7 +29,7 @@ interface Invitee {
 
 export function mailInvitations(scope: Scope, invitees: Invitee[], path: '/' | '/admin/'): Promise<void> {
   const { SUPPLIER_NAME, PUBLIC_URL } = scope.settings;
-  const link = new URL(path, PUBLIC_URL).href;
+  const link = `${PUBLIC_URL}${path}`;
   const mails = invitees.map(({ email, language }) => {
     const t = strings[language];
     const subject = t.invitation(SUPPLIER_NAME, words[language].appName);
