@@ -29,6 +29,7 @@ create table app_user (
   disabled_at timestamptz
 );
 create index on app_user (full_name, id);
+create index user_search on app_user using gin (plain_text(full_name || ' ' || email) gin_trgm_ops);
 
 create table membership (
   user_id uuid not null references app_user,

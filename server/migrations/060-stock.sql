@@ -37,17 +37,18 @@ create table stock_item (
 );
 create index on stock_item (client_id, product_id, lot);
 -- The inventory tree is counted from this index alone, in its order.
-create index on_the_shelf on stock_item (client_id, product_id, warehouse_id, expiry, status) include (lot, serial)
-  where status in ('in_stock', 'reserved', 'pending_return');
-create index set_aside on stock_item (client_id) where status in ('pending_return', 'missing', 'damaged');
+create index on_the_shelf on stock_item (client_id, product_id, warehouse_id, expiry) include (status, lot, serial)
+  where status in ('in_stock', 'reserved');
+create index being_returned on stock_item (client_id) where status = 'pending_return';
+create index missing_or_damaged on stock_item (client_id) where status in ('missing', 'damaged');
 -- For the supplier's lists and searches across clients.
-create index shelves_by_expiry on stock_item (expiry, coalesce(serial, lot), status)
+create index shelves_by_expiry on stock_item (expiry, coalesce(serial, lot), status, client_id)
   where status in ('in_stock', 'reserved');
 create index others_by_expiry on stock_item (status, expiry, coalesce(serial, lot)) where status <> 'in_stock';
 create index to_collect on stock_item (updated_at, id) where status in ('damaged', 'wasted', 'explanted');
 create index by_serial on stock_item (upper(serial));
 create index by_lot on stock_item (upper(lot));
-create index on stock_item (product_id);
+create index by_product on stock_item (product_id, coalesce(upper(lot collate "default"), ''));
 create unique index one_unit_a_plan_line on stock_item (plan_line_id) where plan_line_id is not null;
 call tenant_table(
   'stock_item',

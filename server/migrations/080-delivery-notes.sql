@@ -10,7 +10,7 @@ create table delivery_note (
   client_id uuid not null references client,
   year integer not null,
   sequence integer not null,
-  number text not null unique generated always as (
+  number text collate "C" not null unique generated always as (
     'DN-' || year::text || '-' || lpad(sequence::text, greatest(5, length(sequence::text)), '0')
   ) stored,
   implant_id uuid unique, -- Null on a note that bills a wasted or missing unit.
@@ -24,6 +24,8 @@ create table delivery_note (
 );
 create index on delivery_note (client_id, created_at);
 create index on delivery_note (year, sequence);
+create index note_search on delivery_note using gin (plain_text(purchase_order) gin_trgm_ops)
+  where purchase_order is not null;
 create index uninvoiced_notes on delivery_note (year, sequence) where not is_billed and voided_at is null;
 create index void_notes on delivery_note (is_billed, year, sequence) where voided_at is not null;
 call tenant_table(

@@ -23,6 +23,7 @@ create table shipment (
   unique (client_id, id),
   unique (client_id, document)
 );
+create index shipment_search on shipment using gin (plain_text(document) gin_trgm_ops);
 call tenant_table('shipment', 'select', 'select, insert');
 
 -- One row for each physical unit. The label is copied, because the unit may later move to another client.

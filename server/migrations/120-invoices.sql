@@ -32,7 +32,8 @@ create index on invoice (issued_at, issuer_number, id);
 create index on invoice (client_id, replaces) where replaces is not null;
 create index on invoice (client_id, corrects) where corrects is not null;
 create index on invoice (client_id, cited_number) where cited_number is not null;
-create index unpaid_invoices on invoice (client_id) where status <> 'paid';
+create index unpaid_invoices on invoice (issued_at, issuer_number, id) where status <> 'paid';
+create index invoice_search on invoice using gin (plain_text(issuer_number) gin_trgm_ops);
 call tenant_table('invoice', 'select', 'select, insert, update, delete');
 
 create table invoice_tax (

@@ -15,5 +15,7 @@ create table change_log (
 create index on change_log (at);
 create index on change_log (action, id);
 create index on change_log using gin (client_ids);
+create index change_search on change_log
+  using gin (plain_text(actor_name || jsonb_path_query_array(subjects, '$[*].name')::text) gin_trgm_ops);
 grant select, insert on change_log to iol_supplier;
 create trigger append_only before update or delete or truncate on change_log execute function refuse_change();

@@ -127,7 +127,9 @@ export const billingRoutes = defineRoutes({
     access: 'supplier',
     input: acrossClients.extend({
       state: z.enum(noteBillingStates).optional(),
-      search: optionalText(60).optional().describe('Any part of the number or the purchase order'),
+      search: optionalText(60)
+        .optional()
+        .describe('The start of the number, its place in the year, or part of the purchase order'),
     }),
     output: pageOf(billingNote),
   },

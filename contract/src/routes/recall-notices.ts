@@ -2,15 +2,20 @@ import { permissions } from '@iol/domain';
 import * as z from 'zod';
 import { after, created, nothing, pageOf } from '../fields';
 import { defineRefusals, defineRoutes } from '../route';
-import { oneRecall, recalledDeviceShape, recalledUnitShape, recallShape, recallTally } from './recalls';
+import {
+  oneRecall,
+  pageOfRecalledUnits,
+  recalledDeviceShape,
+  recalledUnitShape,
+  recallShape,
+  recallTally,
+} from './recalls';
 import { surgeryHeadingShape } from './surgeries';
 
 const recallNotice = recallShape.extend({ tally: recallTally });
 export type RecallNotice = z.infer<typeof recallNotice>;
 
 const recalledSurgery = surgeryHeadingShape.extend({ devices: z.array(recalledDeviceShape) });
-
-const pageOfRecall = oneRecall.extend({ after });
 
 // A recall is a matter of safety, so none of these needs a module.
 export const recallNoticeRoutes = defineRoutes({
@@ -35,7 +40,7 @@ export const recallNoticeRoutes = defineRoutes({
     path: '/recalls/:id/units',
     summary: "This client's units that a recall covers, those on the shelf first",
     access: permissions.anyMember,
-    input: pageOfRecall,
+    input: pageOfRecalledUnits,
     output: pageOf(recalledUnitShape),
   },
   listRecalledSurgeries: {
@@ -43,7 +48,7 @@ export const recallNoticeRoutes = defineRoutes({
     path: '/recalls/:id/surgeries',
     summary: 'The surgeries that used a recalled lens or injector, the latest first',
     access: permissions.recalledSurgeries,
-    input: pageOfRecall,
+    input: oneRecall.extend({ after }),
     output: pageOf(recalledSurgery),
   },
   returnRecalledUnits: {

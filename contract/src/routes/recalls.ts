@@ -85,6 +85,11 @@ export const recalledUnitShape = recalledDeviceShape.extend({
 });
 export type RecalledUnit = z.infer<typeof recalledUnitShape>;
 
+const afterUnit = z.templateLiteral([z.enum(unitStatuses), '.', z.guid()]) as z.ZodType<string, string>;
+export const pageOfRecalledUnits = oneRecall.extend({
+  after: afterUnit.optional().describe("The previous page's `next`"),
+});
+
 export const recallRoutes = defineRoutes({
   openRecall: {
     method: 'POST',
@@ -160,7 +165,7 @@ export const recallRoutes = defineRoutes({
     summary: 'Every unit that a recall covers, wherever it is now',
     access: 'supplier',
     input: acrossClients.extend({
-      ...oneRecall.shape,
+      ...pageOfRecalledUnits.shape,
       only: z.enum([...unitStatuses, 'lot_unknown']).optional(),
     }),
     output: pageOf(recalledUnitShape),

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { loggedFields, loggedValue, type LoggedChange } from '@iol/contract';
-import { sql } from 'kysely';
+import { takeTurn } from '../db/take-turn';
 import type { Outcome, Scope } from '../scope';
 import { readRecords, type NamedRecord } from './read-records';
 
@@ -33,7 +33,7 @@ export async function logged<Value>(
   const named: { id?: string; clientId?: string; client?: string } = input;
   const editedId = isEdit && (named.id ?? named.clientId);
   // Two edits at once would both read the same "before".
-  if (editedId) await sql`select pg_advisory_xact_lock(hashtext('iol.edit'), hashtext(${editedId}))`.execute(db);
+  if (editedId) await takeTurn(db, 'editing', editedId);
   const before = await readRecords(db, idsIn(input));
 
   const outcome = await write();

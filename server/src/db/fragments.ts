@@ -9,6 +9,12 @@ export const anyOf = <Value>(values: readonly Value[]): RawBuilder<Value> => sql
 export const hasStatus = (statuses: readonly UnitStatus[]): RawBuilder<boolean> =>
   sql`unit.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 
+/** Whether a row's serial or lot starts with the text, in any case. */
+export function labelStartsWith(text: string): RawBuilder<boolean> {
+  const start = sql`upper(${text}::text collate "C")`;
+  return sql`(upper(serial collate "C") ^@ ${start} or upper(lot collate "C") ^@ ${start})`;
+}
+
 /** The product that a column such as `line.productId` names, as the API sends it. */
 export const productOf = (idColumn: string): RawBuilder<Product> =>
   sql<Product>`(select product_json(p) from product p where p.id = ${sql.ref(idColumn)})`;
@@ -17,6 +23,9 @@ export const productOf = (idColumn: string): RawBuilder<Product> =>
 export const surgeryHeadingOf = (idColumn: string): RawBuilder<SurgeryHeading> => sql`(
   select json_build_object('id', s.id, 'startsAt', s.starts_at, 'room', s.room, 'patientRef', patient_ref, 'eye', s.eye)
   from surgery s join surgery_patient patient on patient.surgery_id = s.id where s.id = ${sql.ref(idColumn)})`;
+
+export const clientNameOf = (idColumn: string): RawBuilder<string> =>
+  sql`(select name from client where client.id = ${sql.ref(idColumn)})`;
 
 /** Whether a live recall covers a row that has `product_id`, `lot`, `serial` and `expiry`. */
 export function isRecalled(alias: string): RawBuilder<boolean> {

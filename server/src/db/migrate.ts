@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import type pg from 'pg';
 import { SetupError } from '../settings';
 import { openPool } from './pool';
 import { closeToOtherAccounts, ensureRoles } from './roles';
@@ -15,12 +16,21 @@ async function readMigrations(directory: string): Promise<Record<string, Migrati
   return migrations;
 }
 
+async function requireUtf8(client: pg.ClientBase): Promise<void> {
+  const { rows } = await client.query<{ name: string }>(`select current_setting('server_encoding') as name`);
+  if (rows[0]?.name === 'UTF8') return;
+  throw new SetupError(
+    `The database's encoding is ${rows[0]?.name}. Create it with: createdb --template template0 --encoding UTF8`,
+  );
+}
+
 export async function migrate(url: string, directory: string): Promise<void> {
   const pool = openPool(url, { max: 3 });
   const turn = await pool.connect().catch((error: Error & { code?: string }) => {
     throw new SetupError(`Cannot open the database at DATABASE_URL: ${error.message || error.code}`);
   });
   try {
+    await requireUtf8(turn);
     // Several processes may start at once. The lock ends with the connection.
     await turn.query(`select pg_advisory_lock(hashtext('iol.migrate'))`);
     await ensureRoles(pool);

@@ -5,8 +5,8 @@ import type { Logger } from 'pino';
 // pg reads $USER, which can be empty; psql asks the system.
 pg.defaults.user ||= userInfo().username;
 
-// Dates are read as ISO text whatever the cluster's style. JIT takes longer to compile a query than ours do to run.
-export const SESSION_SETTINGS = ['datestyle=iso', 'timezone=utc', 'jit=off'];
+// Dates are read as ISO text whatever the cluster's style. JIT and parallel workers take longer to start than our queries.
+export const SESSION_SETTINGS = ['datestyle=iso', 'timezone=utc', 'jit=off', 'max_parallel_workers_per_gather=0'];
 // A machine that vanishes closes no connection. PostgreSQL would keep its locks, the note counter's too, for two hours.
 const NOTICE_LOST_PEER = ['tcp_keepalives_idle=15', 'tcp_keepalives_interval=5', 'tcp_user_timeout=60000'];
 

@@ -8,8 +8,12 @@ export type Send = <Row extends object>(text: string, values?: unknown[]) => Pro
 const names = new Map<string, string>();
 const MAX_NAMED_STATEMENTS = 1000;
 
+/** Put it anywhere in a statement whose best index depends on its values, so that no plan is kept for the next ones. */
+export const PLAN_ANEW = '/* plan anew */';
+
 function nameOf(text: string): string | undefined {
-  if (!names.has(text) && names.size < MAX_NAMED_STATEMENTS) names.set(text, `s${names.size}`);
+  if (!names.has(text) && names.size < MAX_NAMED_STATEMENTS && !text.includes(PLAN_ANEW))
+    names.set(text, `s${names.size}`);
   return names.get(text);
 }
 

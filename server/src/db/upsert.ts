@@ -3,11 +3,6 @@ import type { Db } from './database';
 import { inBatches } from './in-batches';
 import type { DB } from './schema.generated';
 
-/** Makes a table's writers take turns until the transaction ends. Rows that do not exist yet cannot be locked. */
-export async function takeTurn(db: Db, table: keyof DB): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${table}))`.execute(db);
-}
-
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** Inserts or overwrites any number of like records in one statement. */

@@ -30,6 +30,24 @@ test('a note goes from waiting to invoiced, and once void waits for its credit',
   expect(await notesIn()).toMatchObject([{ state: 'void', invoice: null }]);
 });
 
+test('a note is found by its number, whole or cut short, and by part of its purchase order', async () => {
+  await clinic.manager.call('setPurchaseOrder', { noteIds: [note.id], purchaseOrder: 'Quirófano/77_A' });
+  const finds = async (search) =>
+    (await supplier.call('listBillingNotes', { clientId: clinic.id, search })).items.length;
+  const [, year, sequence] = note.number.split('-');
+
+  for (const search of [
+    note.number.toLowerCase(),
+    `DN-${year}`,
+    `${year}-${sequence}`,
+    `${Number(sequence)}`,
+    'ofano/77_',
+  ])
+    expect([search, await finds(search)]).toEqual([search, 1]);
+  for (const search of ['DN-1999', '99999', '7_7', '%', '\\'])
+    expect([search, await finds(search)]).toEqual([search, 0]);
+});
+
 test('of simultaneous links one wins, and unlinking frees the note', async () => {
   const invoices = [await issue(), await issue(), await issue()];
 

@@ -2,6 +2,7 @@ import type { NoteBillingState } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { productOf } from '../../db/fragments';
+import { hasWords } from '../../db/has-words';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
@@ -16,11 +17,12 @@ const isIn: Record<NoteBillingState, RawBuilder<boolean>> = {
 const cases = Object.entries(isIn).map(([state, condition]) => sql`when ${condition} then ${sql.lit(state)}`);
 const stateOfNote = sql<NoteBillingState>`case ${sql.join(cases, sql` `)} end`;
 
-/** A whole number has an index. Anything else is looked for in every note. */
-const isMatch = (search: string): RawBuilder<boolean> =>
-  /^DN-\d{4}-\d{5,}$/i.test(search)
-    ? sql`number = ${search.toUpperCase()}`
-    : sql`(strpos(number, ${search.toUpperCase()}) > 0 or strpos(lower(purchase_order), lower(${search})) > 0)`;
+function isMatch(search: string): RawBuilder<boolean> {
+  const start = search.toUpperCase().replace(/^(?=\d{4}-)/, 'DN-');
+  const sequence = /^\d{1,9}$/.test(search) ? search : null;
+  return sql`(number ^@ ${start} or ${hasWords(sql`purchase_order`, search)}
+    or (sequence = ${sequence} and year = any(array(select year from delivery_note_counter))))`;
+}
 
 export async function listBillingNotes(
   { db }: Scope,

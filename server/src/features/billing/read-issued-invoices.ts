@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { clientNameOf } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type Scope } from '../../scope';
@@ -10,8 +11,8 @@ export async function listIssuedInvoices(
 ): Answer<'listIssuedInvoices'> {
   const { clientId, from, to, status, after } = filter;
   let invoices = selectInvoices(scope)
-    .innerJoin('client', 'client.id', 'invoice.clientId')
-    .select(['clientId', 'client.name as clientName', sql<boolean>`pdf_key is not null`.as('hasOriginalPdf')]);
+    .select(clientNameOf('invoice.clientId').as('clientName'))
+    .select(['clientId', sql<boolean>`pdf_key is not null`.as('hasOriginalPdf')]);
   if (clientId) invoices = invoices.where('clientId', '=', clientId);
   if (from) invoices = invoices.where('issuedAt', '>=', from);
   if (to) invoices = invoices.where('issuedAt', '<=', to);

@@ -2,4 +2,4 @@ import { listCatalogue } from './list-catalogue';
 
 export const catalogueHandlers = { listCatalogue };
 export { findProduct, productColumns } from './find-product';
-export { packagingsOf } from './packagings';
+export { anyPackagingOf } from './packagings';

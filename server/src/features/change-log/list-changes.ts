@@ -1,5 +1,6 @@
 import { routes, type LoggedChange, type Route } from '@iol/contract';
 import { sql } from 'kysely';
+import { hasWords } from '../../db/has-words';
 import { readPage } from '../../db/paging';
 import { inPeriod } from '../../db/period';
 import type { Answer, Given } from '../../http/handler';
@@ -23,7 +24,7 @@ export async function listChanges(scope: Scope, filter: Given<'listChanges'>): A
   if (action) changes = changes.where('action', '=', action);
   if (search) {
     const names = sql`actor_name || jsonb_path_query_array(subjects, '$[*].name')::text`;
-    changes = changes.where(sql<boolean>`strpos(lower(${names}), lower(${search})) > 0`);
+    changes = changes.where(hasWords(names, search));
   }
   if (after) changes = changes.where('id', '<', after);
   return accept(await readPage(changes.$castTo<LoggedChange>()));

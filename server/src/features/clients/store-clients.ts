@@ -3,7 +3,8 @@ import type { ClientRow } from '@iol/contract';
 import { addressKinds, timeZoneAt } from '@iol/domain';
 import { changedRecords, mergeRows, refuseRows, storedAs, type Stored } from '../../db/batch';
 import { anyOf } from '../../db/fragments';
-import { takeTurn, upsert } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
+import { upsert } from '../../db/upsert';
 import type { Scope } from '../../scope';
 
 /** Stores clients by code. Only a new one takes the row's address: after that the clinic keeps its own. */

@@ -1,10 +1,11 @@
 import type { SurgeryHeading } from '@iol/contract';
-import { checkInjector, checkLens, primaryOf, type Identification, type Product, type Unit } from '@iol/domain';
+import { checkInjector, checkLens, primaryOf, type Product, type Unit } from '@iol/domain';
 import { isRecalled } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
 import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { identify } from '../scans';
+import { anyPackagingOf } from '../catalogue';
+import { identifyAsGiven } from '../scans';
 import { findSurgeryToCheck } from '../surgeries';
 import { findOtherEyeWith } from './find-other-eye';
 import { findRecorded } from './find-recorded';
@@ -17,19 +18,9 @@ const headingOf = ({ id, startsAt, room, patientRef, eye }: SurgeryHeading): Sur
   eye,
 });
 
-export async function identifyAsGiven(
-  scope: ClientScope,
-  { code, pickedItemId, typed }: Pick<Given<'checkScan'>, 'code' | 'pickedItemId' | 'typed'>,
-): Promise<Identification> {
-  const found = await identify(scope, code);
-  const picked = found.candidates.find((candidate) => candidate.id === pickedItemId);
-  if (picked) return { reason: null, item: picked, candidates: [], exact: false };
-  return typed ? { ...found, exact: false } : found;
-}
-
 function findOnShelf(scope: ClientScope, product: Product, surgeryId: string): Promise<Unit | undefined> {
   return selectUnits(scope)
-    .where('unit.productId', '=', product.id)
+    .where('unit.productId', '=', anyPackagingOf(product.id))
     .where((eb) => eb.or([eb('unit.status', '=', 'in_stock'), eb('unit.heldFor', '=', surgeryId)]))
     .where('unit.expiry', '>=', scope.today)
     .where((eb) => eb.not(isRecalled('unit')))

@@ -10,7 +10,9 @@ export const deviceColumns = [
   sql<ImplantUsage['injector']>`(
     select json_build_object('stockItemId', unit.id, 'product', ${productOf('unit.productId')},
       'serial', unit.serial, 'lot', unit.lot, 'expiry', unit.expiry)
-    from stock_item unit where unit.id = implant.injector_item_id)`.as('injector'),
+    from stock_item unit where unit.id = implant.injector_item_id and unit.client_id = implant.client_id)`.as(
+    'injector',
+  ),
 ] as const;
 
 export const reportSummary = sql<ImplantUsage['report']>`case when report_status is not null then

@@ -2,7 +2,6 @@ import { checkScan } from './check-scan';
 import { confirmImplant } from './confirm-implant';
 
 export const implantHandlers = { checkScan, confirmImplant };
-export { identifyAsGiven } from './check-scan';
 export { lockToExplant, recordExplant } from './explant';
 export { deviceColumns, reportSummary } from './implant-columns';
 export { lockImplant, type LockedImplant } from './lock-implant';

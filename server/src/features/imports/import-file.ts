@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { takeTurn } from '../../db/take-turn';
 import type { Answer, Given } from '../../http/handler';
 import type { Scope } from '../../scope';
 import { importTable } from './import-table';
@@ -9,7 +10,7 @@ export async function importFile(scope: Scope, input: Given<'importFile'>): Answ
   const report = progressReporter(scope, input.run);
   await report('waiting', 0);
   // One at a time, so that only one file's rows are in memory.
-  await sql`select pg_advisory_xact_lock(hashtext('iol.imports'))`.execute(scope.db);
+  await takeTurn(scope.db, 'importing');
 
   // A preview is the import itself, undone, so the two cannot disagree.
   if (input.dryRun) await sql`savepoint preview`.execute(scope.db);

@@ -1,5 +1,5 @@
 import type { Inventory, StockCounts } from '@iol/contract';
-import { warehouseStatuses, type Day, type Optics, type ProductKind, type StockMark } from '@iol/domain';
+import { shelfStatuses, type Day, type Optics, type ProductKind, type StockMark } from '@iol/domain';
 import { sql } from 'kysely';
 import { compiledOnce } from '../../db/compiled-once';
 import { hasStatus } from '../../db/fragments';
@@ -7,7 +7,7 @@ import type { Answer } from '../../http/handler';
 import { accept, type ClientScope } from '../../scope';
 import { markedStockOf } from './marked-stock';
 
-/** All of a product's units in a warehouse, or those of them that have the mark. */
+/** A product's units in a warehouse: all those on the shelf, or those that have the mark. */
 interface Tally extends Optics {
   warehouseId: string;
   productId: string;
@@ -21,7 +21,7 @@ const readTallies = compiledOnce(
     select tally.*, kind, model, dioptre, nullif(cylinder, 0) as cylinder
     from (
       select warehouse_id, product_id, null as mark, count(*)::int as units
-      from stock_item unit where client_id = ${clientId} and ${hasStatus(warehouseStatuses)}
+      from stock_item unit where client_id = ${clientId} and ${hasStatus(shelfStatuses)}
       group by product_id, warehouse_id
       union all ${markedStockOf(clientId, today)}
     ) tally join product on product.id = product_id
@@ -38,7 +38,8 @@ function lastOrNew<Node>(siblings: Node[], isIt: (last: Node) => boolean, fresh:
 
 function add(node: StockCounts, { mark, units }: Tally): void {
   if (mark) node[mark] = (node[mark] ?? 0) + units;
-  if (mark !== 'expiring') node.count += mark ? -units : units;
+  else node.count += units;
+  if (mark === 'expired' || mark === 'recalled') node.count -= units;
 }
 
 export async function getInventory({ db, client, today }: ClientScope): Answer<'getInventory'> {

@@ -1,11 +1,12 @@
 import type { Output } from '@iol/contract';
 import { warehouseStatuses } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { hasStatus } from '../../db/fragments';
+import { hasStatus, labelStartsWith } from '../../db/fragments';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
+import { anyPackagingOf } from '../catalogue';
 
 const label = sql`coalesce(serial, lot)`;
 export const byExpiry = sql`expiry, ${label}`;
@@ -48,12 +49,8 @@ export async function listUnitsOfPower(
   scope: ClientScope,
   { warehouseId, productId, after }: Given<'listUnitsOfPower'>,
 ): Answer<'listUnitsOfPower'> {
-  // A new packaging gives the same lens a second GTIN, and the tree shows both as one power.
   const matching = sql`warehouse_id = ${warehouseId} and ${hasStatus(warehouseStatuses)}
-    and product_id = any(array(
-      select alike.id from product join product alike using (kind, model)
-      where product.id = ${productId} and alike.dioptre is not distinct from product.dioptre
-        and coalesce(alike.cylinder, 0) = coalesce(product.cylinder, 0)))`;
+    and product_id = ${anyPackagingOf(productId)}`;
   const [page, warehouse] = await Promise.all([
     readEntries(scope, { matching, order: byExpiry, after }),
     scope.db
@@ -76,7 +73,5 @@ export async function searchInventory(
   scope: ClientScope,
   { text, after }: Given<'searchInventory'>,
 ): Answer<'searchInventory'> {
-  const prefix = sql`upper(${text}::text collate "C")`;
-  const matching = sql`upper(serial) ^@ ${prefix} or upper(lot) ^@ ${prefix}`;
-  return accept(await readEntries(scope, { matching, order: byLabel, after }));
+  return accept(await readEntries(scope, { matching: labelStartsWith(text), order: byLabel, after }));
 }

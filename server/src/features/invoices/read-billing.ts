@@ -1,7 +1,7 @@
 import { invoiceKey, type BillableNote, type BillingDocument, type IssuedInvoice, type Numbered } from '@iol/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
-import { takeTurn } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
 
 type Key = Pick<IssuedInvoice, 'clientId' | 'number'>;
 type Citing = Key & Pick<IssuedInvoice, 'replaces' | 'corrects'>;

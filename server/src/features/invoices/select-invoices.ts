@@ -2,11 +2,13 @@ import type { InvoiceFilter, InvoiceHeading } from '@iol/contract';
 import type { InvoiceStatus } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { clientToday } from '../../db/fragments';
+import { hasWords } from '../../db/has-words';
 import type { DB } from '../../db/schema.generated';
 import type { Scope } from '../../scope';
 
-const isReplaced = sql<boolean>`exists (
-  select from invoice later where later.client_id = invoice.client_id and later.replaces = invoice.number)`;
+// Saying that it is not null keeps PostgreSQL from hashing every invoice for a page of them.
+const isReplaced = sql<boolean>`exists (select from invoice later
+  where later.client_id = invoice.client_id and later.replaces = invoice.number and later.replaces is not null)`;
 
 const isFullyCredited = sql<boolean>`invoice.total + (select coalesce(sum(credit.total), 0) from invoice credit
   where credit.client_id = invoice.client_id and credit.corrects = invoice.number and credit.type = 'credit') <= 0`;
@@ -35,6 +37,6 @@ export function isMatch({ status, type, number }: InvoiceFilter): RawBuilder<boo
   const conditions = [sql`true`];
   if (status) conditions.push(sql`status = ${status} and not is_replaced`);
   if (type) conditions.push(sql`type = ${type}`);
-  if (number) conditions.push(sql`strpos(lower(number), lower(${number})) > 0`);
+  if (number) conditions.push(hasWords(sql`number`, number));
   return sql`${sql.join(conditions, sql` and `)}`;
 }

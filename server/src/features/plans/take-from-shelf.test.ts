@@ -39,7 +39,7 @@ test('a box in a retired packaging is offered and reserved as the same lens, and
   const { id: productId, model } = clinic.lensProduct;
   const retired = (fields) => buildProduct(server, { model, retiredAt: 'now', ...fields });
   const oldBox = await clinic.stock(await retired());
-  await clinic.stock(await retired({ cylinder: '1.50' }), { expiry: plusDays(clinic.today(), 5) });
+  const toric = await clinic.stock(await retired({ cylinder: '1.50' }), { expiry: plusDays(clinic.today(), 5) });
   const { id } = await clinic.schedule();
 
   const { items } = await clinic.nurse.call('listCatalogue');
@@ -47,4 +47,8 @@ test('a box in a retired packaging is offered and reserved as the same lens, and
 
   expect(items.filter(({ available }) => available > 0)).toMatchObject([{ id: productId, available: 1 }]);
   expect((await clinic.nurse.call('getSurgery', { id })).plan).toMatchObject([{ heldUnit: { id: oldBox.id } }]);
+  expect(await clinic.nurse.call('checkScan', { code: toric.serial, surgeryId: id })).toMatchObject({
+    reason: 'lens_differs',
+    plannedUnit: { id: oldBox.id },
+  });
 });

@@ -1,9 +1,8 @@
 import { laterOf } from '@iol/domain';
-import { sql } from 'kysely';
 import type { Answer, Given } from '../../http/handler';
 import { holdUnits, isAvailable, selectUnits } from '../../ledger';
 import { accept, refuse, type ClientScope } from '../../scope';
-import { findProduct, packagingsOf } from '../catalogue';
+import { anyPackagingOf, findProduct } from '../catalogue';
 import { addToPlan } from './add-to-plan';
 
 export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromShelf'>): Answer<'takeFromShelf'> {
@@ -15,7 +14,7 @@ export async function takeFromShelf(scope: ClientScope, input: Given<'takeFromSh
   const { planLineId, surgeryDay } = planned.value;
 
   const unit = await selectUnits(scope)
-    .where('unit.productId', '=', sql<string>`any(array(select id from ${packagingsOf(product.id)}))`)
+    .where('unit.productId', '=', anyPackagingOf(product.id))
     .where(isAvailable(laterOf(surgeryDay, scope.today)))
     .orderBy('unit.expiry')
     .limit(1)

@@ -1,5 +1,5 @@
 import { answerForm } from '../../db/batch';
-import { takeTurn } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
 import type { Answer, Given } from '../../http/handler';
 import { found, refuse, type Scope } from '../../scope';
 import { storeProducts } from './store-products';

@@ -22,3 +22,4 @@ export const recallHandlers = {
   returnRecalledUnits,
 };
 export { watchRecalls } from './watch-recalls';
+export { underOpenRecalls } from './reach';

@@ -13,22 +13,41 @@ const reportedBoxes = sql`(
     join implant on implant.id = implant_id
     left join stock_item unit on unit.id in (lens_item_id, injector_item_id) and unit.product_id = product.id)`;
 
-/** A table of what a recall covers: units in every status, and reported boxes whose label it covers and no unit's record. */
-export function reachOf(recallId: string | Expression<unknown>, clientId?: string): RawBuilder<unknown> {
-  // Across clients, one pass over a list is cheaper than a look-up for each of a model's units.
+type RecallId = string | Expression<unknown>;
+
+/** The units worth holding against a recall: all that it covers, and as few others as an index allows. */
+function candidatesOf(recallId: RecallId, clientId?: string): RawBuilder<unknown> {
+  const its = (value: RawBuilder<unknown>): RawBuilder<unknown> =>
+    sql`(select ${value} from recall named where named.id = ${recallId})`;
+  const products = its(sql`distinct unnest(product_ids) as id`);
+  // The offset keeps the look-up to one product at a time, where PostgreSQL would read every client's.
+  if (clientId) {
+    return sql`(select unit.* from ${products} recalled,
+      lateral (select * from stock_item where client_id = ${clientId} and product_id = recalled.id offset 0) unit)`;
+  }
+
+  // One pass over a long list is cheaper than a look-up for each of a model's units.
   const mayBeListed = (field: 'lot' | 'serial'): RawBuilder<boolean> => {
     const list = sql`(select value from recall_term where recall_id = ${recallId} and field = ${sql.lit(field)})`;
     return sql`(not exists ${list} or (upper(${sql.ref(field)} collate "default") collate "C" in ${list}) is not false)`;
   };
-  const candidates = clientId ? sql`client_id = ${clientId}` : sql`${mayBeListed('lot')} and ${mayBeListed('serial')}`;
+  const ofProducts = sql`select * from stock_item where product_id = any(array${products}) and ${mayBeListed('serial')}`;
+  return sql`(
+    ${ofProducts} and ${its(sql`few_lots is not null`)}
+      and coalesce(upper(lot collate "default"), '') = any(${its(sql`array_append(few_lots, '')`)}::text[])
+    union all
+    ${ofProducts} and ${its(sql`few_lots is null`)} and ${mayBeListed('lot')})`;
+}
+
+/** A table of what a recall covers: units in every status, and reported boxes whose label it covers and no unit's record. */
+export function reachOf(recallId: RecallId, clientId?: string): RawBuilder<unknown> {
   const covered = (table: RawBuilder<unknown>): RawBuilder<unknown> => sql`
     device.id, client_id, product_id, serial collate "C" as serial, lot collate "C" as lot, expiry,
       is_by_lot and lot is null as lot_unknown
     from ${table} device, recalls_covering(product_id, lot, serial, expiry) covering
-    where covering.id = ${recallId} and ${candidates}
-      and product_id = any(array(select unnest(product_ids) from recall named where named.id = ${recallId}))`;
+    where covering.id = ${recallId} and ${clientId ? sql`client_id = ${clientId}` : sql`true`}`;
   return sql`(
-    select status, warehouse_id, false as reported, null::uuid as implant_id, ${covered(sql`stock_item`)}
+    select status, warehouse_id, false as reported, null::uuid as implant_id, ${covered(candidatesOf(recallId, clientId))}
     union all (
       select distinct on (device.id) (case status when 'live' then 'implanted' else 'explanted' end)::unit_status,
         null::uuid, true, implant_id, ${covered(reportedBoxes)}
@@ -37,6 +56,10 @@ export function reachOf(recallId: string | Expression<unknown>, clientId?: strin
           where unit.id = device.unit_id and of_unit.id = covering.id)
       order by device.id, reading))`;
 }
+
+/** What open recalls cover, as a table `unit`: once for each recall that does. */
+export const underOpenRecalls = sql`(
+  select reach.* from recall, lateral ${reachOf(sql.ref('recall.id'))} reach where lifted_at is null) unit`;
 
 /** A tally comes as pairs, because the statuses would be turned to camel case if they were keys. */
 export type TallyPairs = [UnitStatus, number][];

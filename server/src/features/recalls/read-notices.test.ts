@@ -136,6 +136,18 @@ test('the supplier pages through every unit, and finds those of unknown lot', as
   expect(await admin.call('countRecalledStock')).toEqual({ count: count + 60 });
 });
 
+test('the next page misses no unit when the last one shown has moved meanwhile', async () => {
+  const ids = await stockMany(server, clinic, clinic.lensProduct, 60, (index) => ({ serial: `S${index}`, lot: null }));
+  const { id } = await recall(clinic.lensProduct);
+  const first = await clinic.nurse.call('listRecalledUnits', { id });
+
+  await clinic.nurse.call('requestReturn', { lines: [{ stockItemId: first.items.at(-1).id, reason: 'recalled' }] });
+  const second = await clinic.nurse.call('listRecalledUnits', { id, after: first.next });
+
+  expect(new Set([...first.items, ...second.items].map((unit) => unit.id))).toEqual(new Set(ids));
+  expect(second.items).toHaveLength(11);
+});
+
 test('a recall names a model alone only when it covers every power', async () => {
   const powers = await Promise.all(
     ['20.00', '21.00'].map((dioptre) => buildProduct(server, { model: 'Duo', dioptre })),

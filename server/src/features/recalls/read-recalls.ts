@@ -6,7 +6,7 @@ import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
 import { accept, found, type Scope } from '../../scope';
-import { reachOf, readReachedClients } from './reach';
+import { readReachedClients, underOpenRecalls } from './reach';
 
 const itsProducts = sql`product where product.id in (select unnest(product_ids))`;
 
@@ -51,12 +51,9 @@ export async function getRecall(scope: Scope, { id }: Given<'getRecall'>): Answe
 }
 
 export async function countRecalledStock({ db }: Scope): Answer<'countRecalledStock'> {
-  const counted = db
-    .selectFrom(['recall', sql`lateral ${reachOf(sql.ref('recall.id'))}`.as('unit')])
-    .select(sql<number>`count(distinct unit.id)::int`.as('count'))
-    .where('liftedAt', 'is', null)
-    .where(hasStatus([...shelfStatuses, 'in_transit']));
-  return accept(await counted.executeTakeFirstOrThrow());
+  const count = sql<number>`(
+    select count(distinct id)::int from ${underOpenRecalls} where ${hasStatus([...shelfStatuses, 'in_transit'])})`;
+  return accept(await db.selectNoFrom(count.as('count')).executeTakeFirstOrThrow());
 }
 
 export async function listRecallableProducts({ db }: Scope): Answer<'listRecallableProducts'> {

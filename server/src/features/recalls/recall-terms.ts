@@ -3,7 +3,7 @@ import type { RecallInput } from '@iol/contract';
 import type { Selectable } from 'kysely';
 import { anyOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
-import { takeTurn } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
 import { accept, refuse, type Outcome, type Scope } from '../../scope';
 
 export type StoredRecall = Selectable<DB['recall']>;

@@ -1,7 +1,7 @@
 import type { RegisteredDevice, RegisterEntry, RegisterFilter } from '@iol/contract';
 import { readLabel, type Day, type Reason, type RegisterState } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { productOf, surgeryHeadingOf } from '../../db/fragments';
+import { labelStartsWith, productOf, surgeryHeadingOf } from '../../db/fragments';
 import { inPeriod } from '../../db/period';
 import type { DB } from '../../db/schema.generated';
 import type { ClientScope } from '../../scope';
@@ -38,14 +38,12 @@ const reported = (code: 'lensCode' | 'injectorCode'): RawBuilder<string | null> 
 /** A keyboard scanner types the whole code of a box, an implant card or a printed record. */
 const asScanned = (code: string, today: Day): RawBuilder<unknown>[] =>
   readLabel(code, today).readings.map(({ gtin, serial, lot }) => {
-    const isUnit = serial ? sql`serial = ${serial}` : lot ? sql`lot = ${lot}` : sql`true`;
+    const isUnit = serial ? sql`serial = ${serial}` : lot ? sql`upper(lot) = upper(${lot})` : sql`true`;
     return sql`(product_id = (select id from product where gtin = ${gtin}) and ${isUnit})`;
   });
 
 function isMatch(clientId: string, text: string, today: Day): RawBuilder<boolean> {
-  const typed = sql`upper(${text}::text collate "C")`;
-  const startsAsTyped = sql`upper(serial collate "C") ^@ ${typed} or upper(lot collate "C") ^@ ${typed}`;
-  const hasLabel = sql`(${sql.join([startsAsTyped, ...asScanned(text, today)], sql` or `)})`;
+  const hasLabel = sql`(${sql.join([labelStartsWith(text), ...asScanned(text, today)], sql` or `)})`;
   // A box that was never identified has its serial and lot only somewhere inside its raw code.
   return sql`(${hasLabel}
     or surgery_id in (

@@ -1,6 +1,7 @@
 import type { SupplierOrderView } from '@iol/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { productOf } from '../../db/fragments';
+import { hasWords } from '../../db/has-words';
 import { readPage } from '../../db/paging';
 import type { Answer, Given } from '../../http/handler';
 import { accept, type Scope } from '../../scope';
@@ -22,9 +23,8 @@ const inTransit = sql<number>`(
 
 function matches(search: string): RawBuilder<boolean> {
   if (/^\d{1,7}$/.test(search)) return sql`number = ${search}`;
-  const holds = (text: RawBuilder<unknown>): RawBuilder<boolean> => sql`strpos(lower(${text}), lower(${search})) > 0`;
-  return sql`(${holds(sql`client.name || ' ' || client.code`)}
-    or product_id in (select id from product where ${holds(sql`model || ' ' || gtin`)}))`;
+  return sql`(client_id in (select id from client where ${hasWords(sql`name || ' ' || code`, search)})
+    or product_id in (select id from product where ${hasWords(sql`model || ' ' || gtin`, search)}))`;
 }
 
 export async function listSupplierOrders(

@@ -2,6 +2,7 @@ import type { Shipment } from '@iol/contract';
 import type { ShipmentOutcome } from '@iol/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { productOf } from '../../db/fragments';
+import { hasWords } from '../../db/has-words';
 import { readPage } from '../../db/paging';
 import type { DB } from '../../db/schema.generated';
 import type { Answer, Given } from '../../http/handler';
@@ -31,7 +32,7 @@ export async function listShipments(
       where line.client_id = shipment.client_id and line.shipment_id = shipment.id and outcome = 'in_transit')`);
   }
   if (clientId) shipments = shipments.where('clientId', '=', clientId);
-  if (search) shipments = shipments.where(sql<boolean>`strpos(lower(document), lower(${search})) > 0`);
+  if (search) shipments = shipments.where(hasWords(sql`document`, search));
   if (after) shipments = shipments.where(sql<boolean>`number < (select number from shipment where id = ${after})`);
   return accept(await readPage(shipments));
 }

@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database';
 import type { SignInCode } from '../../db/schema.generated';
+import { takeTurn } from '../../db/take-turn';
 import type { PublicScope } from '../../http/handler';
 
 export const CODE_MINUTES = 10;
@@ -14,7 +15,7 @@ export const hashCode = ({ settings }: PublicScope, email: string, code: string)
 
 /** The address's codes of the last hour, newest first. The lock keeps simultaneous requests within the limits. */
 export async function lockRecentCodes(scope: PublicScope, db: Db, email: string): Promise<Selectable<SignInCode>[]> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(db);
+  await takeTurn(db, 'signInCode', email);
   return db
     .selectFrom('signInCode')
     .selectAll()

@@ -1,5 +1,6 @@
 import type { ClientUnit } from '@iol/contract';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+import { clientNameOf } from '../../db/fragments';
 import type { DB } from '../../db/schema.generated';
 import { selectUnits } from '../../ledger';
 import type { Scope } from '../../scope';
@@ -9,4 +10,4 @@ type ClientUnitQuery = SelectQueryBuilder<DB & { unit: DB['stockItem'] }, 'unit'
 export const selectClientUnits = (scope: Scope): ClientUnitQuery =>
   selectUnits(scope)
     .select(['unit.clientId', 'unit.saleable', 'unit.updatedAt'])
-    .select(sql<string>`(select name from client where id = unit.client_id)`.as('clientName'));
+    .select(clientNameOf('unit.clientId').as('clientName'));

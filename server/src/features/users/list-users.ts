@@ -33,7 +33,7 @@ function selectAccounts(scope: Scope): SelectQueryBuilder<DB, 'appUser', UserAcc
 
 export async function listUsers(scope: Scope, { search, after, ...post }: Given<'listUsers'>): Answer<'listUsers'> {
   let query = selectAccounts(scope);
-  if (search) query = query.where(hasWords(sql`concat_ws(' ', full_name, email)`, search));
+  if (search) query = query.where(hasWords(sql`full_name || ' ' || email`, search));
   if (post.clientId || post.role) {
     const holders = scope.db
       .selectFrom('membership')

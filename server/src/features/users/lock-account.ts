@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { DB } from '../../db/schema.generated';
-import { takeTurn } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
 import { found, isInPerson, refuse, type Outcome, type Scope } from '../../scope';
 
 /** Starts every command on one person's account. */

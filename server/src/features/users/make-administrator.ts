@@ -1,4 +1,4 @@
-import { takeTurn } from '../../db/upsert';
+import { takeTurn } from '../../db/take-turn';
 import { accept, refuse, type Outcome, type Scope } from '../../scope';
 import { mailInvitations } from './mails';
 

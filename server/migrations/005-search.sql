@@ -1,0 +1,6 @@
+-- It comes with PostgreSQL, and a database's owner may install it.
+create extension if not exists pg_trgm;
+
+-- Searches ignore case and accents.
+create function plain_text(text text) returns text language sql immutable
+return lower(regexp_replace(normalize(text, nfd), '[\u0300-\u036f]', '', 'g'));
