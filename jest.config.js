@@ -1,16 +1,21 @@
 import { availableParallelism } from 'node:os';
 import nativePreset from '@react-native/jest-preset';
 
+const swc = (parser, transform) => ['@swc/jest', { jsc: { target: 'es2022', parser, transform } }];
+
 const inNode = {
-  transform: { '\\.(ts|js|mjs)$': ['@swc/jest', { jsc: { target: 'es2022', parser: { syntax: 'typescript' } } }] },
-  runtime: './jest.runtime.cjs',
+  transform: { '\\.(ts|js|mjs)$': swc({ syntax: 'typescript' }) },
+  testEnvironment: './test/jest/environment.cjs',
+  runtime: './test/jest/runtime.cjs',
 };
+
+// React Native's Babel preset would take most of a minute over the same files.
+const asReactNative = (parser) => swc(parser, { react: { runtime: 'automatic' }, useDefineForClassFields: false });
 
 export default {
   testTimeout: 240_000,
   // One more than the cores, since tests often wait. Four stay within PostgreSQL's default of 100 connections.
   maxWorkers: Math.min(availableParallelism() + 1, 4),
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...inNode, displayName: 'rules', roots: ['domain', 'contract'] },
     { ...inNode, displayName: 'phone', roots: ['test/phone'] },
@@ -18,25 +23,24 @@ export default {
       ...inNode,
       displayName: 'server',
       roots: ['server', 'test/guarantees'],
-      globalSetup: './test/support/create-template.ts',
-      globalTeardown: './test/support/drop-template.ts',
+      globalSetup: './test/jest/build-server.ts',
+      globalTeardown: './test/jest/clear-up.ts',
     },
     {
       ...inNode,
       displayName: 'browser',
       roots: ['test/acceptance'],
-      globalSetup: './test/support/build-product.ts',
-      globalTeardown: './test/support/drop-template.ts',
-      setupFilesAfterEnv: ['./test/support/page-matchers.ts'],
+      globalSetup: './test/jest/build-product.ts',
+      globalTeardown: './test/jest/clear-up.ts',
+      setupFilesAfterEnv: ['./test/jest/page-matchers.ts'],
     },
     {
       ...nativePreset,
       displayName: 'app',
       roots: ['app/src'],
       transform: {
-        // Large and free of Flow, so they can skip Babel, which is far slower.
-        'node_modules/(@reduxjs|immer|react-redux)/|/Renderer/implementations/': '@swc/jest',
-        '^.+\\.(js|mjs|ts|tsx)$': ['babel-jest', { configFile: './app/babel.config.js' }],
+        '\\.tsx?$': asReactNative({ syntax: 'typescript', tsx: true }),
+        '\\.m?js$': asReactNative({ syntax: 'flow', all: true, jsx: true, components: true, enums: true }),
         ...nativePreset.transform,
       },
       transformIgnorePatterns: [

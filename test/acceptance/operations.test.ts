@@ -1,7 +1,6 @@
 import { once } from 'node:events';
-import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { builtServerForFile, launch } from '../support/built-server';
 import { callerWith } from '../support/caller';
@@ -10,7 +9,7 @@ import { takeMail } from '../support/mail';
 import { freePort } from '../support/server';
 import { clientRowOf } from '../support/set-up';
 
-const server = builtServerForFile();
+const server = builtServerForFile({ template: 'template0' });
 let token;
 
 beforeAll(async () => {
@@ -98,11 +97,10 @@ test.each([
 });
 
 test('with no build, the start says how to make one', async () => {
-  const cwd = await mkdtemp(join(tmpdir(), 'iol-unbuilt-'));
+  const cwd = await mkdtemp(join(process.env.TEST_FOLDER, 'unbuilt-'));
   for (const file of ['server/require-build.js', 'server/package.json']) await cp(file, join(cwd, file));
 
   const program = await launch('start', [], { cwd }).ended;
-  await rm(cwd, { recursive: true });
 
   expect(program).toMatchObject({ code: 1, errors: 'There is no build yet. Run: npm run build\n' });
 });

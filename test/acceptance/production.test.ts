@@ -6,7 +6,10 @@ import { builtServerForFile } from '../support/built-server';
 import { takeMail } from '../support/mail';
 import { pdfText } from '../support/pdf';
 
-const { server, camera, open, openBackOffice } = browserForFile({ server: builtServerForFile(), enter: firstVisitTo });
+const { server, camera, open, openBackOffice } = browserForFile({
+  server: builtServerForFile({ template: 'template0' }),
+  enter: firstVisitTo,
+});
 
 const administrator = { email: 'berta@proveedor.example' };
 const surgeon = { email: 'iria@riasaltas.example' };

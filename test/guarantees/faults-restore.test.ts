@@ -1,25 +1,24 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
+import { builtServerForFile } from '../support/built-server';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { confirmedImplant, usagesOf } from '../support/implants';
 import { invoiceOf, publish } from '../support/invoices';
 import { takeMail } from '../support/mail';
 import { pdfText } from '../support/pdf';
 import { surround } from '../support/server';
-import { serverProcessesForFile } from '../support/server-processes';
 import { orderLens } from '../support/shipments';
 
-const server = serverProcessesForFile();
+const server = builtServerForFile();
 const spare = {};
 let folder, clearUp;
 beforeAll(async () => {
-  [folder, clearUp] = [await mkdtemp(join(tmpdir(), 'iol-backup-')), await surround(spare, 'template0')];
+  [folder, clearUp] = [await mkdtemp(join(process.env.TEST_FOLDER, 'backup-')), await surround(spare, 'template0')];
 });
-afterAll(() => Promise.all([rm(folder, { recursive: true }), clearUp()]));
+afterAll(() => clearUp());
 
 /** Runs the manual's block that holds that command. This PostgreSQL has the roles already. */
 async function followManual(command, { environment }) {

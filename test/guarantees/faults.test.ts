@@ -3,16 +3,16 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { startRelay } from '../stand-ins/relay';
 import { findingsOf } from '../support/audit';
+import { builtServerForFile } from '../support/built-server';
 import { buildClinic } from '../support/clinic';
 import { eventually } from '../support/eventually';
 import { usagesOf } from '../support/implants';
 import { countWaiting, whileLocked } from '../support/locks';
 import { takeMail } from '../support/mail';
-import { serverProcessesForFile } from '../support/server-processes';
 import { orderLens } from '../support/shipments';
 
 const ROUNDS = Number(process.env.FAULT_ROUNDS ?? 1);
-const server = serverProcessesForFile();
+const server = builtServerForFile();
 const run = (statement) => statement.execute(server.db);
 const health = async () => (await fetch(`${server.url}/api/health`)).status;
 let database, mail, throughRelays, program, clinic;

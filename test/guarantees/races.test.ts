@@ -1,6 +1,7 @@
 import { roles } from '@iol/domain';
 import { sql } from 'kysely';
 import { findingsOf } from '../support/audit';
+import { builtServerForFile } from '../support/built-server';
 import { callerWith } from '../support/caller';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { startCount } from '../support/counts';
@@ -8,10 +9,9 @@ import { eventually } from '../support/eventually';
 import { confirmedImplant } from '../support/implants';
 import { countWaiting, whileLocked } from '../support/locks';
 import { freePort } from '../support/server';
-import { serverProcessesForFile } from '../support/server-processes';
 import { addMember } from '../support/shelf';
 
-const server = serverProcessesForFile();
+const server = builtServerForFile();
 const second = {};
 /** `clinic` calls the first process. `there` holds the same people, and the supplier, calling the second. */
 let clinic, there;

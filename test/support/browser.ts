@@ -1,11 +1,11 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { serveWeb } from '../../server/src/http/serve-web';
-import { fileCamera } from './camera';
-import { launchChromium } from './chromium';
 import { button, scanByKeyboard, signIn, tap } from './gestures';
+import { closePages, openPage } from './pages';
 import { returnTo } from './returning-user';
 import { serverForFile } from './server';
+import { camera } from './worker-chromium';
 
 export { button, scanByKeyboard, signIn, tap };
 
@@ -21,14 +21,7 @@ export async function firstVisitTo(page, path, { server, user }) {
  * Tests that are about signing in pass `enter: firstVisitTo`.
  */
 export function browserForFile({ settings, server, enter = returnTo } = {}) {
-  let browser;
-  // No taller than the labels need, since the decoder searches every frame.
-  const product = { camera: fileCamera(272), errors: [] };
-  beforeAll(async () => (browser = await launchChromium(product.camera.flags)));
-  afterAll(async () => {
-    await browser.close();
-    product.camera.remove();
-  });
+  const product = { camera };
   product.server =
     server ??
     serverForFile({
@@ -37,25 +30,20 @@ export function browserForFile({ settings, server, enter = returnTo } = {}) {
     });
 
   afterEach(async () => {
-    product.camera.showNothing();
-    await Promise.all(browser.contexts().map((context) => context.close()));
-    expect(product.errors.splice(0)).toEqual([]);
+    camera.showNothing();
+    expect(await closePages()).toEqual([]);
   });
 
   /** A phone-sized page at that path, signed in when a user is given. Other options are Playwright's. */
-  product.open = async (user, { path = '/', ...device } = {}) => {
-    const usual = {
+  product.open = async (user, { path = '/', locale = 'es-ES', ...device } = {}) => {
+    const phone = {
       baseURL: product.server.url,
-      locale: 'es-ES',
+      locale,
       viewport: { width: 390, height: 800 },
       permissions: ['camera'],
     };
-    const context = await browser.newContext({ ...usual, serviceWorkers: 'block', ...device });
-    context.setDefaultTimeout(20_000);
-    context.on('weberror', (fault) => product.errors.push(fault.error().stack));
-    const page = await context.newPage();
-    const visit = { server: product.server, user, locale: device.locale ?? usual.locale };
-    await (user ? enter(page, path, visit) : page.goto(path));
+    const page = await openPage({ ...phone, ...device });
+    await (user ? enter(page, path, { server: product.server, user, locale }) : page.goto(path));
     return page;
   };
   product.openBackOffice = (user, { path = '', ...device } = {}) =>

@@ -1,6 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { scripts } from '../../package.json';
+import { createRuntime } from '../../server/src/entry/create-server';
+import { realPorts } from '../../server/src/entry/real-ports';
+import { readSettings } from '../../server/src/settings';
 import { eventually } from './eventually';
 import { surround } from './server';
 
@@ -22,25 +25,31 @@ export const launch = (script, words = [], options = {}) =>
   launchNode([...scripts[script].replace(/^(exec )?node /, '').split(' '), ...words], options);
 
 /**
- * The production build as real processes, on a database that is empty and unmigrated until one of them runs.
- * It needs the build, which only the tests in test/acceptance are sure to have.
+ * The production build as real processes. `buildClinic` can fill their database, unless `template` is `template0`:
+ * that one is empty and unmigrated until one of them runs.
  */
-export function builtServerForFile({ template = 'template0', run = launch } = {}) {
+export function builtServerForFile({ template = process.env.TEST_TEMPLATE } = {}) {
   const server = {};
   const started = [];
   let clearUp;
-  beforeAll(async () => (clearUp = await surround(server, template)));
+  beforeAll(async () => {
+    clearUp = await surround(server, template);
+    const settings = readSettings({ ...server.environment, LOG_LEVEL: 'silent' });
+    server.runtime = createRuntime(realPorts(settings), settings);
+    Object.assign(server, { db: server.runtime.database.db, clock: server.runtime.ports.clock });
+  });
   afterAll(async () => {
     await Promise.all(started.map((program) => program.stop('SIGKILL')));
+    await server.runtime.database.close();
     await clearUp();
   });
 
-  server.admin = (...words) => run('admin', words, server).ended;
+  server.admin = (...words) => launch('admin', words, server).ended;
 
   /** Gives the process once it listens, or has ended. With another `PORT`, several can serve the one database. */
   server.start = async (settings) => {
     const environment = { ...server.environment, PORT: new URL(server.url).port, LOG_LEVEL: 'info', ...settings };
-    const program = run('start', [], { environment });
+    const program = launch('start', [], { environment });
     started.push(program);
     await eventually(() => program.output.includes('Server listening') || 'code' in program);
     return program;

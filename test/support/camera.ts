@@ -19,8 +19,8 @@ function videoOf(frameHeight: number, png?: Buffer) {
 }
 
 /** Chromium plays a one-frame file as its camera. Overwriting the frame in place changes what it sees. */
-export function fileCamera(frameHeight = 480) {
-  const path = join(tmpdir(), `iol-camera-${randomUUID()}.y4m`);
+export function fileCamera(frameHeight = 480, folder = tmpdir()) {
+  const path = join(folder, `iol-camera-${randomUUID()}.y4m`);
   writeFileSync(path, videoOf(frameHeight));
   const showPicture = (png?: Buffer) => writeFileSync(path, videoOf(frameHeight, png), { flag: 'r+' });
   return {

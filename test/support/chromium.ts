@@ -29,11 +29,11 @@ function chromiumOnPath() {
 }
 
 /** The Chromium at `CHROMIUM_PATH` or on the path, or else an installed Chrome. */
-export function launchChromium(args: string[] = []) {
+export function launchChromium(args: string[] = [], featuresOff: string[] = []) {
   const executablePath = process.env.CHROMIUM_PATH ?? chromiumOnPath();
   return chromium.launch({
     executablePath,
     channel: executablePath ? undefined : 'chrome',
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${unwantedFeatures}`, ...args],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${[...unwantedFeatures, ...featuresOff]}`, ...args],
   });
 }

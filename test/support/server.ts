@@ -1,7 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp } from 'node:fs/promises';
 import { createServer as createSocketServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createDatabase, dropDatabase, inCluster } from '../../dev/database/cluster';
 import { startMailCatcher } from '../../dev/stand-ins/mail-catcher';
@@ -12,18 +11,21 @@ import { realPorts } from '../../server/src/entry/real-ports';
 import { readSettings } from '../../server/src/settings';
 
 /** From this worker's own thousand, below the ports that the system hands out, so that nothing takes it meanwhile. */
-export function freePort() {
-  const port = 20_000 + process.env.JEST_WORKER_ID * 1000 + randomInt(1000);
+export function freePort(port = 20_000 + process.env.JEST_WORKER_ID * 1000 + randomInt(1000)) {
   return new Promise((resolve, reject) => {
     const probe = createSocketServer().listen(port, '127.0.0.1', () => probe.close(() => resolve(port)));
     probe.on('error', (error) => (error.code === 'EADDRINUSE' ? resolve(freePort()) : reject(error)));
   });
 }
 
-/** Gives the server an address, a database, a mail server and a files folder. The function it returns removes them. */
+// The same from file to file, so that Chromium keeps the scripts that it has compiled.
+let lastPort;
+
+/** Gives the server an address, a database, a mail server and a files folder. The function it returns clears up. */
 export async function surround(server, template) {
   const databaseName = `${process.env.TEST_TEMPLATE}_${randomUUID().slice(0, 8)}`;
-  server.url = `http://localhost:${await freePort()}`;
+  lastPort = await freePort(lastPort);
+  server.url = `http://localhost:${lastPort}`;
   server.inbox = await startMailCatcher();
   server.environment = {
     DATABASE_URL: await createDatabase(databaseName, template),
@@ -31,7 +33,7 @@ export async function surround(server, template) {
     TOKEN_SECRET: randomUUID(),
     SMTP_URL: server.inbox.url,
     MAIL_FROM: 'lentes@proveedor.example',
-    FILES_DIR: await mkdtemp(join(tmpdir(), 'iol-files-')),
+    FILES_DIR: await mkdtemp(join(process.env.TEST_FOLDER, 'files-')),
     SUPPLIER_NAME: 'Lentes de Prueba S.L.',
   };
   // No test cuts the power, so a commit need not wait for the disk.
@@ -39,7 +41,6 @@ export async function surround(server, template) {
   return async () => {
     await server.inbox.close();
     await dropDatabase(databaseName);
-    await rm(server.environment.FILES_DIR, { recursive: true });
   };
 }
 

@@ -1,24 +1,16 @@
 import { strToU8, zipSync } from 'fflate';
-import { launch } from '../support/built-server';
-import { callerWith } from '../support/caller';
+import { builtServerForFile } from '../support/built-server';
 import { buildAdministrator } from '../support/clinic';
-import { eventually } from '../support/eventually';
-import { freePort, serverForFile } from '../support/server';
 
 const HEAP_MEGABYTES = 256;
 
-const server = serverForFile();
-let capped, administrator;
+const server = builtServerForFile();
+let administrator;
 
 beforeAll(async () => {
-  const PORT = String(await freePort());
-  const NODE_OPTIONS = `--max-old-space-size=${HEAP_MEGABYTES}`;
-  capped = launch('start', [], { environment: { ...server.environment, PORT, NODE_OPTIONS, LOG_LEVEL: 'info' } });
-  administrator = callerWith({ url: `http://127.0.0.1:${PORT}` }, (await buildAdministrator(server)).accessToken);
-  await eventually(() => capped.output.includes('Server listening'));
+  await server.start({ NODE_OPTIONS: `--max-old-space-size=${HEAP_MEGABYTES}` });
+  administrator = await buildAdministrator(server);
 });
-
-afterAll(() => capped.stop('SIGKILL'));
 
 const doubling = Array.from({ length: 40 }, (_, level) => `<!ENTITY e${level + 1} "&e${level};&e${level};">`);
 const entities = `<!DOCTYPE a [<!ENTITY e0 "ha">${doubling.join('')}]>`;

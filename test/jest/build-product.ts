@@ -1,0 +1,3 @@
+import { prepareRun } from './prepare-run';
+
+export default () => prepareRun('npm run build');

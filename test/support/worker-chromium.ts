@@ -1,0 +1,42 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { fileCamera } from './camera';
+import { launchChromium } from './chromium';
+
+// No taller than the labels need, since the decoder searches every frame.
+export const camera = fileCamera(272, process.env.TEST_FOLDER);
+
+const thrift = [
+  // A new page joins the process that has its scripts compiled already.
+  '--process-per-site',
+  // No page lives long enough to repay V8's optimising compilers.
+  '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode',
+  // These are for Chromium's own window. Playwright gives each page its size and its preferences.
+  '--screen-info={64x64}',
+  '--force-prefers-reduced-motion',
+  '--animation-duration-scale=0',
+];
+// Each adds work to a navigation, a request or a camera's start, and changes nothing that a test sees.
+const featuresOff = ['BackForwardCache', 'BackgroundResourceFetch', 'LeftHandSideActivityIndicators', 'RenderDocument'];
+
+/** Jest has no hook for a worker's end. Playwright ends Chromium at exit, so it only must not keep the worker alive. */
+async function launchUnreferenced() {
+  const children = [];
+  const note = ({ process: child }) => children.push(child);
+  subscribe('child_process', note);
+  const browser = await launchChromium([...camera.flags, ...thrift], featuresOff);
+  unsubscribe('child_process', note);
+  for (const handle of children.flatMap((child) => [child, ...child.stdio])) handle?.unref();
+  return browser;
+}
+
+let launching;
+
+/** One Chromium for all of a worker's test files. */
+export const workerChromium = () => (launching ??= launchUnreferenced());
+
+/** Even headless, Chromium draws and animates its tabs and address bar, at more cost than the page. */
+export async function hideToolbars(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const { windowId } = await devTools.send('Browser.getWindowForTarget');
+  await devTools.send('Browser.setWindowBounds', { windowId, bounds: { windowState: 'fullscreen' } });
+}
