@@ -11,7 +11,7 @@ export default defineConfig(
   js.configs.recommended,
   ts.configs.recommended,
   { languageOptions: { globals: globals.node }, rules: { eqeqeq: 'error' } },
-  { files: ['app/*.js', '*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['app/*.js', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['app/**', 'backoffice/**', 'dev/**/*.tsx'].map((folder) => [folder, '**/*.{ts,tsx}']),
     extends: [reactHooks.configs.flat.recommended],

@@ -29,14 +29,18 @@ let first;
  * runtime stays, and loads each module once. So a module's state lasts from file to file, as it would in Node.
  */
 module.exports = class extends Runtime {
+  constructor(...settings) {
+    const runtime = super(...settings);
+    first ??= runtime;
+  }
+
   requireModuleOrMock(from, name) {
     if (leftToNode.some((library) => `${name}/`.startsWith(`${library}/`))) return createRequire(from)(name);
-    first ??= this;
     return super.requireModuleOrMock.call(first, from, name);
   }
 
   getSourceMaps() {
-    return new Map([...super.getSourceMaps.call(first ?? this), ...super.getSourceMaps()]);
+    return new Map([...super.getSourceMaps.call(first), ...super.getSourceMaps()]);
   }
 
   teardown() {
