@@ -105,7 +105,7 @@ create table reported_label (
   foreign key (client_id, implant_id) references implant (client_id, id)
 );
 create index on reported_label (implant_id);
-create index on reported_label (client_id);
+create index on reported_label (gtin, client_id);
 call tenant_table('reported_label', 'select, insert', 'select');
 
 create type waste_reason as enum (
