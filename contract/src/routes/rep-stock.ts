@@ -6,13 +6,13 @@ import { defineRefusals, defineRoutes } from '../route';
 const MAX_COMMENT_LENGTH = 500;
 export const MAX_STOCK_LINES = 5000;
 
-export const stockLine = z.object({
+export const unitQty = z.object({
   stockItemId: idOf('stock_item'),
   qty: z.int().min(1).max(5000).default(1).describe('For a unit with no serial: how many of its lot and warehouse'),
 });
-export type StockLine = z.output<typeof stockLine>;
+export type UnitQty = z.output<typeof unitQty>;
 
-const lines = z.array(stockLine).min(1).max(MAX_STOCK_LINES);
+const lines = z.array(unitQty).min(1).max(MAX_STOCK_LINES);
 const unitCount = z.object({ count: z.int() });
 
 const repWarehouse = z.object({ id: z.guid(), name: z.string(), ...ofClient });

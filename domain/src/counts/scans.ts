@@ -1,4 +1,5 @@
-import { identifyUnit, possibleSerials, type Identification } from '../labels/identify-unit';
+import { grouped } from '../grouped';
+import { identifyUnit, possibleSerials, type Identifiable, type Identification } from '../labels/identify-unit';
 import type { Label } from '../labels/read-label';
 import { keyOfBox, type BoxIdentity } from '../shipping';
 import { isOnShelf, type Unit } from '../stock/unit';
@@ -23,8 +24,6 @@ export interface CountExtent {
   models: string[];
 }
 
-export type Countable = Pick<Unit, 'id' | 'gtin' | 'serial' | 'lot' | 'expiry' | 'status'>;
-
 export function isExpectedIn({ warehouseId, models }: CountExtent, unit: Unit): boolean {
   const isOfModels = models.length === 0 || models.includes(unit.product.model);
   return isOnShelf(unit) && unit.warehouseId === warehouseId && isOfModels;
@@ -43,11 +42,10 @@ function indexBy<Item>(items: Item[], keysOf: (item: Item) => (string | null | u
   return index;
 }
 
-export const byBox = <Item extends BoxIdentity>(units: Item[]): Map<string, Item[]> =>
-  indexBy(units, (unit) => [keyOfBox(unit)]);
+export const byBox = <Item extends BoxIdentity>(units: Item[]): Map<string, Item[]> => grouped(units, keyOfBox);
 
 /** `identifyUnit` for many labels: each meets only the units that it could mean. */
-export function lookUpAmong<Item extends Countable>(units: Item[]): (label: Label) => Identification<Item> {
+export function lookUpAmong<Item extends Identifiable>(units: Item[]): (label: Label) => Identification<Item> {
   const index = indexBy(units, ({ gtin, serial, lot }) => [gtin, serial, lot?.toUpperCase()]);
   return (label) => {
     const partial = label.readings.flatMap(({ gtin, serial, lot }) => (serial ? [] : [gtin ?? lot?.toUpperCase()]));

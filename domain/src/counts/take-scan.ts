@@ -1,7 +1,7 @@
-import type { Identification } from '../labels/identify-unit';
+import type { Identifiable, Identification } from '../labels/identify-unit';
 import type { Label } from '../labels/read-label';
 import { keyOfBox } from '../shipping';
-import { boxOnLabel, type Countable } from './scans';
+import { boxOnLabel } from './scans';
 
 export type TakenScan<Item> =
   | { outcome: 'counted' | 'unlisted' | 'repeat'; box: string }
@@ -9,7 +9,7 @@ export type TakenScan<Item> =
   | { outcome: 'unreadable' };
 
 /** What one more label does to a count, given what it means among the boxes that the count expects. */
-export function takeScan<Item extends Countable>(
+export function takeScan<Item extends Identifiable>(
   label: Label,
   { reason, item, candidates }: Identification<Item>,
   isCounted: (box: string) => boolean,

@@ -1,6 +1,7 @@
 import { formatInstant } from '../dates';
 import { translations, type Language } from '../language';
-import { nameBox, nameBoxProduct } from '../shipping';
+import { nameBoxProduct } from '../shipping';
+import { nameUnit } from '../stock/unit-words';
 import { words } from '../words';
 import { isAdjustable, type CountDifference, type CountDifferenceKind, type ReportedDifference } from './differences';
 
@@ -101,7 +102,7 @@ export function nameDifference(difference: CountDifference, language: Language):
 export function detailDifference(difference: CountDifference, language: Language): string {
   const { kind, status, otherWarehouse } = difference;
   const statusWord = status && (kind === 'unexpected' || status === 'reserved') && words[language].unitStatus[status];
-  const box = (difference.serial ?? difference.lot) && nameBox(difference, language);
+  const box = (difference.serial ?? difference.lot) && nameUnit(difference, language);
   return [box, statusWord, otherWarehouse].filter(Boolean).join(' · ');
 }
 

@@ -1,5 +1,5 @@
+import { grouped } from '../grouped';
 import { invoiceKey, type IssuedInvoice } from './invoice';
-import { grouped } from './standing-charges';
 
 export interface Numbered extends Pick<IssuedInvoice, 'clientId' | 'number' | 'issuedAt' | 'replaces' | 'corrects'> {
   /** As printed, whereas `number` is unique within the client. */

@@ -1,6 +1,7 @@
+import { grouped } from '../grouped';
 import { describeProduct, type Product } from '../product';
 import type { IssuedLine } from './invoice';
-import { grouped, type NoteMention } from './standing-charges';
+import type { NoteMention } from './standing-charges';
 
 export const noteBillingStates = ['uninvoiced', 'invoiced', 'awaiting_credit', 'void'] as const;
 export type NoteBillingState = (typeof noteBillingStates)[number];

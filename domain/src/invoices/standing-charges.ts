@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { grouped } from '../grouped';
 import { sumDecimals } from '../money';
 import { invoiceKey, type IssuedInvoice, type IssuedLine } from './invoice';
 
@@ -22,17 +23,6 @@ export interface BillingDocument extends Pick<
 export interface Charge {
   document: BillingDocument;
   mentions: [NoteMention, ...NoteMention[]];
-}
-
-// Neither Node 20 nor Hermes has `Map.groupBy`.
-export function grouped<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }
 
 /** The key of the invoice that a document replaces or corrects. With none, a key that no invoice has. */

@@ -1,7 +1,7 @@
 import { shelfStatuses, unitStatuses, type Unit, type UnitStatus } from '../stock/unit';
 import type { Label, Reading } from './read-label';
 
-type Identifiable = Pick<Unit, 'id' | 'gtin' | 'serial' | 'lot' | 'expiry' | 'status'>;
+export type Identifiable = Pick<Unit, 'id' | 'gtin' | 'serial' | 'lot' | 'expiry' | 'status'>;
 
 export const identifyReasons = [
   'unreadable',

@@ -1,13 +1,9 @@
-import { counted, translations, type Language } from '../language';
+import { translations } from '../language';
 import { describeProduct, type Optics } from '../product';
-import type { BoxIdentity } from './receipt';
 
 export const shippingWords = translations({
   es: {
-    units: (count: number) => counted(count, 'unidad', 'unidades'),
     shipment: (document: string) => `Envío ${document}`,
-    serial: 'Serie',
-    lot: 'Lote',
     status: { in_transit: 'En camino', received: 'Entregado', cancelled: 'Cancelado' },
     outcome: {
       in_transit: 'En camino',
@@ -27,10 +23,7 @@ export const shippingWords = translations({
     },
   },
   pt: {
-    units: (count) => counted(count, 'unidade', 'unidades'),
     shipment: (document) => `Envio ${document}`,
-    serial: 'Série',
-    lot: 'Lote',
     status: { in_transit: 'A caminho', received: 'Entregue', cancelled: 'Cancelado' },
     outcome: {
       in_transit: 'A caminho',
@@ -50,10 +43,6 @@ export const shippingWords = translations({
     },
   },
 });
-
-/** "Serie SN7K2", or "Lote L2301" */
-export const nameBox = ({ serial, lot }: Omit<BoxIdentity, 'gtin'>, language: Language): string =>
-  serial ? `${shippingWords[language].serial} ${serial}` : `${shippingWords[language].lot} ${lot ?? ''}`;
 
 /** An unexpected box may be of a product that is not in the catalogue. */
 export const nameBoxProduct = ({ product, gtin }: { product: Optics | null; gtin: string }): string =>

@@ -26,7 +26,7 @@ type Box = Pick<Unit, 'product' | 'serial' | 'lot'>;
 
 /** "Serie SN7K2", or "Lote L2301" for a unit with no serial. */
 export function nameUnit({ serial, lot }: Omit<Box, 'product'>, language: Language): string {
-  return serial ? `${unitWords[language].serial} ${serial}` : `${unitWords[language].lot} ${lot}`;
+  return serial ? `${unitWords[language].serial} ${serial}` : `${unitWords[language].lot} ${lot ?? ''}`;
 }
 
 /** A list for a mail. Units that read alike share a line. */

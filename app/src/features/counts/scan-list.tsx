@@ -1,5 +1,5 @@
 import { countScanShape } from '@iol/contract';
-import { boxOnLabel, describeProduct, isLot, nameBox, readLabel, type BoxIdentity, type CountScan } from '@iol/domain';
+import { boxOnLabel, describeProduct, isLot, nameUnit, readLabel, type BoxIdentity, type CountScan } from '@iol/domain';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
@@ -55,7 +55,7 @@ export function ScanList({ listed, scans, repeated, change }: Counting): ReactNo
   const lots = scans.filter((scan) => isLot(scan) && !latest.includes(scan));
 
   function row(scan: CountScan, place: number): ReactNode {
-    const name = nameBox(boxOf(scan), language);
+    const name = nameUnit(boxOf(scan), language);
     const product = listed.get(scan.box)?.product;
     const trailing = (
       <Row gap="xs">
@@ -88,7 +88,7 @@ export function ScanList({ listed, scans, repeated, change }: Counting): ReactNo
       {section(t.lots, lots)}
       {asked && (
         <QuantitySheet
-          title={nameBox(boxOf(asked), language)}
+          title={nameUnit(boxOf(asked), language)}
           onRecord={listed.get(asked.box)?.qty ?? 0}
           onSave={(qty) => change({ ...asked, qty })}
           onClose={() => setAsked(undefined)}

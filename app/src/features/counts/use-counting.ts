@@ -1,11 +1,19 @@
 import { countScanShape, type CountSheet } from '@iol/contract';
-import { keyOfBox, lookUpAmong, readLabel, takeScan, type Countable, type CountScan, type Optics } from '@iol/domain';
+import {
+  keyOfBox,
+  lookUpAmong,
+  readLabel,
+  takeScan,
+  type CountScan,
+  type Identifiable,
+  type Optics,
+} from '@iol/domain';
 import { useMemo, useRef, useState } from 'react';
 import { useToday } from '../../api';
 import { usePorts } from '../../ports';
 import type { CountScans } from './use-count-scans';
 
-type ListedBox = Countable & { product: Optics; qty: number };
+type ListedBox = Identifiable & { product: Optics; qty: number };
 
 const signals = { counted: 'green', repeat: 'amber', unlisted: 'amber', choose: 'red', unreadable: 'red' } as const;
 

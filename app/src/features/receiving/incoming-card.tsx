@@ -1,4 +1,4 @@
-import { shippingWords } from '@iol/domain';
+import { unitWords } from '@iol/domain';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
@@ -10,7 +10,7 @@ import { strings } from './strings';
 /** The way to receiving, while something is on its way. */
 export function IncomingCard(): ReactNode {
   const t = useStrings(strings);
-  const { units } = useStrings(shippingWords);
+  const { units } = useStrings(unitWords);
   const navigation = useAppNavigation();
   const shipments = usePages('listIncomingShipments', {});
   useForgetArrived(shipments);

@@ -1,4 +1,4 @@
-import { MAX_LOT_QTY, nameBox, nameBoxProduct, shippingWords } from '@iol/domain';
+import { MAX_LOT_QTY, nameBoxProduct, nameUnit, shippingWords } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useLanguage, useStrings } from '../../i18n';
 import { Button, Checkbox, Notice, ScannedCard, Stepper } from '../../ui';
@@ -8,7 +8,7 @@ import type { ScannedBox } from './use-receipt';
 export function ScannedBoxCard({ box }: { box: ScannedBox }): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
-  const name = nameBox(box, useLanguage());
+  const name = nameUnit(box, useLanguage());
   const { serial, qty, damaged, awaited, isUnexpected, setQty, setDamaged } = box;
   return (
     <ScannedCard title={nameBoxProduct(box)} label={name} onRemove={box.remove}>

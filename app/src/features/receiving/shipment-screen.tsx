@@ -1,5 +1,5 @@
 import type { Shipment } from '@iol/contract';
-import { shippingWords, statusOfShipment } from '@iol/domain';
+import { shippingWords, statusOfShipment, unitWords } from '@iol/domain';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
@@ -24,10 +24,10 @@ import { strings } from './strings';
 function Standing({ shipment }: { shipment: Shipment }): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
+  const inUnits = useStrings(unitWords).units;
   const { units, inTransit, received, cancelled } = shipment;
   const status = statusOfShipment(shipment);
-  if (status === 'in_transit')
-    return <Notice tone="brand" icon={Truck} message={t.toReceive(words.units(inTransit))} />;
+  if (status === 'in_transit') return <Notice tone="brand" icon={Truck} message={t.toReceive(inUnits(inTransit))} />;
   if (status === 'cancelled') return <Notice tone="neutral" message={words.status.cancelled} />;
   if (received + cancelled === units) return <Notice tone="green" message={t.inStock(received, units)} />;
   return <Notice tone="amber" message={`${t.inStock(received, units)}. ${t.supplierKnows}`} />;
@@ -35,7 +35,7 @@ function Standing({ shipment }: { shipment: Shipment }): ReactNode {
 
 function ReceiveFooter({ shipment: { id, inTransit } }: { shipment: Shipment }): ReactNode {
   const t = useStrings(strings);
-  const words = useStrings(shippingWords);
+  const inUnits = useStrings(unitWords).units;
   const navigation = useAppNavigation();
   return (
     <>
@@ -46,7 +46,7 @@ function ReceiveFooter({ shipment: { id, inTransit } }: { shipment: Shipment }):
             name="receiveShipment"
             input={{ id, inTransit, rest: 'received' }}
             title={t.whole}
-            message={t.wholeConsequence(words.units(inTransit))}
+            message={t.wholeConsequence(inUnits(inTransit))}
             confirmLabel={t.confirm}
             onClose={close}
           />

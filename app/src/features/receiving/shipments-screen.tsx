@@ -1,4 +1,4 @@
-import { dayIn, formatDay, shippingWords } from '@iol/domain';
+import { dayIn, formatDay, shippingWords, unitWords } from '@iol/domain';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useClient, usePages } from '../../api';
@@ -9,6 +9,7 @@ import { strings } from './strings';
 export function ShipmentsScreen(): ReactNode {
   const t = useStrings(strings);
   const words = useStrings(shippingWords);
+  const { units } = useStrings(unitWords);
   const { timeZone } = useClient();
   const navigation = useAppNavigation();
   const shipments = usePages('listIncomingShipments', {});
@@ -24,7 +25,7 @@ export function ShipmentsScreen(): ReactNode {
                 <ListRow
                   icon={Truck}
                   title={words.shipment(document)}
-                  subtitle={`${words.units(inTransit)} · ${t.shippedOn(formatDay(dayIn(shippedAt, timeZone)))}`}
+                  subtitle={`${units(inTransit)} · ${t.shippedOn(formatDay(dayIn(shippedAt, timeZone)))}`}
                   onPress={() => navigation.navigate('Shipment', { id })}
                 />
               )}

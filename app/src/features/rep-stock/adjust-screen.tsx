@@ -1,4 +1,4 @@
-import { repStockRoutes, stockLine, type StockEntry } from '@iol/contract';
+import { repStockRoutes, unitQty, type StockEntry } from '@iol/contract';
 import { possibleFindings } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useClient, useRead, useWrite } from '../../api';
@@ -19,7 +19,7 @@ import { UnitCard } from '../inventory';
 import { QuantityField } from './quantity-field';
 import { strings } from './strings';
 
-const shape = repStockRoutes.adjustStock.input.omit({ lines: true }).extend({ qty: stockLine.shape.qty });
+const shape = repStockRoutes.adjustStock.input.omit({ lines: true }).extend({ qty: unitQty.shape.qty });
 
 function AdjustForm({ unit }: { unit: StockEntry }): ReactNode {
   const t = useStrings(strings);

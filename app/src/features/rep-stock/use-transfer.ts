@@ -1,4 +1,4 @@
-import { repStockRoutes, type Failure, type RepWarehouse, type StockLine } from '@iol/contract';
+import { repStockRoutes, type Failure, type RepWarehouse, type UnitQty } from '@iol/contract';
 import { checkTransfer, type TransferRefusal, type Unit } from '@iol/domain';
 import { useState } from 'react';
 import type * as z from 'zod';
@@ -16,7 +16,7 @@ export interface Transfer {
   warehouses: Read<{ items: RepWarehouse[] }>;
   toOtherClient: boolean;
   check(unit: Unit): TransferRefusal | null;
-  send(lines: StockLine[]): Promise<unknown>;
+  send(lines: UnitQty[]): Promise<unknown>;
   isPending: boolean;
   failure: Failure | undefined;
   /** What was done, in words. */

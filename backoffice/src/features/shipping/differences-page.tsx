@@ -1,4 +1,4 @@
-import { nameBox, nameBoxProduct, unitWords } from '@iol/domain';
+import { nameBoxProduct, nameUnit, unitWords } from '@iol/domain';
 import { Badge } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api';
@@ -42,7 +42,7 @@ export function DifferencesPage(): ReactNode {
             cell: (box) => (
               <>
                 {box.qty} × {nameBoxProduct(box)}
-                <Aside>{nameBox(box, language)}</Aside>
+                <Aside>{nameUnit(box, language)}</Aside>
               </>
             ),
           },

@@ -1,4 +1,4 @@
-import { describeProduct, formatDay, nameBox, shippingWords, unitWords } from '@iol/domain';
+import { describeProduct, formatDay, nameUnit, shippingWords, unitWords } from '@iol/domain';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useRead } from '../../api';
@@ -24,7 +24,7 @@ export function ShipmentPage(): ReactNode {
             read={rowsAtHand(shipment.lines)}
             columns={[
               { title: label.product, cell: ({ product }) => describeProduct(product) },
-              { title: common.serialOrLot, cell: (line) => nameBox(line, language) },
+              { title: common.serialOrLot, cell: (line) => nameUnit(line, language) },
               { title: label.expiry, cell: ({ expiry }) => formatDay(expiry) },
               { title: label.qty, cell: ({ qty }) => qty, numeric: true },
               { title: t.order, cell: ({ orderNumber }) => orderNumber, numeric: true },

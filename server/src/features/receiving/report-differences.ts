@@ -1,7 +1,7 @@
 import {
   keyOfBox,
-  nameBox,
   nameBoxProduct,
+  nameUnit,
   receivingDifferenceKinds,
   shippingWords,
   translations,
@@ -53,7 +53,7 @@ export async function reportDifferences(
     const subject = headings[language](clientName, document);
     const { outcome } = shippingWords[language];
     const list = rows.map(
-      (row) => `${outcome[row.kind]}: ${row.qty} × ${nameBoxProduct(row)} · ${nameBox(row, language)}`,
+      (row) => `${outcome[row.kind]}: ${row.qty} × ${nameBoxProduct(row)} · ${nameUnit(row, language)}`,
     );
     return {
       subject,

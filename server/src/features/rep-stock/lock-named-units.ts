@@ -1,4 +1,4 @@
-import type { RefusalCode, StockLine } from '@iol/contract';
+import type { RefusalCode, UnitQty } from '@iol/contract';
 import type { Unit, UnitStatus } from '@iol/domain';
 import { lockTwins, lockUnits } from '../../ledger';
 import { accept, refuse, type ClientScope, type Outcome, type Refusal } from '../../scope';
@@ -13,7 +13,7 @@ export const refuseUnit = (code: RefusalCode, unit: Unit): Refusal =>
  */
 export async function lockNamedUnits(
   scope: ClientScope,
-  lines: StockLine[],
+  lines: UnitQty[],
   wanted: readonly UnitStatus[],
 ): Promise<Outcome<Unit[]>> {
   const quantities = new Map<string, number[]>();

@@ -1,4 +1,4 @@
-import { shippingWords, translations } from '@iol/domain';
+import { grouped, translations, unitWords } from '@iol/domain';
 import { mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 
@@ -34,12 +34,11 @@ interface ShipmentNews {
 
 /** One mail a shipment, to each of its client's managers. */
 export function mailShipments(scope: Scope, news: 'shipped' | 'cancelled', shipments: ShipmentNews[]): Promise<void> {
-  const byClient = new Map<string, ShipmentNews[]>(shipments.map(({ clientId }) => [clientId, []]));
-  for (const shipment of shipments) byClient.get(shipment.clientId)?.push(shipment);
+  const byClient = grouped(shipments, ({ clientId }) => clientId);
 
   return mailMembers(scope, [...byClient.keys()], ['manager'], ({ clientId, clientName, language }) =>
     (byClient.get(clientId) ?? []).map(({ name, units }) => {
-      const { subject, text } = strings[language][news](name, shippingWords[language].units(units), clientName);
+      const { subject, text } = strings[language][news](name, unitWords[language].units(units), clientName);
       return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}/shipments` };
     }),
   );

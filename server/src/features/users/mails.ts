@@ -1,4 +1,4 @@
-import { translations, words, type Language, type Role } from '@iol/domain';
+import { grouped, translations, words, type Language, type Role } from '@iol/domain';
 import { mailMembers } from '../../jobs/notify';
 import { queueMails } from '../../jobs/queue';
 import type { Scope } from '../../scope';
@@ -47,8 +47,7 @@ interface Newcomer {
 
 /** The supplier decides who sees a clinic's patients, so the clinic's managers always hear of it. */
 export function mailManagers(scope: Scope, newcomers: Newcomer[]): Promise<void> {
-  const byClient = new Map<string, Newcomer[]>(newcomers.map(({ clientId }) => [clientId, []]));
-  for (const newcomer of newcomers) byClient.get(newcomer.clientId)?.push(newcomer);
+  const byClient = grouped(newcomers, ({ clientId }) => clientId);
 
   return mailMembers(scope, [...byClient.keys()], ['manager'], ({ language, clientId, clientName }) => {
     const t = strings[language];
