@@ -2,7 +2,7 @@ import { choose, dialogOf, fill, follow, submit } from '../support/back-office';
 import { browserForFile, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { takeMail } from '../support/mail';
-import { injectorRowOf, lensRowOf } from '../support/set-up';
+import { clientRowOf, injectorRowOf, lensRowOf } from '../support/set-up';
 
 const { server, open, openBackOffice } = browserForFile();
 
@@ -73,8 +73,13 @@ test('a new client is set up, and its invited nurse signs in to its modules', as
 
 test('in Portuguese, a rep moves to another client and is then disabled', async () => {
   const [clinic, other] = [await buildClinic(server), await buildClinic(server, { name: 'Hospital São Brás' })];
-  const page = await openBackOffice(await buildAdministrator(server), { path: '/clients', locale: 'pt-PT' });
+  const administrator = await buildAdministrator(server);
+  for (let n = 10; n < 60; n++) await administrator.call('createClient', clientRowOf({ name: `Zénite ${n}` }));
+  const page = await openBackOffice(administrator, { path: '/clients', locale: 'pt-PT' });
   await expect(page).toShow(clinic.name);
+  await expect(page).not.toShow('Zénite 59');
+  await tap(page, 'Mostrar mais');
+  await expect(page).toShow('Zénite 59');
   await screenshot(page, 'admin-clients-pt');
   await page.getByRole('searchbox').fill('sao bras');
   await expect(page).not.toShow(clinic.name);
@@ -85,7 +90,8 @@ test('in Portuguese, a rep moves to another client and is then disabled', async 
   await screenshot(page, 'admin-users-pt');
   await follow(page, clinic.rep.fullName);
   await tap(page, 'Adicionar cliente');
-  await choose(page, 'Cliente', other.name);
+  await fill(page, { Cliente: 'sao bras' });
+  await page.getByRole('option', { name: other.name }).click();
   await choose(page, 'Função', 'Delegado/a comercial');
   await submit(page);
   await tap(rowOf(page, clinic.name), 'Retirar acesso');

@@ -1,5 +1,5 @@
 import { describeFailure } from '@iol/contract';
-import { Select, type SelectProps } from '@mantine/core';
+import { Select, type OptionsFilter, type SelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useRead } from '../api';
 import { useCommonStrings, useLanguage } from '../i18n';
@@ -7,6 +7,11 @@ import { useFilterLook } from './use-filter-look';
 import type { Field } from './use-filters';
 
 type Props = Field<string> & Pick<SelectProps, 'label' | 'error' | 'readOnly'>;
+
+const plain = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+const ignoringAccents: OptionsFilter = ({ options, search, limit }) =>
+  options.filter((option) => 'label' in option && plain(option.label).includes(plain(search.trim()))).slice(0, limit);
 
 /** A form's field when it has a label, and otherwise a list's filter. */
 export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
@@ -20,6 +25,7 @@ export function ClientSelect({ value, onChange, ...field }: Props): ReactNode {
       {...(!field.label && asFilter)}
       searchable
       variant={field.readOnly ? 'filled' : undefined}
+      filter={ignoringAccents}
       limit={50}
       allowDeselect={false}
       nothingFoundMessage={data ? t.noMatch : whyNone}

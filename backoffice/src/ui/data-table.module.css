@@ -20,7 +20,7 @@
 }
 
 /* With no room for columns, each row becomes a card whose values carry their headings. */
-@container (width < 45rem) {
+@container (width < 44rem) {
   .frame thead,
   .frame td:empty,
   .frame td:has(> .actions:empty) {

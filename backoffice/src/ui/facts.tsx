@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 export function Facts({ facts }: { facts: [label: string, value: ReactNode][] }): ReactNode {
   return (
     <Paper withBorder p="md">
-      <SimpleGrid component="dl" m={0} minColWidth="11rem">
+      <SimpleGrid component="dl" m={0} minColWidth="12rem">
         {facts.map(([label, value], index) => (
           <div key={index}>
             <Text component="dt" size="xs" c="dimmed">

@@ -3,7 +3,7 @@ import type { Day } from '../dates';
 import type { Decimal } from '../money';
 
 export const invoiceTypes = ['invoice', 'credit'] as const;
-export type InvoiceType = (typeof invoiceTypes)[number];
+type InvoiceType = (typeof invoiceTypes)[number];
 
 export const invoiceStatuses = ['open', 'overdue', 'paid'] as const;
 export type InvoiceStatus = (typeof invoiceStatuses)[number];

@@ -22,7 +22,7 @@ export function OrderCard({ order, onCancel }: { order: ListedOrder; onCancel():
   const { surgery, injector, address } = order;
   const purpose = surgery
     ? [surgery.patientRef, words.eyeShort[surgery.eye], formatInstant(surgery.startsAt, timeZone)].join(' · ')
-    : t.origin[order.origin];
+    : words.orderOrigin[order.origin];
   return (
     <Card gap="hair">
       <SplitRow end={<Badge tone={tones[order.status]} label={words.orderStatus[order.status]} />}>
