@@ -6,7 +6,7 @@ create type sector as enum ('public', 'private');
 create table client (
   id uuid primary key default gen_random_uuid(),
   code text not null unique,
-  name text not null,
+  name text collate alphabetical not null,
   tax_id text not null, -- Not unique: public hospitals share one.
   sector sector not null,
   country country not null,
@@ -20,7 +20,7 @@ create table client (
 create table app_user (
   id uuid primary key default gen_random_uuid(),
   email text not null unique check (email = lower(email)),
-  full_name text not null,
+  full_name text collate alphabetical not null,
   licence_no text not null default '',
   specialty text not null default '',
   locale language, -- Empty until the first sign-in.

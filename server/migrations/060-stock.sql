@@ -10,7 +10,7 @@ create type stock_event_type as enum (
 create table warehouse (
   id uuid primary key default gen_random_uuid(),
   client_id uuid not null references client,
-  name text not null,
+  name text collate alphabetical not null,
   unique (client_id, id),
   unique (client_id, name)
 );

@@ -14,6 +14,7 @@ const leftToNode = [
   'iconv-lite',
   'jschardet',
   'nodemailer',
+  'fontkit',
   'pdfkit',
   'pino',
   'playwright-core',

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { localeOf, type Language, type TotalRow } from '@iol/domain';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { drawFacts, drawHeading, drawTable, drawTotals, GAP, type Column, type Fact } from './blocks';
 import { drawRule, layOutRow, type Pdf } from './cells';
@@ -28,7 +30,9 @@ export interface Page {
 
 // The fonts built into PDF stop at Windows-1252, which lacks even the minus sign of a negative power.
 const fontFile = (name: string): string => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const fonts = { regular: fontFile('DejaVuSansCondensed'), bold: fontFile('DejaVuSansCondensed-Bold') };
+// Given a path, pdfkit would parse the font for every document. Its types do not know that it takes a parsed one.
+const parsedFont = (name: string): string => parseFont(readFileSync(fontFile(name))) as unknown as string;
+const fonts = { regular: parsedFont('DejaVuSansCondensed'), bold: parsedFont('DejaVuSansCondensed-Bold') };
 
 function drawTitle(pdf: Pdf, { issuer, title, stamp = '' }: Cover): void {
   layOutRow(pdf, [{ text: issuer, style: 'heading' }]).draw();

@@ -39,3 +39,12 @@ test("the supplier mends a client's addresses under the clinic's own rules", asy
   expect(await administrator.refusal('editClientAddress', { ...shipping, clientId: other.id })).toBe('not_found');
   expect(await administrator.refusal('addClientAddress', { ...shipping, clientId: randomUUID() })).toBe('not_found');
 });
+
+test('names sort by their letters, whatever their accents and case', async () => {
+  const names = ['Álamo Orden', 'de Orden', 'Nu Orden', 'Ña Orden', 'Óptica Orden', 'Zafra Orden'];
+  for (const name of names.toReversed()) await buildClinic(server, { name });
+
+  const { items } = await administrator.call('listClients', { search: 'orden' });
+
+  expect(items.map(({ name }) => name)).toEqual(names);
+});
