@@ -1,4 +1,4 @@
-import { buildClinic, buildUser } from '../../../../test/support/clinic';
+import { buildAdministrator, buildClinic, buildUser } from '../../../../test/support/clinic';
 import { implantedNote, invoiceOf, lineOf, publish } from '../../../../test/support/invoices';
 import { pdfText } from '../../../../test/support/pdf';
 import { serverForFile } from '../../../../test/support/server';
@@ -46,4 +46,21 @@ test("with none attached, a copy is drawn in the reader's language", async () =>
   const text = await pdfText(await reader.call('getInvoicePdf', { id }));
 
   for (const part of ['CÓPIA', `Nota de crédito ${number}`, clinic.name, '−110,00 €']) expect(text).toContain(part);
+});
+
+test("a loss and a unit's history give a number that was reused as it is printed", async () => {
+  const [clinic, supplier] = [await buildClinic(server), await buildAdministrator(server)];
+  const { id } = await clinic.stock();
+  const losses = async (status) => (await supplier.call('listLosses', { clientId: clinic.id, status })).items;
+  await clinic.rep.call('adjustStock', { lines: [{ stockItemId: id }], finding: 'missing', comment: 'No está' });
+  await supplier.call('settleLosses', { lossIds: [(await losses('waiting'))[0].id], settlement: 'billed' });
+  const notes = [{ number: (await losses('billed'))[0].deliveryNoteNumber }];
+
+  await publish(server, [
+    invoiceOf(clinic, { number: '17', issuedAt: '2020-03-01' }),
+    invoiceOf(clinic, { number: '17', notes }),
+  ]);
+
+  expect(await losses('billed')).toMatchObject([{ invoiceNumber: '17' }]);
+  expect((await supplier.call('traceUnit', { id })).deliveryNotes).toMatchObject([{ invoiceNumber: '17' }]);
 });
