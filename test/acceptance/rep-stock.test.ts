@@ -1,5 +1,6 @@
-import { browserForFile, button, pick, screenshot, tap } from '../support/browser';
+import { browserForFile, button, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { buildClinic, buildUser } from '../support/clinic';
+import { startCount } from '../support/counts';
 import { stockMany } from '../support/shelf';
 
 const { server, open } = browserForFile();
@@ -71,4 +72,42 @@ test('a rep transfers part of a lot to another assigned client', async () => {
   await expect(button(page, 'Lote FAB45')).toShow('3 unidades');
   await screenshot(page, 'rep-tree-pt');
   expect(await y.manager.call('getInventory')).toMatchObject({ count: 2 });
+});
+
+test('a scanned transfer whose reply was lost is there after a restart, and moves its boxes once', async () => {
+  const { x, y, rep } = await repOfTwo();
+  await stockMany(server, y, y.injectorProduct, 5, () => ({ lot: 'FAB45' }));
+  const page = await open(rep, { path: `/rep-stock/${y.id}/transfer`, permissions: [] });
+  async function send() {
+    await pick(page, 'Destino', 'Clínica X · Almacén de quirófano');
+    await tap(page, 'Traspasar 2 unidades');
+  }
+  await tap(page, 'Clínica X');
+  await expect(page).toShow('La cámara no tiene permiso');
+  await scanByKeyboard(page, `01${y.injectorProduct.gtin}10FAB45`);
+  await tap(page, 'Cantidad: Más');
+  await page.route('**/api/rep-stock/transfers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await send();
+  await expect(page).toShow('Sin conexión');
+
+  await page.goto(`/rep-stock/${y.id}`);
+  await expect(page).toShow('1 escaneo sin enviar');
+  await screenshot(page, 'rep-resume');
+  await tap(page, 'Continuar el traspaso');
+  await send();
+
+  await expect(page).toShow('2 unidades traspasadas');
+  expect(await x.manager.call('getInventory')).toMatchObject({ count: 2 });
+});
+
+test('a rep opens the PDF of a count made at a client other than the chosen one', async () => {
+  const { y, rep } = await repOfTwo();
+  const { id } = await startCount(y);
+  await y.rep.call('closeCount', { id, adjustments: [] });
+  const page = await open(rep, { path: `/rep-stock/${y.id}/counts/${id}` });
+  await tap(page, 'Clínica X');
+
+  const [pdf] = await Promise.all([page.waitForResponse(/\/pdf$/), tap(page, 'Abrir PDF')]);
+
+  expect(pdf.headers()['content-type']).toBe('application/pdf');
 });

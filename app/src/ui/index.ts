@@ -36,6 +36,7 @@ export { ScanProgress } from './scanner/scan-progress';
 export { ScannedCard } from './scanner/scanned-card';
 export { Scanner, type EnteredCode } from './scanner/scanner';
 export { Screen } from './screen';
+export { ScrollToTop } from './scroll-area';
 export { Sheet } from './sheet';
 export { SheetButton } from './sheet-button';
 export { SurgeryHeadingText } from './surgery-heading';

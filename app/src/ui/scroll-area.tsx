@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { space } from './theme';
 
 type Part = ComponentRef<typeof View>;
@@ -49,4 +49,9 @@ export function useReveal(isWanted: boolean, occasion?: unknown): RefObject<Part
   const show = useEffectEvent(() => isWanted && part.current && reveal?.(part.current));
   useEffect(() => void show(), [occasion]);
   return part;
+}
+
+/** Brings the top of the screen back whenever the occasion changes. */
+export function ScrollToTop({ occasion }: { occasion: string }): ReactNode {
+  return <View ref={useReveal(true, occasion)} collapsable={false} style={{ position: 'absolute', top: 0 }} />;
 }

@@ -4,7 +4,7 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../api';
 import { useStrings } from '../../i18n';
-import { Button, CandidateList, ListCard, ListRow, Spinner, useLabelText } from '../../ui';
+import { Bar, Button, CandidateList, ListCard, ListRow, Spinner, useLabelText } from '../../ui';
 import { ReceiveOnTheSpot } from '../receiving';
 import { AlreadyRecorded } from './already-recorded';
 import { QueuedScan } from './queued-scan';
@@ -37,9 +37,11 @@ export function ScanResults(controls: ScanFlowControls): ReactNode {
   if (item && injector && step === 'injector') {
     return (
       <>
-        <ListCard>
-          <ListRow title={describeProduct(item.product)} subtitle={labelText(item)} />
-        </ListCard>
+        <Bar>
+          <ListCard>
+            <ListRow title={describeProduct(item.product)} subtitle={labelText(item)} />
+          </ListCard>
+        </Bar>
         {choiceFor('injector', injector) || <InjectorVerdict check={injector} />}
         {receiptFor(injector)}
       </>

@@ -1,7 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useCommonStrings, useStrings, useWords } from '../../i18n';
-import { Button, Loaded, Scanner, Screen, useAppNavigation } from '../../ui';
+import { Button, Loaded, Scanner, Screen, ScrollToTop, useAppNavigation } from '../../ui';
 import { DraftCard } from '../outbox';
 import { RegisterButton } from '../register';
 import { useSurgery } from '../surgeries';
@@ -93,6 +93,8 @@ export function ScanSteps({ surgeryId, scanId, addition: asked, onChangeSurgery,
       footer={footer()}
       lesserActions={lesserActions()}
     >
+      {/* On a small screen, the user may have scrolled to the camera, past where the verdict appears. */}
+      <ScrollToTop occasion={[step, currentId, flow.injector?.scan.id].join()} />
       {addition && step !== 'recorded' && <AdditionNotice surgeryId={surgeryId} addition={addition} />}
       <FlowNotices {...controls} />
       <ScanResults {...controls} />

@@ -61,8 +61,7 @@ export function SurgeryScreen({ id }: ScreenProps<'Surgery'>): ReactNode {
   );
   return (
     <Screen
-      overline={read.data && !draft ? words.surgeryStatus[read.data.status] : undefined}
-      title={t.surgery}
+      title={read.data && !draft ? `${t.surgery} ${words.surgeryStatus[read.data.status].toLowerCase()}` : t.surgery}
       lesserActions={read.data && isOpen && <OtherStep surgery={read.data} />}
       read={read}
       actions={actions}

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Badge } from '../badge';
 import { ListCard, ListRow } from '../list';
+import { Bar } from '../text';
 import { useColours } from '../theme';
 import { useHasLargeText, useIsCramped } from '../use-room';
 import { PickerField, type Binding, type FieldProps, type Option } from './field';
@@ -57,7 +58,9 @@ export function SelectField<Value extends string>({
     }
     const choice = { options, value, onChange: choose };
     return grid ? (
-      <OptionGrid label={field.label} columns={columns} startAt={value || middle?.value} {...choice} />
+      <Bar>
+        <OptionGrid label={field.label} columns={columns} startAt={value || middle?.value} {...choice} />
+      </Bar>
     ) : (
       <OptionList {...choice} />
     );

@@ -8,13 +8,15 @@ import { useIsCramped } from '../use-room';
 /** How many of the expected boxes have been scanned, with badges. */
 export function ScanProgress({ count, of, children }: { count: number; of: number; children: ReactNode }): ReactNode {
   return (
-    <Card>
-      <Row wrap gap="s">
-        <Text variant={useIsCramped() ? 'title' : 'power'} aria-live="polite">
-          {useCommonStrings().outOf(count, of)}
-        </Text>
-        {children}
-      </Row>
+    <Card gap="xs">
+      <Text variant={useIsCramped() ? 'title' : 'power'} aria-live="polite">
+        {useCommonStrings().outOf(count, of)}
+      </Text>
+      {children ? (
+        <Row wrap gap="s">
+          {children}
+        </Row>
+      ) : null}
     </Card>
   );
 }
