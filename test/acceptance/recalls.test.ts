@@ -1,5 +1,6 @@
 import { browserForFile, button, scanByKeyboard, screenshot, tap } from '../support/browser';
-import { buildAdministrator, buildClinic } from '../support/clinic';
+import { buildAdministrator, buildClinic, buildUser } from '../support/clinic';
+import { eventually } from '../support/eventually';
 
 const { server, open, openBackOffice } = browserForFile();
 let admin, clinic;
@@ -50,6 +51,30 @@ test('a clinic goes from the banner to its patients, and returns its units in on
   await expect(page).toShow('Devolução enviada');
   await screenshot(page, 'recall-returned');
   expect(await clinic.statusOf(unit)).toBe('pending_return');
+});
+
+test("the link in a recall's mail leads to the clinic that it is about, not to the one last chosen", async () => {
+  const [other, unit] = [await buildClinic(server), await clinic.stock()];
+  const surgeon = await buildUser(
+    server,
+    [other, clinic].map(({ id }) => ({ clientId: id, role: 'surgeon' })),
+  );
+  const page = await open(surgeon);
+  await tap(page, other.name);
+  await expect(page).toShow('Inventario');
+  await admin.call('openRecall', { reference: 'FSCA-MAIL', gtins: [unit.gtin] });
+  const itsMail = () => server.inbox.mails.find(({ to, subject }) => to === surgeon.email && subject.includes('FSCA'));
+  await eventually(itsMail);
+
+  await page.goto(itsMail().text.match(/http\S+/)[0]);
+  await expect(page).toShow(`otro de sus centros: ${clinic.name}`);
+  await screenshot(page, 'recall-other-clinic');
+  await tap(page, 'Cambiar de centro y abrir');
+
+  await expect(page).toShow(unit.serial);
+  await tap(page, /^Volver/);
+  await expect(page).toShow('Inventario');
+  await expect(page).toShow(clinic.name);
 });
 
 test('the supplier sees the reach, opens a recall, amends it and lifts it', async () => {

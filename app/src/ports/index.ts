@@ -96,7 +96,7 @@ export interface ScreenStack {
     screenOptions: { headerShown: false };
     children: ReactNode;
   }>;
-  Screen: ComponentType<{ name: string; component: FunctionComponent<{ route: { params?: object } }> }>;
+  Screen: ComponentType<{ name: string; component: FunctionComponent<{ route: { name: string; params?: object } }> }>;
 }
 
 export interface Ports {

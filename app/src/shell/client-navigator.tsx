@@ -3,22 +3,25 @@ import { checkAccess } from '@iol/domain';
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { FunctionComponent, ReactNode } from 'react';
-import { useClient } from '../api';
+import { useClient, useMe } from '../api';
 import { useLanguage } from '../i18n';
 import { usePorts, type Links } from '../ports';
 import { EmptyState, Screen, type ScreenDefinition } from '../ui';
 import { Recoverable } from './error-screen';
 import { features } from './features';
+import { LinkToOtherClient, type Place } from './link-to-other-client';
 import { onDemand } from './on-demand';
 
 /** A URL or a deep link reaches any screen, so each one checks its own permission. */
-function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ route: { params?: object } }> {
+function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ route: Place }> {
   const Content = onDemand(load);
 
   return function GuardedScreen({ route }) {
     const client = useClient();
     const code = checkAccess(permission, client);
     const language = useLanguage();
+    const linked = useMe().memberships.find(({ clientId }) => clientId === route.params?.client);
+    if (linked && linked.clientId !== client.clientId) return <LinkToOtherClient other={linked} place={route} />;
     if (code) {
       return (
         <Screen title={client.clientName}>
@@ -32,7 +35,7 @@ function guarded({ permission, load }: ScreenDefinition): FunctionComponent<{ ro
         key={JSON.stringify(route.params)}
         frame={(apology) => <Screen title={client.clientName}>{apology}</Screen>}
       >
-        <Content {...route.params} />
+        <Content {...(route.params as object)} />
       </Recoverable>
     );
   };

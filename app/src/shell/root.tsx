@@ -1,14 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { useSession } from '../api';
+import { chooseClient, useAppDispatch, useSession } from '../api';
 import { ChooseClientScreen, SignInScreen } from '../features/sign-in';
 import { useLanguage, useWords } from '../i18n';
 import { usePorts } from '../ports';
 import { palettes, useColours } from '../ui';
 import { ClientNavigator, linkingFor } from './client-navigator';
+import { EnterClientAt, type Place } from './link-to-other-client';
 
-const AT_HOME = { routes: [{ name: 'Home' }] };
+const HOME = { name: 'Home' };
 
 function Entrance(): ReactNode {
   return useSession(({ me }) => me !== null) ? <ChooseClientScreen /> : <SignInScreen />;
@@ -22,7 +23,13 @@ export function Root(): ReactNode {
   const { page } = useColours();
   const isRestored = useSession((session) => session.isRestored);
   const clientId = useSession((session) => session.clientId);
-  const [hasFollowedLink, setFollowedLink] = useState(false);
+  const dispatch = useAppDispatch();
+  const [nextRoutes, setNextRoutes] = useState<Place[]>();
+
+  function enterClientAt(id: string, { name, params }: Place): void {
+    setNextRoutes([HOME, { name, params }]);
+    dispatch(chooseClient(id));
+  }
 
   const linking = useMemo(() => linkingFor(links), [links]);
   const theme = useMemo(
@@ -39,13 +46,15 @@ export function Root(): ReactNode {
       key={clientId}
       theme={theme}
       linking={clientId ? linking : undefined}
-      initialState={clientId && hasFollowedLink ? AT_HOME : undefined}
-      onReady={() => clientId && setFollowedLink(true)}
+      initialState={clientId && nextRoutes ? { routes: nextRoutes } : undefined}
+      onReady={() => clientId && setNextRoutes([HOME])}
       documentTitle={{ formatter: () => appName }}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       {clientId ? (
-        <ClientNavigator />
+        <EnterClientAt value={enterClientAt}>
+          <ClientNavigator />
+        </EnterClientAt>
       ) : (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Entrance" component={Entrance} />

@@ -22,6 +22,13 @@ interface Recipient extends Omit<Reader, 'language'> {
 /** For someone who has never signed in, and so has no language yet. */
 export const languageOfCountry = { ES: 'es', PT: 'pt' } as const;
 
+/** A link into the app. It names the client, since the reader may belong to several. */
+export function linkAt({ settings }: Pick<Scope, 'settings'>, clientId: string, path: string): string {
+  const link = new URL(path, settings.PUBLIC_URL);
+  link.searchParams.set('client', clientId);
+  return link.href;
+}
+
 function mailEach(scope: Scope, recipients: Recipient[], compose: Compose): Promise<void> {
   const mails = recipients.flatMap(({ to, locale, country, ...client }) =>
     [compose({ ...client, language: locale ?? languageOfCountry[country] })].flat().map((mail) => ({ to, ...mail })),

@@ -11,7 +11,7 @@ import {
 } from '@iol/domain';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
-import { useClient, useIsAllowed, useMe, useRead } from '../../api';
+import { useClient, useIsAllowed, useRead } from '../../api';
 import { useLanguage, useStrings, useWords } from '../../i18n';
 import {
   Card,
@@ -31,11 +31,8 @@ import { strings } from './strings';
 function Standing({ notice: { liftedAt, tally } }: { notice: RecallNotice }): ReactNode {
   const t = useStrings(strings);
   const { timeZone } = useClient();
-  const hasOtherClients = useMe().memberships.length > 1;
   if (liftedAt) return <Notice tone="neutral" message={t.lifted(formatInstant(liftedAt, timeZone))} />;
   if (hasUnitsToPull(tally)) return <Notice tone="red" message={t.doNotUse} />;
-  // A mail's link opens at whichever client was chosen last.
-  if (hasOtherClients && !Object.values(tally).some(Boolean)) return <Notice tone="amber" message={t.maybeElsewhere} />;
   return tally.pending_return ? <Notice message={t.requested} /> : null;
 }
 

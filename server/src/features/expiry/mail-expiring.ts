@@ -2,7 +2,7 @@ import type { ExpiryCounts } from '@iol/contract';
 import { expiryWindows, expiryWindowWords, permissions, translations, unitWords, type Language } from '@iol/domain';
 import { clientToday, grants } from '../../db/fragments';
 import { asSupplier } from '../../jobs/as-supplier';
-import { languageOfCountry } from '../../jobs/notify';
+import { languageOfCountry, linkAt } from '../../jobs/notify';
 import { queueMails } from '../../jobs/queue';
 import type { ScheduledJob } from '../../jobs/run-jobs';
 import type { Mail } from '../../ports';
@@ -12,12 +12,12 @@ import { expiryCountsOf } from './read-expiring';
 const strings = translations({
   es: {
     subject: 'Resumen semanal de caducidades',
-    seeUnits: 'Vea las unidades en Inventario, en la pestaña Caducidad:',
+    seeUnits: 'Vea las unidades en Inventario, en la pestaña Caducidad.',
     turnOff: 'Puede desactivar este correo en Ajustes.',
   },
   pt: {
     subject: 'Resumo semanal de prazos de validade',
-    seeUnits: 'Veja as unidades em Inventário, no separador Validade:',
+    seeUnits: 'Veja as unidades em Inventário, no separador Validade.',
     turnOff: 'Pode desativar este e-mail nas Definições.',
   },
 });
@@ -52,8 +52,12 @@ async function composeMails({ db, now, settings }: Scope): Promise<Mail[]> {
     if (!theirs[0]) return [];
     const language = locale ?? languageOfCountry[theirs[0].country];
     const { subject, seeUnits, turnOff } = strings[language];
-    const link = `${settings.PUBLIC_URL}/inventory?view=expiry`;
-    const parts = [...theirs.map((client) => describeClient(client, language)), `${seeUnits}\n${link}`, turnOff];
+    const linkOf = (clientId: string): string => linkAt({ settings }, clientId, '/inventory?view=expiry');
+    const parts = [
+      ...theirs.map((client) => `${describeClient(client, language)}\n${linkOf(client.id)}`),
+      seeUnits,
+      turnOff,
+    ];
     return { to: email, subject, text: parts.join('\n\n') };
   });
 }

@@ -1,6 +1,6 @@
 import { listUnitsInText, translations, words } from '@iol/domain';
 import { anyOf, productOf } from '../../db/fragments';
-import { mailMembers } from '../../jobs/notify';
+import { linkAt, mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 
 const strings = translations({
@@ -36,7 +36,7 @@ export async function mailBilledLosses(scope: Scope, lossIds: string[]): Promise
       language,
       ({ kind, number }) => `${words[language].unitStatus[kind]} · ${number}`,
     );
-    const link = `${scope.settings.PUBLIC_URL}/delivery-notes`;
+    const link = linkAt(scope, clientId, '/delivery-notes');
     return { subject: t.subject, text: [t.billed(clientName), list, t.ifFound, link].join('\n\n') };
   });
 }

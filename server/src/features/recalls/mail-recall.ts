@@ -1,6 +1,6 @@
 import type { ReachedClient } from '@iol/contract';
 import { describeRecall, describeTally, isAffected, recallWords, roles, translations } from '@iol/domain';
-import { mailMembers } from '../../jobs/notify';
+import { linkAt, mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 import { selectRecalls } from './read-recalls';
 
@@ -37,7 +37,7 @@ export async function mailAffected(scope: Scope, id: string, clients: ReachedCli
       `${t.reach}: ${describeRecall(recall, language)}`,
       [t.affects(clientName), ...counts].join('\n- '),
       recall.instruction && `${words.instruction}:\n${recall.instruction}`,
-      `${t.act}\n${scope.settings.PUBLIC_URL}/recalls/${id}`,
+      `${t.act}\n${linkAt(scope, clientId, `/recalls/${id}`)}`,
     ];
     return { subject: `${t.urgent}: ${words.named(recall.reference)}`, text: paragraphs.filter(Boolean).join('\n\n') };
   });

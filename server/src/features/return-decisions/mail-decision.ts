@@ -7,7 +7,7 @@ import {
   unitWords,
   type ReturnDecision,
 } from '@iol/domain';
-import { mailMembers } from '../../jobs/notify';
+import { linkAt, mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 import type { ClosedUnit } from '../returns';
 
@@ -50,7 +50,7 @@ export function mailDecision(scope: Scope, decision: Decision): Promise<void> {
       t[outcome](unitWords[language].units(units.length), clientName),
       listUnitsInText(units, language, remarkOn),
       supplierComment && words.supplierComment(supplierComment),
-      `${scope.settings.PUBLIC_URL}/returns/${id}`,
+      linkAt(scope, clientId, `/returns/${id}`),
     ];
     return {
       subject: `${words.numbered(number)}: ${t.subject[outcome](units.length)}`,

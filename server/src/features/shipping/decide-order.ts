@@ -2,7 +2,7 @@ import { describeProduct, formatDay, translations, type Day, type OrderStatus, t
 import { sql } from 'kysely';
 import { productOf } from '../../db/fragments';
 import type { Answer, Given } from '../../http/handler';
-import { mailMembers } from '../../jobs/notify';
+import { linkAt, mailMembers } from '../../jobs/notify';
 import { accept, refuse, type Scope } from '../../scope';
 import { lockOrders, owesUnits, settleOrders } from './order-progress';
 
@@ -57,7 +57,8 @@ export async function cancelUnshipped(scope: Scope, { id }: Given<'cancelUnshipp
   await settleOrders(scope, [id]);
   await mailMembers(scope, [order.clientId], ['manager'], ({ language, clientName }) => {
     const { subject, text } = cancellationMail[language](order, clientName);
-    return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}/surgeries?tab=orders&day=${order.deliveryDate}` };
+    const link = linkAt(scope, order.clientId, `/surgeries?tab=orders&day=${order.deliveryDate}`);
+    return { subject, text: `${text}\n\n${link}` };
   });
   return accept({});
 }

@@ -1,5 +1,5 @@
 import { grouped, translations, unitWords } from '@iol/domain';
-import { mailMembers } from '../../jobs/notify';
+import { linkAt, mailMembers } from '../../jobs/notify';
 import type { Scope } from '../../scope';
 
 const strings = translations({
@@ -39,7 +39,7 @@ export function mailShipments(scope: Scope, news: 'shipped' | 'cancelled', shipm
   return mailMembers(scope, [...byClient.keys()], ['manager'], ({ clientId, clientName, language }) =>
     (byClient.get(clientId) ?? []).map(({ name, units }) => {
       const { subject, text } = strings[language][news](name, unitWords[language].units(units), clientName);
-      return { subject, text: `${text}\n\n${scope.settings.PUBLIC_URL}/shipments` };
+      return { subject, text: `${text}\n\n${linkAt(scope, clientId, '/shipments')}` };
     }),
   );
 }
