@@ -41,10 +41,15 @@ export async function decodeFrames(
   const { worker, failure } = (decoder ??= startDecoder());
 
   async function loop(): Promise<void> {
+    let decodedUpTo: number | undefined;
     while (!signal.aborted) {
       const nextFrame = new Promise((due) => setTimeout(due, FRAME_MS));
-      const codes = await decode(worker, await createImageBitmap(video));
-      if (!signal.aborted) onFrame(codes);
+      // A slow camera shows one frame for several turns.
+      if (video.currentTime !== decodedUpTo) {
+        decodedUpTo = video.currentTime;
+        const codes = await decode(worker, await createImageBitmap(video));
+        if (!signal.aborted) onFrame(codes);
+      }
       await nextFrame;
     }
   }
