@@ -1,10 +1,11 @@
-import { createHash } from 'node:crypto';
-import { rm } from 'node:fs/promises';
 import { createServer } from '../server/src/entry/create-server';
 import { realPorts } from '../server/src/entry/real-ports';
 import { readSettings } from '../server/src/settings';
-import { createMigratedDatabase, dropDatabase } from './database/cluster';
-import { keepDemoCurrent } from './demo/load-demo';
+import { createMigratedDatabase } from './database/cluster';
+import { openDemo } from './demo/demo';
+import { keepCurrent } from './demo/keep-current';
+import { loadDemo } from './demo/load-demo';
+import type { DemoStore } from './demo/store';
 import type { RunningServer } from './seed/act-as';
 import { servePages } from './serve-pages';
 import { startMailCatcher, type MailCatcher } from './stand-ins/mail-catcher';
@@ -17,26 +18,21 @@ export interface DemoServer extends RunningServer {
   stop(): Promise<void>;
 }
 
-const filesDirOf = (name: string): string => `.cache/${name}-files`;
+// Taken before `.env` is read. That file may hold production's address and keys, and the demo must use neither.
+const fromShell = { ...process.env };
 
-// One database for each checkout, as its files are.
-const databaseOf = (name: string): string =>
-  `iol_${name}_${createHash('sha256').update(process.cwd()).digest('hex').slice(0, 8)}`;
-
-export async function eraseDemo(name: string): Promise<void> {
-  await Promise.all([dropDatabase(databaseOf(name)), rm(filesDirOf(name), { recursive: true, force: true })]);
-}
-
-/** The product and the workbench, from source, on demo data that is kept under that name. */
-export async function serveDemo(name: string): Promise<DemoServer> {
-  const DATABASE_URL = await createMigratedDatabase(databaseOf(name));
+/** The product and the workbench, from source, on the demo data in that store. */
+export async function serveDemo(store: DemoStore): Promise<DemoServer> {
+  const isFilled = await store.isFilled();
+  if (!isFilled) await store.erase();
+  const DATABASE_URL = await createMigratedDatabase(store.database);
   const inbox = await startMailCatcher();
-  const pages = await servePages();
+  const pages = await servePages(fromShell.HOST ?? '127.0.0.1', Number(fromShell.PORT ?? 5173));
   const settings = readSettings({
     LOG_LEVEL: 'warn',
-    ...process.env,
+    ...fromShell,
     DATABASE_URL,
-    FILES_DIR: filesDirOf(name),
+    FILES_DIR: store.filesDir,
     PUBLIC_URL: pages.url,
     TOKEN_SECRET: 'a secret for demo data and nothing else',
     SMTP_URL: inbox.url,
@@ -49,7 +45,8 @@ export async function serveDemo(name: string): Promise<DemoServer> {
   serveWorkbenchState(http, runtime, inbox);
   await http.ready();
   pages.passApiTo(http.routing);
-  await keepDemoCurrent({ url: pages.url, runtime }, clock);
+  await keepCurrent(await (isFilled ? openDemo : loadDemo)({ url: pages.url, runtime }, clock));
+  await store.markFilled();
 
   async function stop(): Promise<void> {
     await pages.close();

@@ -10,7 +10,7 @@ interface Pages {
 }
 
 /** Vite serves the pages from source, and hands the API's requests on, so that all is at one address. */
-export async function servePages(): Promise<Pages> {
+export async function servePages(host: string, port: number): Promise<Pages> {
   let api: RequestListener = (_request, response) => response.writeHead(503).end();
 
   const routing: Plugin = {
@@ -31,7 +31,7 @@ export async function servePages(): Promise<Pages> {
     plugins: [routing],
     // The scan for imports does not look inside workers.
     optimizeDeps: { include: ['zxing-wasm/reader'] },
-    server: { host: process.env.HOST ?? '127.0.0.1', port: Number(process.env.PORT ?? 5173) },
+    server: { host, port },
   };
   const vite = await (await createServer(mergeConfig(reactNativeWeb('development'), config))).listen();
   return {

@@ -4,6 +4,8 @@ import { migrate } from '../../server/src/db/migrate';
 import { openPool } from '../../server/src/db/pool';
 import { SetupError } from '../../server/src/settings';
 
+export const MIGRATIONS = resolve('server/migrations');
+
 const clusterUrl = (): string => process.env.DATABASE_URL || 'postgres://localhost/postgres';
 
 /** The address of a database of our own, beside the one that `DATABASE_URL` names. */
@@ -41,6 +43,6 @@ export async function createDatabase(name: string, template = 'template0'): Prom
 
 export async function createMigratedDatabase(name: string): Promise<string> {
   const url = await createDatabase(name);
-  await migrate(url, resolve('server/migrations'));
+  await migrate(url, MIGRATIONS);
   return url;
 }

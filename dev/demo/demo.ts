@@ -18,7 +18,7 @@ export interface Demo extends RunningServer {
   newUnit(client: DemoClient, product: Product): NewUnit;
   stock(units: NewUnit[]): Promise<string[]>;
   /** Plays part of a story with the server's clock set back. */
-  daysAgo(days: number, play: () => Promise<unknown>): Promise<void>;
+  daysAgo<Result>(days: number, play: () => Promise<Result>): Promise<Result>;
 }
 
 export function present<Value>(value: Value | null | undefined): Value {
@@ -60,9 +60,9 @@ export async function openDemo(server: RunningServer, clock: MovableClock): Prom
       expiry: plusDays(demo.today(client), 730),
     }),
     stock: (units) => asSupplier(server.runtime, (scope) => createUnits(scope, units, 'in_stock')),
-    async daysAgo(days, play) {
+    daysAgo(days, play) {
       clock.advance(-days * 24 * 60);
-      await play().finally(() => clock.advance(days * 24 * 60));
+      return play().finally(() => clock.advance(days * 24 * 60));
     },
   };
   return demo;

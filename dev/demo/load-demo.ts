@@ -1,4 +1,3 @@
-import { setInterval } from 'node:timers/promises';
 import type { Db } from '../../server/src/db/database';
 import type { RunningServer } from '../seed/act-as';
 import { insertClient, insertUser } from '../seed/records';
@@ -19,8 +18,8 @@ import { recallStory } from './stories/recalls';
 import { countStory } from './stories/counts';
 import { targetStory } from './stories/targets';
 
+// Played in this order.
 const stories: ((demo: Demo) => Promise<void>)[] = [
-  // Played once, in this order, on a new database.
   openingStock,
   pastImplants,
   repVisit,
@@ -33,6 +32,7 @@ const stories: ((demo: Demo) => Promise<void>)[] = [
   recallStory,
   countStory,
   targetStory,
+  todaysList,
 ];
 
 async function insertCast(db: Db): Promise<void> {
@@ -48,24 +48,10 @@ async function insertCast(db: Db): Promise<void> {
   await insertCatalogue(db);
 }
 
-const NEW_DAY_CHECK_MS = 300_000;
-
-/** Fills a new database, and sees to it that there is always a list for today. */
-export async function keepDemoCurrent(server: RunningServer, clock: MovableClock): Promise<void> {
-  const { database, ports } = server.runtime;
-  const isNew = !(await database.db.selectFrom('client').select('id').executeTakeFirst());
-  if (isNew) await database.transact(insertCast);
-
+/** Fills a new database, up to today's list. */
+export async function loadDemo(server: RunningServer, clock: MovableClock): Promise<Demo> {
+  await server.runtime.database.transact(insertCast);
   const demo = await openDemo(server, clock);
-  for (const story of isNew ? stories : []) await story(demo);
-
-  // Whoever is trying the product may have disabled the surgeon or the module; that must not stop it starting.
-  const bookToday = (): Promise<void> =>
-    todaysList(demo).catch((err: unknown) => ports.log.warn({ err }, "could not book today's list"));
-  await bookToday();
-
-  async function bookEachDay(): Promise<void> {
-    for await (const book of setInterval(NEW_DAY_CHECK_MS, bookToday, { ref: false })) await book();
-  }
-  void bookEachDay();
+  for (const story of stories) await story(demo);
+  return demo;
 }

@@ -5,13 +5,13 @@ import { launchChromium } from '../../test/support/chromium';
 import { signIn, tap } from '../../test/support/gestures';
 import { emailOf } from '../demo/cast';
 import { openDemo, present } from '../demo/demo';
-import { eraseDemo, serveDemo, type DemoServer } from '../serve-demo';
+import { demoStore } from '../demo/store';
+import { serveDemo, type DemoServer } from '../serve-demo';
 import { findRecords } from './find-records';
 import { placesOf } from './places';
 import { walker } from './walker';
 
 const FOLDER = 'docs/images';
-const DEMO_NAME = 'screenshots';
 const STRIP = ['home', 'calendar', 'green-verdict', 'red-verdict', 'powers'];
 
 async function saveStrip(browser: Browser, pictures: Buffer[]): Promise<void> {
@@ -54,14 +54,15 @@ async function savePictures(browser: Browser, server: DemoServer): Promise<void>
 }
 
 await runProgram(async () => {
-  await eraseDemo(DEMO_NAME);
-  const [server, browser] = await Promise.all([serveDemo(DEMO_NAME), launchChromium(['--disable-lcd-text'])]);
+  const store = demoStore('screenshots');
+  await store.erase();
+  const [server, browser] = await Promise.all([serveDemo(store), launchChromium(['--disable-lcd-text'])]);
   try {
     await savePictures(browser, server);
   } finally {
     await browser.close();
     await server.stop();
-    await eraseDemo(DEMO_NAME);
+    await store.erase();
   }
   console.log(`Saved app.png and workbench.png in ${FOLDER}`);
 });

@@ -2,6 +2,7 @@ import { gs1CheckDigit, type PostalAddress, type Product, type Role } from '@iol
 import type { Insertable } from 'kysely';
 import type { Db } from '../../server/src/db/database';
 import type { DB } from '../../server/src/db/schema.generated';
+import { productColumns } from '../../server/src/features/catalogue';
 
 /** GS1 keeps the prefix 952 for examples, so these are no real product's. */
 export function exampleGtin(itemNumber: number): string {
@@ -10,11 +11,7 @@ export function exampleGtin(itemNumber: number): string {
 }
 
 export function insertProducts(db: Db, products: Insertable<DB['product']>[]): Promise<Product[]> {
-  return db
-    .insertInto('product')
-    .values(products)
-    .returning(['id', 'gtin', 'kind', 'model', 'dioptre', 'cylinder', 'preloaded', 'injectorIds'])
-    .execute();
+  return db.insertInto('product').values(products).returning(productColumns).execute();
 }
 
 export interface NewClient extends Insertable<DB['client']> {

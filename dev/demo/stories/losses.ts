@@ -2,8 +2,7 @@ import { present, type Demo } from '../demo';
 
 export async function lossStory(demo: Demo): Promise<void> {
   const lenses = ['18.50', '24.00'].map((dioptre) => demo.newUnit('TEJO', demo.product('Aura Mono', dioptre)));
-  const ids: string[] = [];
-  await demo.daysAgo(150, async () => ids.push(...(await demo.stock(lenses))));
+  const ids = await demo.daysAgo(150, () => demo.stock(lenses));
   await demo.daysAgo(30, async () => {
     const lines = ids.map((stockItemId) => ({ stockItemId }));
     const rep = await demo.as('rep', 'TEJO');

@@ -5,8 +5,7 @@ export async function repVisit(demo: Demo): Promise<void> {
   const lenses = ['17.00', '25.50', '26.00'].map((dioptre) =>
     demo.newUnit('NORTE', demo.product('Aura Mono', dioptre)),
   );
-  const ids: string[] = [];
-  await demo.daysAgo(120, async () => ids.push(...(await demo.stock(lenses))));
+  const ids = await demo.daysAgo(120, () => demo.stock(lenses));
   const nextLens = (): { stockItemId: string }[] => [{ stockItemId: present(ids.shift()) }];
 
   await demo.daysAgo(9, async () => {
