@@ -1,6 +1,6 @@
 import type { Page, Request } from 'playwright-core';
 import { eventually } from '../../test/support/eventually';
-import { scanByKeyboard, tap } from '../../test/support/gestures';
+import { goTo, scanByKeyboard, tap } from '../../test/support/gestures';
 import type { Place } from './places';
 
 /** Takes a signed-in page from place to place as the browser's own arrows do, with no page load. */
@@ -22,10 +22,7 @@ export function walker(page: Page, basePath = '/'): (place: Place) => Promise<vo
     // A screen starts afresh when its parameters change, which closes what the last visit opened.
     const url = new URL(basePath + path, page.url());
     url.searchParams.set('visit', String(++visits));
-    await page.evaluate((href) => {
-      history.pushState(null, '', href);
-      dispatchEvent(new PopStateEvent('popstate'));
-    }, url.href);
+    await goTo(page, url.href);
     await settle();
     const discard = page.locator('[role=dialog] button', { hasText: /^Descartar$/ });
     if (await discard.isVisible()) await discard.click().then(settle);

@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { emailOf } from '../../dev/demo/cast';
-import { openDemo } from '../../dev/demo/demo';
-import { keepDemoCurrent } from '../../dev/demo/load-demo';
+import { loadDemo } from '../../dev/demo/load-demo';
 import { findRecords } from '../../dev/screenshots/find-records';
 import { placesOf } from '../../dev/screenshots/places';
 import { walker } from '../../dev/screenshots/walker';
@@ -14,8 +13,7 @@ let places;
 
 beforeAll(async () => {
   const { server } = product;
-  await keepDemoCurrent(server, server.clock);
-  places = placesOf(await findRecords(await openDemo(server, server.clock)));
+  places = placesOf(await findRecords(await loadDemo(server, server.clock)));
 }, WALK_TIMEOUT_MS);
 
 async function enterClinic(page) {

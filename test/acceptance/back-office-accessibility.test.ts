@@ -1,9 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { emailOf } from '../../dev/demo/cast';
-import { openDemo } from '../../dev/demo/demo';
-import { keepDemoCurrent } from '../../dev/demo/load-demo';
+import { loadDemo } from '../../dev/demo/load-demo';
 import { dialogOf, follow } from '../support/back-office';
-import { browserForFile, button, screenshot, signIn, tap } from '../support/browser';
+import { browserForFile, button, goTo, screenshot, signIn, tap } from '../support/browser';
 import { eventually } from '../support/eventually';
 import { wcagViolations } from '../support/wcag';
 
@@ -51,8 +50,7 @@ const pages = {
 
 beforeAll(async () => {
   const { server } = product;
-  await keepDemoCurrent(server, server.clock);
-  supplier = await (await openDemo(server, server.clock)).as('admin');
+  supplier = await (await loadDemo(server, server.clock)).as('admin');
 }, WALK_TIMEOUT_MS);
 
 const hasFocus = (locator) => locator.evaluate((node) => node === document.activeElement);
@@ -67,10 +65,7 @@ async function visit(page, path, { list, filter = {} } = {}) {
   const address = `/admin${path.replace(/:\w+/, id)}`;
   const title = await page.waitForSelector('h1');
   if (!page.url().endsWith(address)) {
-    await page.evaluate((url) => {
-      history.pushState(null, '', url);
-      dispatchEvent(new PopStateEvent('popstate'));
-    }, address);
+    await goTo(page, address);
     await title.waitForElementState('hidden');
     await page.waitForSelector('h1');
   }

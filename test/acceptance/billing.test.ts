@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { browserForFile, button, screenshot, tap } from '../support/browser';
+import { browserForFile, button, download, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { pdfOf, ubl } from '../support/invoice-files';
 import { implantedNote, invoiceOf, publish } from '../support/invoices';
@@ -44,9 +43,8 @@ test('the supplier invoices waiting notes, attaches the PDF and marks it paid', 
   await tap(page, 'Marcar pagada');
   await expect(page).toShow('Deshacer pago');
   await screenshot(page, 'admin-invoice');
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Descargar PDF')]);
 
-  expect(await readFile(await download.path())).toEqual(pdfOf());
+  expect(await download(page, 'Descargar PDF')).toEqual(pdfOf());
   expect((await clinic.manager.call('listInvoices')).items).toMatchObject([{ total: '163.90', status: 'paid' }]);
 });
 

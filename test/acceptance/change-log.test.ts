@@ -1,6 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { follow } from '../support/back-office';
-import { browserForFile, screenshot, tap } from '../support/browser';
+import { browserForFile, download, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 
 const { server, openBackOffice } = browserForFile();
@@ -34,11 +34,11 @@ test("in Portuguese, one client's changes are found and its stock is exported", 
   await follow(page, 'Exportar');
   await page.getByRole('heading', { name: 'Exportar' }).waitFor();
   await filterByClient(page, clinic);
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Descarregar Stock em Excel')]);
+  const workbook = await download(page, 'Descarregar Stock em Excel');
   await tap(page, 'Desde');
   await screenshot(page, 'admin-exports-pt');
 
-  const [{ data }] = await readExcelFile(await download.path());
+  const [{ data }] = await readExcelFile(workbook);
   expect(data).toEqual([
     expect.arrayContaining(['Armazém']),
     expect.arrayContaining([unit.gtin, unit.serial, 'Em stock']),

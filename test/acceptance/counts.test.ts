@@ -1,4 +1,4 @@
-import { plusDays, writeElementString } from '@iol/domain';
+import { plusDays } from '@iol/domain';
 import { PNG } from 'pngjs';
 import { drawLabel } from '../../dev/stand-ins/draw-label';
 import { browserForFile, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
@@ -12,14 +12,6 @@ const serialsUpTo = (count) => Array.from({ length: count }, (_, index) => `K${i
 
 async function stockSerials(clinic, serials, product = clinic.lensProduct) {
   await stockMany(server, clinic, product, serials.length, (index) => ({ serial: serials[index] }));
-}
-
-/** Types every code with no pause at all, which is faster than any scanner. */
-async function scanInABurst(page, codes) {
-  const input = await page.context().newCDPSession(page);
-  const timestamp = Date.now() / 1000;
-  const keys = codes.flatMap((code) => [...code, 'Enter']);
-  await Promise.all(keys.map((key) => input.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key, timestamp })));
 }
 
 const noCamera = { permissions: [] };
@@ -43,7 +35,7 @@ test('600 units by keyboard, offline and reloaded midway while a lens is implant
   await screenshot(page, 'count-new');
   await tap(page, 'Empezar a contar');
   await expect(page).toShow('0 de 600');
-  await scanInABurst(page, present.slice(0, 50));
+  await scanByKeyboard(page, ...present.slice(0, 50));
   await tap(page, 'Revisar diferencias');
   await expect(page).toShow('No localizadas (550)');
   await tap(page, 'Volver');
@@ -51,7 +43,7 @@ test('600 units by keyboard, offline and reloaded midway while a lens is implant
 
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
-  await scanInABurst(page, present.slice(40, 412));
+  await scanByKeyboard(page, ...present.slice(40, 412));
   await expect(page).toShow('412 de 600');
   const { id: surgeryId } = await clinic.schedule();
   const implant = { surgeryId, lensSerial: inTheatre, injectorItemId: cartridge.id, restock: false };
@@ -59,7 +51,7 @@ test('600 units by keyboard, offline and reloaded midway while a lens is implant
 
   await page.reload();
   await expect(page).toShow('412 de 600');
-  await scanInABurst(page, [...present.slice(412), ...[expired, misplaced, lost, cartridge].map(writeElementString)]);
+  await scanByKeyboard(page, ...present.slice(412), expired, misplaced, lost, cartridge);
   await tap(page, 'Cantidad: 1');
   await page.getByRole('textbox', { name: 'Cantidad' }).fill('9');
   await tap(page, 'Guardar');
@@ -121,9 +113,7 @@ test('the camera, with several labels in one frame, and the keyboard give the sa
     return review;
   }
 
-  const byKeyboard = await countAndAbandon(async () => {
-    for (const box of boxes) await scanByKeyboard(page, box);
-  });
+  const byKeyboard = await countAndAbandon(() => scanByKeyboard(page, ...boxes));
   expect(summaryOf(byKeyboard)).toEqual([`missing ${absent.serial}`, 'unknown AJENA1']);
   expect(await countAndAbandon(() => camera.showPicture(PNG.sync.write(frame)))).toEqual(byKeyboard);
 });
@@ -146,7 +136,7 @@ test('among 4,000 units no scan is dropped, one is picked and one undone, and th
     path: `/rep-stock/${clinic.id}/counts/${count.id}`,
   });
   await expect(page).toShow('3898 de 4000');
-  await scanInABurst(page, [toric.gtin, ...serials.slice(0, 100), toric.gtin, undone.serial]);
+  await scanByKeyboard(page, toric.gtin, ...serials.slice(0, 100), toric.gtin, undone.serial);
   await expect(page).toShow('3999 de 4000');
   await expect(page).toShow('1 caixa por escolher');
   await screenshot(page, 'count-pick');

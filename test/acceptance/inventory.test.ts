@@ -1,5 +1,5 @@
 import { plusDays } from '@iol/domain';
-import { browserForFile, button, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { browserForFile, button, scanByKeyboard, screenshot, scrollTo, tap } from '../support/browser';
 import { buildClinic, buildProduct } from '../support/clinic';
 import { recallSerials, stockMany } from '../support/shelf';
 
@@ -46,6 +46,7 @@ test('the tree counts and marks the shelf, a search or a scan leads to the histo
   await tap(page, 'Borrar la búsqueda');
 
   await tap(page, 'Escanear un código');
+  await expect(page).toShow('Escribir serie');
   await scanByKeyboard(page, 'DESCONOCIDA');
   await expect(page).toShow('No está en su stock');
   await screenshot(page, 'inventory-scan');
@@ -71,7 +72,7 @@ test('a power with many pages scrolls to its last unit, with no row over another
   await tap(page, '+21,00 D');
   await button(page, 'Z1000').hover();
 
-  while (!(await button(page, 'Z1159').isVisible())) await page.mouse.wheel(0, 600);
+  await scrollTo(button(page, 'Z1159'));
 
   await page.waitForFunction(() => {
     const rows = [...document.querySelectorAll('[role=button]')].filter((row) => /^Z\d/.test(row.textContent));

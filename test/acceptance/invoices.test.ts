@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { plusDays, plusMonths, spellDay } from '@iol/domain';
-import { browserForFile, button, screenshot, tap } from '../support/browser';
+import { browserForFile, button, screenshot, scrollTo, tap } from '../support/browser';
 import { buildClinic } from '../support/clinic';
 import { implantedNote, invoiceOf, lineOf, publish } from '../support/invoices';
 import { pdfText } from '../support/pdf';
@@ -106,7 +106,7 @@ test('a long list loads as it scrolls, and is narrowed by type and number', asyn
   await expect(page).toShow('6050,00 €');
   await button(page, 'F-154').hover();
   await screenshot(page, 'invoices-narrow');
-  while (!(await button(page, 'F-100').isVisible())) await page.mouse.wheel(0, 1000);
+  await scrollTo(button(page, 'F-100'));
 
   await tap(page, 'Filtros');
   await choose(page, 'Abonos');

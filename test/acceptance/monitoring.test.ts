@@ -1,19 +1,13 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { sql } from 'kysely';
-import { startBugsnagReceiver } from '../stand-ins/bugsnag-receiver';
+import { bugsnagForFile } from '../stand-ins/bugsnag-receiver';
 import { browserForFile, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { launchNode } from '../support/built-server';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { eventually } from '../support/eventually';
 
 const settings = { BUGSNAG_BROWSER_KEY: 'b'.repeat(32), BUGSNAG_SERVER_KEY: 'a'.repeat(32) };
-let bugsnag;
-beforeAll(async () => {
-  bugsnag = await startBugsnagReceiver();
-  settings.BUGSNAG_ENDPOINT = bugsnag.url;
-});
+const bugsnag = bugsnagForFile(settings);
 beforeEach(() => void bugsnag.reports.splice(0));
-afterAll(() => bugsnag.close());
 
 const { server, open, openBackOffice } = browserForFile({ settings });
 
@@ -146,13 +140,10 @@ test('a rejection that nobody handles is reported, and still ends the server', a
   const program = `
     import { jsonLog } from './server/src/adapters/json-log';
     import { serverMonitor } from './server/src/adapters/monitor';
-    serverMonitor({ apiKey: '${settings.BUGSNAG_SERVER_KEY}', endpoint: '${bugsnag.url}' }, jsonLog('silent'));
+    serverMonitor({ apiKey: '${settings.BUGSNAG_SERVER_KEY}', endpoint: '${settings.BUGSNAG_ENDPOINT}' }, jsonLog('silent'));
     Promise.reject(new Error('Forgotten'));`;
 
-  const [code] = await once(
-    spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '--eval', program]),
-    'exit',
-  );
+  const { code } = await launchNode(['--import', 'tsx', '--input-type=module', '--eval', program]).ended;
 
   expect(code).toBe(1);
   expect(bugsnag.reports).toMatchObject([{ events: [{ unhandled: true, exceptions: [{ message: 'Forgotten' }] }] }]);

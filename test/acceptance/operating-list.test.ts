@@ -1,6 +1,6 @@
 import { instantAt, plusDays } from '@iol/domain';
-import { auditLedger } from '../../server/src/features/audit';
-import { browserForFile, button, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { findingsOf } from '../support/audit';
+import { browserForFile, button, goTo, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic, buildProduct } from '../support/clinic';
 import { restocksOf, usagesOf } from '../support/implants';
 
@@ -22,7 +22,12 @@ async function book(time, patientRef, dioptre, eye = 'OD') {
   return { ...surgery, lens: await reserve(surgery, dioptre) };
 }
 
-const openSurgery = (surgery) => page.goto(`/surgeries/${surgery.id}`);
+async function openSurgery({ id }) {
+  await goTo(page, '/');
+  await expect(page).toShow('Contacto');
+  await goTo(page, `/surgeries/${id}`);
+}
+
 const inSheet = () => page.getByRole('dialog').last();
 
 async function scan(unit) {
@@ -238,9 +243,9 @@ test('a morning with every mishap ends with stock, notes, orders and register ri
       state: stateOf(lens, status),
     })),
   );
-  expect(await auditLedger(server.runtime)).toEqual([]);
+  expect(await findingsOf(server)).toEqual([]);
 
   await page.goto('/');
   await expect(page).toShow(list.voided.patientRef);
   await expect(page).not.toShow('sin confirmar');
-}, 180_000);
+});

@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { exampleGtin } from '../../dev/seed/records';
 import { choose, fill, follow, submit } from '../support/back-office';
-import { browserForFile, firstVisitTo, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
+import { browserForFile, download, firstVisitTo, pick, scanByKeyboard, screenshot, tap } from '../support/browser';
 import { builtServerForFile } from '../support/built-server';
 import { takeMail } from '../support/mail';
 import { pdfText } from '../support/pdf';
@@ -14,11 +13,6 @@ const { server, camera, open, openBackOffice } = browserForFile({
 const administrator = { email: 'berta@proveedor.example' };
 const surgeon = { email: 'iria@riasaltas.example' };
 const lens = { gtin: exampleGtin(1), serial: '0071234', lot: 'L2301', expiry: `${new Date().getFullYear() + 3}-05-31` };
-
-async function download(page, name) {
-  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  return readFile(await file.path());
-}
 
 async function addLensToCatalogue(office) {
   await follow(office, 'Catálogo');
@@ -127,4 +121,4 @@ test('from an empty database to the clinic opening the invoice of its first impl
   await expect(office.getByRole('row', { name: 'Invitó a un administrador' })).toShow('Consola del servidor');
   await expect(office.getByRole('row', { name: 'Envió unidades' })).toShow('Pedido n.º 1 · Envío EXP-1');
   await screenshot(office, 'admin-changes');
-}, 180_000);
+});

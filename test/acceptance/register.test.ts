@@ -1,18 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { plusDays } from '@iol/domain';
 import readExcelFile from 'read-excel-file/node';
-import { browserForFile, button, screenshot, tap } from '../support/browser';
+import { browserForFile, button, download, screenshot, tap } from '../support/browser';
 import { buildClinic } from '../support/clinic';
 import { invoiceOf, publish } from '../support/invoices';
 import { pdfText } from '../support/pdf';
 import { explantEntry, registerImplant, reportUnknownLens, voidEntry } from '../support/register';
 
 const { server, open } = browserForFile();
-
-async function download(page, name) {
-  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  return readFile(await file.path());
-}
 
 test('a nurse finds a patient in the register, exports the match and prints its record', async () => {
   const clinic = await buildClinic(server);

@@ -1,16 +1,10 @@
-import { browserForFile, button, screenshot, tap } from '../support/browser';
+import { browserForFile, button, goTo, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic, buildProduct } from '../support/clinic';
 import { invoiceOf, publish } from '../support/invoices';
 import { registerImplant } from '../support/register';
 import { ship } from '../support/shipments';
 
 const { server, open } = browserForFile();
-
-const goTo = (page, path) =>
-  page.evaluate((to) => {
-    history.pushState(null, '', to);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
 
 test('a screen seen before shows while the server has yet to answer, also after a reload', async () => {
   const clinic = await buildClinic(server);

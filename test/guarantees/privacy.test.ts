@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isForSupplier, isWrite, routes } from '@iol/contract';
 import { roles } from '@iol/domain';
 import { sql } from 'kysely';
-import { startBugsnagReceiver } from '../stand-ins/bugsnag-receiver';
+import { bugsnagForFile } from '../stand-ins/bugsnag-receiver';
 import { buildClinic, buildProduct } from '../support/clinic';
 import { joinEveryClient, rowsSeenBy } from '../support/database-roles';
 import { eventually } from '../support/eventually';
@@ -12,12 +12,7 @@ import { fieldsOf } from './input-fields';
 import { routesWhere, worldForFile } from './world';
 
 const settings = { BUGSNAG_SERVER_KEY: 'a'.repeat(32) };
-let bugsnag;
-beforeAll(async () => {
-  bugsnag = await startBugsnagReceiver();
-  settings.BUGSNAG_ENDPOINT = bugsnag.url;
-});
-afterAll(() => bugsnag.close());
+const bugsnag = bugsnagForFile(settings);
 
 const urls = [];
 const answers = [];

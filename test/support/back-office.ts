@@ -1,6 +1,7 @@
-import { tap } from './browser';
+import { tap } from './gestures';
 
 export const dialogOf = (page) => page.getByRole('dialog');
+export const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
 export const follow = (page, name) => page.getByRole('link', { name, exact: true }).click();
 
 export async function fill(page, fields) {

@@ -1,20 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { serveWeb } from '../../server/src/http/serve-web';
-import { button, scanByKeyboard, signIn, tap } from './gestures';
 import { closePages, openPage } from './pages';
-import { returnTo } from './returning-user';
 import { serverForFile } from './server';
+import { returnTo } from './visits';
 import { camera } from './worker-chromium';
 
-export { button, scanByKeyboard, signIn, tap };
-
-/** Opens the path in a browser that has never been there, and signs in. */
-export async function firstVisitTo(page, path, { server, user }) {
-  await page.goto(path);
-  await signIn(page, server, user);
-  await page.getByLabel(/Código de acc?ess?o/).waitFor({ state: 'detached' });
-}
+export { button, download, goTo, pick, scanByKeyboard, scrollTo, signIn, tap } from './gestures';
+export { firstVisitTo } from './visits';
 
 /**
  * The production build in Chromium, with a real server behind it and a camera that the test aims.
@@ -54,12 +47,6 @@ export function browserForFile({ settings, server, enter = returnTo } = {}) {
       ...device,
     });
   return product;
-}
-
-/** Opens a picker field and chooses in its sheet. */
-export async function pick(page, field, option) {
-  await tap(page, `${field}:`);
-  await page.getByRole('dialog').last().getByText(option, { exact: true }).click();
 }
 
 /** Saves a picture when `SCREENSHOTS` names a folder. */

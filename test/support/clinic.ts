@@ -68,9 +68,10 @@ export async function buildClinic(server, fields = {}) {
       return { ...surgery, ...created };
     },
 
-    /** A planned surgery with its lens and injector on the shelf, and the input that confirms it. */
-    async prepareImplant(details = {}) {
-      const [lens, injector] = [await clinic.stock(), await clinic.stock(injectorProduct)];
+    /** A planned surgery with its lens and injector, labelled as told, on the shelf, and the input that confirms it. */
+    async prepareImplant({ lens: lensLabel, injector: injectorLabel, ...details } = {}) {
+      const lens = await clinic.stock(lensProduct, lensLabel);
+      const injector = await clinic.stock(injectorProduct, injectorLabel);
       const surgery = await clinic.schedule({ plan: lensProduct, ...details });
       const confirmation = { surgeryId: surgery.id, lensItemId: lens.id, injectorItemId: injector.id, restock: false };
       return { surgery, lens, injector, confirmation };

@@ -1,6 +1,7 @@
 import { issuedInvoiceShape } from '@iol/contract';
 import { storeInvoices } from '../../server/src/features/invoices';
 import { asSupplier } from '../../server/src/jobs/as-supplier';
+import { registerImplant } from './register';
 
 let counter = 1000;
 
@@ -30,8 +31,4 @@ export async function publish(server, invoices) {
 }
 
 /** The delivery note of a new implant, with its lens and injector. */
-export async function implantedNote(clinic) {
-  const { confirmation } = await clinic.prepareImplant();
-  const { deliveryNoteId } = await clinic.nurse.call('confirmImplant', confirmation);
-  return clinic.nurse.call('getDeliveryNote', { id: deliveryNoteId });
-}
+export const implantedNote = async (clinic) => (await registerImplant(clinic)).note;

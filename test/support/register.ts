@@ -1,12 +1,9 @@
-/** A confirmed implant. `lens` and `injector` are their labels, and the rest is the surgery's. */
-export async function registerImplant(clinic, { lens: lensLabel, injector: injectorLabel, ...details } = {}) {
-  const lens = await clinic.stock(clinic.lensProduct, lensLabel);
-  const injector = await clinic.stock(clinic.injectorProduct, injectorLabel);
-  const surgery = await clinic.schedule(details);
-  const confirmation = { surgeryId: surgery.id, lensItemId: lens.id, injectorItemId: injector.id, restock: false };
-  const { deliveryNoteId } = await clinic.nurse.call('confirmImplant', confirmation);
-  const note = await clinic.nurse.call('getDeliveryNote', { id: deliveryNoteId });
-  return { id: note.implantId, lens, injector, surgery, note };
+import { confirmedImplant, reportedImplant } from './implants';
+
+/** A confirmed implant as the register names it, with its whole delivery note. */
+export async function registerImplant(clinic, details) {
+  const { implant, note, ...used } = await confirmedImplant(clinic, details);
+  return { ...used, id: implant.id, note: await clinic.nurse.call('getDeliveryNote', { id: note.id }) };
 }
 
 export const voidEntry = (clinic, { id, surgery }) =>
@@ -15,7 +12,5 @@ export const voidEntry = (clinic, { id, surgery }) =>
 export const explantEntry = (clinic, { id, surgery }) =>
   clinic.surgeon.call('explantLens', { id, atSurgeryId: surgery.id, reason: 'Háptico roto' });
 
-export async function reportUnknownLens(clinic, code) {
-  const { id: surgeryId } = await clinic.schedule();
-  return clinic.nurse.call('reportImplant', { surgeryId, lens: { code }, reason: 'Ya implantada', restock: false });
-}
+export const reportUnknownLens = (clinic, code) =>
+  reportedImplant(clinic, code, { reason: 'Ya implantada', restock: false });

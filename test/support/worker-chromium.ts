@@ -2,14 +2,14 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { fileCamera } from './camera';
 import { launchChromium } from './chromium';
 
-// No taller than the labels need, since the decoder searches every frame.
-export const camera = fileCamera(272, process.env.TEST_FOLDER);
+// No taller or faster than the tests need, since the decoder searches every frame.
+export const camera = fileCamera({ height: 272, framesPerSecond: 6, folder: process.env.TEST_FOLDER });
 
 const thrift = [
   // A new page joins the process that has its scripts compiled already.
   '--process-per-site',
   // No page lives long enough to repay V8's optimising compilers.
-  '--js-flags=--no-maglev --no-turbofan --no-flush-bytecode',
+  '--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode',
   // These are for Chromium's own window. Playwright gives each page its size and its preferences.
   '--screen-info={64x64}',
   '--force-prefers-reduced-motion',

@@ -1,9 +1,17 @@
 import { routes } from '@iol/contract';
 import { languageOf } from '@iol/domain';
 import { callerWith } from './caller';
+import { signIn } from './gestures';
 import { takeSignInCode } from './mail';
 
-// These run in the page, before each load. They write only the first time, so that signing out lasts.
+/** Opens the path in a browser that has never been there, and signs in. */
+export async function firstVisitTo(page, path, { server, user }) {
+  await page.goto(path);
+  await signIn(page, server, user);
+  await page.getByLabel(/Código de acc?ess?o/).waitFor({ state: 'detached' });
+}
+
+// These run in the page, before its own scripts.
 const rememberIn = {
   app: (me) => {
     const clientId = me.memberships.length === 1 ? me.memberships[0].clientId : null;
@@ -11,8 +19,8 @@ const rememberIn = {
       target.result.createObjectStore('cache').put({ me, clientId, language: me.locale }, 'session');
   },
   backoffice: (me) => {
-    localStorage['backoffice.user'] ??= JSON.stringify(me.id);
-    localStorage['backoffice.language'] ??= JSON.stringify(me.locale);
+    localStorage['backoffice.user'] = JSON.stringify(me.id);
+    localStorage['backoffice.language'] = JSON.stringify(me.locale);
   },
 };
 
@@ -25,6 +33,7 @@ export async function returnTo(page, path, { server, user: { email }, locale }) 
   const answer = await page.request.post(`/api${routes.verifyCode.path}`, { data, failOnStatusCode: true });
   const me = await callerWith(server, (await answer.json()).accessToken).call('getMe');
 
-  await page.addInitScript(rememberIn[cookie], me);
+  const remembering = await page.addInitScript(rememberIn[cookie], me);
   await Promise.all([page.waitForResponse(`/api${routes.getMe.path}`), page.goto(path)]);
+  await remembering.dispose();
 }
