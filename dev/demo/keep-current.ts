@@ -1,4 +1,4 @@
-import { setInterval } from 'node:timers';
+import { setInterval } from 'node:timers/promises';
 import type { Demo } from './demo';
 import { todaysList } from './stories/operating-lists';
 
@@ -10,5 +10,9 @@ export async function keepCurrent(demo: Demo): Promise<void> {
   const bookToday = (): Promise<void> =>
     todaysList(demo).catch((err: unknown) => demo.runtime.ports.log.warn({ err }, "could not book today's list"));
   await bookToday();
-  setInterval(() => void bookToday(), NEW_DAY_CHECK_MS).unref();
+
+  async function bookEachDay(): Promise<void> {
+    for await (const book of setInterval(NEW_DAY_CHECK_MS, bookToday, { ref: false })) await book();
+  }
+  void bookEachDay();
 }
