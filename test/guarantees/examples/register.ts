@@ -8,5 +8,8 @@ export const registerExamples = {
   listDeliveryNotes: (clinic) => ({ month: clinic.today() }),
   getDeliveryNotePdf: async (clinic) => ({ id: (await implantedNote(clinic)).id }),
   setPurchaseOrder: async (clinic) => ({ noteIds: [(await implantedNote(clinic)).id], purchaseOrder: 'PC-1' }),
-  getPickListPdf: (clinic) => ({ day: clinic.today(), surgeonId: clinic.surgeon.id }),
+  async getPickListPdf(clinic) {
+    await clinic.prepareImplant();
+    return { day: clinic.today(), surgeonId: clinic.surgeon.id };
+  },
 };
