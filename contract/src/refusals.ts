@@ -48,8 +48,8 @@ const generalRefusals = defineRefusals({
   too_large: { status: 413, es: 'El envío supera el tamaño permitido', pt: 'O envio excede o tamanho permitido' },
   idempotency_key_reused: {
     status: 422,
-    es: 'Esta operación ya se envió con otros datos',
-    pt: 'Esta operação já foi enviada com outros dados',
+    es: 'Esta operación ya se registró, con otros datos. Compruebe cómo quedó antes de hacer otra.',
+    pt: 'Esta operação já foi registada, com outros dados. Confirme como ficou antes de fazer outra.',
   },
   internal_error: { status: 500, es: 'Algo ha fallado. Inténtelo de nuevo.', pt: 'Ocorreu um erro. Tente novamente.' },
   unavailable: {

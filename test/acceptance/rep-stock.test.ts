@@ -94,7 +94,12 @@ test('a scanned transfer whose reply was lost is there after a restart, and move
   await expect(page).toShow('1 escaneo sin enviar');
   await screenshot(page, 'rep-resume');
   await tap(page, 'Continuar el traspaso');
+  await page.getByLabel('Comentario (opcional)').fill('Urgente');
   await send();
+  await expect(page).toShow('ya se registró');
+  await page.getByLabel('Comentario (opcional)').fill('');
+  for (const step of ['Más', 'Menos']) await tap(page, `Cantidad: ${step}`);
+  await tap(page, 'Traspasar 2 unidades');
 
   await expect(page).toShow('2 unidades traspasadas');
   expect(await x.manager.call('getInventory')).toMatchObject({ count: 2 });

@@ -1,28 +1,12 @@
-import {
-  appRoutes,
-  createKeyKeeper,
-  type Input,
-  type KeyKeeper,
-  type Output,
-  type Route,
-  type WriteName,
-} from '@iol/contract';
-import { v4 as newId } from 'uuid';
+import type { Input, Output, WriteName } from '@iol/contract';
+import { useId } from 'react';
 import { call } from './call';
 import { session } from './session';
 import { useAttempt, type Attempt } from './use-attempt';
 import { useAppDispatch, useClientId, useSession } from './use-session';
+import { keyKeeperOf } from './write-keys';
 
 export type Write<Name extends WriteName> = Attempt<Input<Name>, Output<Name>>;
-
-// Not in a component's state: a sheet that is closed after a lost reply, and opened again, must send the same key.
-const keyKeepers = new Map<string, KeyKeeper>();
-
-function keyKeeperOf(owner: string, name: WriteName): KeyKeeper {
-  const keeper = keyKeepers.get(owner + name) ?? createKeyKeeper(newId, (appRoutes as Record<string, Route>)[name]);
-  keyKeepers.set(owner + name, keeper);
-  return keeper;
-}
 
 /**
  * It never retries by itself. When the user tries again after a lost reply, the server gives the first answer. Work that
@@ -32,9 +16,10 @@ export function useWrite<Name extends WriteName>(name: Name, keptKey?: string): 
   const dispatch = useAppDispatch();
   const clientId = useClientId() ?? undefined;
   const userId = useSession(({ me }) => me?.id);
+  const place = useId();
 
   return useAttempt(async (input) => {
-    const withKey = keyKeeperOf(`${userId}/${clientId}/`, name);
+    const withKey = keyKeeperOf({ owner: `${userId}/${clientId}/`, name, place });
     try {
       return await withKey(input, (key) => dispatch(call(name, input, { clientId, idempotencyKey: keptKey ?? key })));
     } finally {

@@ -16,7 +16,7 @@ interface Props {
 export function FinishSheet({ shipment: { id, inTransit }, draft, onClose }: Props): ReactNode {
   const t = useStrings(strings);
   const navigation = useAppNavigation();
-  const write = useWrite('receiveShipment', draft.collector.edition);
+  const write = useWrite('receiveShipment', draft.collector.sendKey);
   const { received, damaged, unexpected, rest: unscanned } = draft.receipt;
   const counts = [
     { label: t.good, count: received.length },

@@ -28,7 +28,7 @@ export function useTransfer(scanned?: Collector): Transfer {
   const today = useToday();
   const { clientId } = useClient();
   const warehouses = useRead('listRepWarehouses', {});
-  const { run, isPending, failure } = useWrite('transferStock', scanned?.edition);
+  const { run, isPending, failure } = useWrite('transferStock', scanned?.sendKey);
   const form = useForm(shape, { toWarehouseId: '', comment: '' });
   const [outcome, setOutcome] = useState<string>();
 

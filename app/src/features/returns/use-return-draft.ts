@@ -46,7 +46,7 @@ export function useReturnDraft(first?: CollectedLine['unit'], onSent?: () => voi
     maxLines: MAX_RETURN_LINES,
   });
   const { shared, own } = collector.details;
-  const write = useWrite('requestReturn', collector.edition);
+  const write = useWrite('requestReturn', collector.sendKey);
   // By line and not by unit, so that a new quantity or a new scan clears the problem.
   const [problems, setProblems] = useState<Map<CollectedLine, string | undefined>>();
   const [submitCount, setSubmitCount] = useState(0);

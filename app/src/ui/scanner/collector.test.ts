@@ -85,12 +85,15 @@ test('a restart keeps the lines, their details and their key, and a code that wa
   await before.scan('A');
   before.setDetails({ A: 'expired' });
   void before.scan('B');
-  const { edition } = before.read();
+  const { sendKey } = before.read();
 
   const after = collect(async (code) => found(unit(code)), 100, JSON.parse(JSON.stringify(before.read())));
-  expect(after.read()).toMatchObject({ edition, details: { A: 'expired' }, unchecked: [{ code: 'B' }], checking: [] });
+  expect(after.read()).toMatchObject({ sendKey, details: { A: 'expired' }, unchecked: [{ code: 'B' }], checking: [] });
   await after.retry();
 
   expect(after.ids()).toEqual(['B', 'A']);
-  expect(after.read().edition).not.toBe(edition);
+  expect(after.read().sendKey).toBe(sendKey);
+
+  for (const line of after.read().lines) after.remove(line.unit);
+  expect(after.read().sendKey).not.toBe(sendKey);
 });

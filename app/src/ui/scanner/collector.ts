@@ -13,8 +13,8 @@ import {
 export interface Pile<Details = unknown> extends Collection {
   /** What the user has said about the boxes, such as why they go back. */
   details: Details;
-  /** Its `Idempotency-Key`, so that sending it again after a restart books nothing twice. New at each change. */
-  edition: string;
+  /** Its `Idempotency-Key`, which outlasts restarts and changes, so that after a lost reply no box is booked twice. */
+  sendKey: string;
 }
 
 export interface CollectorOptions<Details> extends CollectionRules {
@@ -60,11 +60,11 @@ export function createCollector<Details>(
   outside: Outside<Details>,
 ): CollectorStore<Details> {
   const listeners = new Set<() => void>();
-  let state = outside.kept ? resume(outside.kept) : { ...nothing, details, edition: outside.newId() };
+  let state = outside.kept ? resume(outside.kept) : { ...nothing, details, sendKey: outside.newId() };
   let queue = Promise.resolve();
 
   function change(changes: Partial<Pile<Details>>): void {
-    state = { ...state, ...changes, edition: changes.lines || changes.details ? outside.newId() : state.edition };
+    state = { ...state, ...changes, sendKey: changes.lines?.length === 0 ? outside.newId() : state.sendKey };
     for (const listener of listeners) listener();
   }
 
