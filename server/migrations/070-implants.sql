@@ -107,6 +107,9 @@ create table reported_label (
 create index on reported_label (implant_id);
 create index on reported_label (gtin, client_id);
 call tenant_table('reported_label', 'select, insert', 'select');
+-- A bare number may be a patient's, so nobody reads it unless a product turns out to have it.
+create policy surely_a_label on reported_label as restrictive for select to iol_member, iol_supplier
+  using (num_nonnulls(serial, lot, expiry) > 0 or exists (select from product where product.gtin = reported_label.gtin));
 
 create type waste_reason as enum (
   'dropped', 'defective', 'damaged_in_loading', 'opened_by_mistake', 'plan_changed', 'other', 'implant_voided'

@@ -49,16 +49,22 @@ const labelOf = (
   isGuess: boolean,
 ): ReportedLabel => ({ gtin, serial, lot, expiry, isGuess });
 
+/** An identified unit, with only the lot and expiry that its code gave. */
+export function printedOn(unit: Unit, code: string, today: Day): ReportedLabel {
+  const { lot, expiry } = readLabel(code, today).readings.find((reading) => isLabelOf(reading, unit)) ?? {};
+  return labelOf({ gtin: unit.gtin, serial: unit.serial, lot, expiry }, false);
+}
+
 /**
  * Every label that a reported code may stand for. The label wins over the record, which may be what failed the check.
  * A code with no GTIN gives nothing of its own, because a patient's number can read as a GS1 lot or serial.
  */
 export function possibleLabels(code: string, { item, candidates }: Identification, today: Day): ReportedLabel[] {
-  const { readings } = readLabel(code, today);
   if (item) {
-    const printed = readings.find((reading) => isLabelOf(reading, item));
-    return [labelOf({ ...item, lot: printed?.lot ?? item.lot, expiry: printed?.expiry ?? item.expiry }, false)];
+    const { lot, expiry } = printedOn(item, code, today);
+    return [labelOf({ ...item, lot: lot ?? item.lot, expiry: expiry ?? item.expiry }, false)];
   }
+  const { readings } = readLabel(code, today);
   const read = readings.flatMap(({ gtin, guessed, ...fields }) => (gtin ? labelOf({ gtin, ...fields }, guessed) : []));
   return read.length > 0 ? read : candidates.map((unit) => labelOf(unit, true));
 }

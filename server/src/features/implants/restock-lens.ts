@@ -1,5 +1,5 @@
 import type { Surgery } from '@iol/contract';
-import { openOrderStatuses, opticalDifferences, ordersOfLines, type Unit } from '@iol/domain';
+import { openOrderStatuses, opticalDifferences, ordersOfLines, type ProductKind, type Unit } from '@iol/domain';
 import { sql } from 'kysely';
 import type { ClientScope } from '../../scope';
 import { orderRestock } from '../orders';
@@ -17,9 +17,9 @@ interface Used {
   injectorProductId: string | undefined;
 }
 
-/** A lens that was booked and voided before may have its restock on the way already. */
-async function takeOverRestock({ db, client }: ClientScope, { implantId, lens }: Used): Promise<boolean> {
-  const { numAffectedRows } = await sql`
+/** A lens that was booked and voided before may have its restock on the way already. This gives what is coming. */
+async function takeOverRestock({ db, client }: ClientScope, { implantId, lens }: Used): Promise<ProductKind[]> {
+  const { rows } = await sql<{ kind: ProductKind }>`
     update lens_order set implant_id = ${implantId}, waste_id = null
     where client_id = ${client.id} and status = any(${openOrderStatuses}) and id = any(array(
       select restock.id from implant join lens_order restock on restock.implant_id = implant.id
@@ -27,8 +27,9 @@ async function takeOverRestock({ db, client }: ClientScope, { implantId, lens }:
       union all
       select restock.id from waste join lens_order restock on restock.waste_id = waste.id
       where stock_item_id = ${lens.id} and voided_at is not null))
+    returning (select kind from product where product.id = product_id)
   `.execute(db);
-  return Boolean(numAffectedRows);
+  return rows.map(({ kind }) => kind);
 }
 
 /** The same lens may be on its way for this surgery, and will now take the used one's place on the shelf. */
@@ -50,8 +51,10 @@ async function borrowOrder(
 
 /** Sees that exactly one lens comes in place of the used one. Call it after `finishSurgery`. */
 export async function restockLens(scope: ClientScope, surgery: OrderedSurgery, used: Used): Promise<void> {
-  const { implantId, lens, injectorProductId } = used;
-  if (await takeOverRestock(scope, used)) return;
+  const { implantId, lens } = used;
+  const coming = await takeOverRestock(scope, used);
+  if (coming.includes('lens')) return;
+  const injectorProductId = coming.includes('injector') ? undefined : used.injectorProductId;
   const borrowed = await borrowOrder(scope, surgery, used);
   if (!borrowed) await orderRestock(scope, { implantId, productId: lens.product.id, injectorProductId });
   else if (injectorProductId && !borrowed.injectorProductId)

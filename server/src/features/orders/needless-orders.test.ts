@@ -1,5 +1,5 @@
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
-import { confirmedImplant, usagesOf } from '../../../../test/support/implants';
+import { confirmedImplant, restocksOf, usagesOf } from '../../../../test/support/implants';
 import { serverForFile } from '../../../../test/support/server';
 import { recallSerials } from '../../../../test/support/shelf';
 import { newBox, orderLens, ship } from '../../../../test/support/shipments';
@@ -102,4 +102,27 @@ test('a lens that is recalled on its way serves neither its surgery nor as a res
 
   await clinic.nurse.call('confirmImplant', { ...confirmation, restock: true });
   expect(await orders()).toEqual(['manual lens shipped', 'restock lens submitted']);
+});
+
+test("an injector's restock that outlived a void does not stand for the lens's", async () => {
+  const { surgery, confirmation } = await shippedOrder();
+  await clinic.nurse.call('confirmImplant', { ...confirmation, restock: true });
+  const cartridge = { ...newBox(clinic), gtin: clinic.injectorProduct.gtin };
+  await ship(supplier, clinic, [cartridge], { orderId: (await restocksOf(clinic))[0].id });
+  const [{ id }] = (await usagesOf(clinic, surgery)).implants;
+  await clinic.nurse.call('voidImplant', {
+    id,
+    surgeryId: surgery.id,
+    reason: 'Error',
+    lens: 'sealed',
+    injector: 'sealed',
+  });
+
+  await clinic.nurse.call('confirmImplant', {
+    ...confirmation,
+    surgeryId: (await clinic.schedule()).id,
+    restock: true,
+  });
+
+  expect(await orders()).toEqual(['manual lens shipped', 'restock injector shipped', 'restock lens submitted']);
 });

@@ -8,6 +8,7 @@ import { takeTurn } from '../../db/take-turn';
 import { upsert } from '../../db/upsert';
 import type { Scope } from '../../scope';
 import { productColumns } from '../catalogue';
+import { watchRecallsOfReported } from '../recalls';
 import { checkProducts } from './check-products';
 
 const twoDecimals = (power: ProductRow['dioptre']): ProductRow['dioptre'] => power && Number(power).toFixed(2);
@@ -23,13 +24,16 @@ const tidy = (row: ProductRow): ProductRow => ({
 const blank = { dioptre: null, cylinder: null, preloaded: false, injectorIds: [] };
 
 /** A recall of lots or serials that named no product covers those added since. */
-async function joinRecalls({ db }: Scope, productIds: string[]): Promise<void> {
-  if (productIds.length === 0) return;
-  await db
+async function joinRecalls(scope: Scope, products: Product[]): Promise<void> {
+  if (products.length === 0) return;
+  const [productIds, gtins] = [products.map(({ id }) => id), products.map(({ gtin }) => gtin)];
+  const mailNewlyRecalled = await watchRecallsOfReported(scope, gtins);
+  await scope.db
     .updateTable('recall')
     .set({ productIds: sql`product_ids || ${productIds}::uuid[]` })
     .where((recall) => recall.and({ ofAnyProduct: true, liftedAt: null }))
     .execute();
+  await mailNewlyRecalled();
 }
 
 /** Stores products by GTIN. A lens may name injectors that come anywhere in the same batch. */
@@ -64,7 +68,7 @@ export async function storeProducts(scope: Scope, rows: ProductRow[]): Promise<S
   const faults = [...contradictions, ...(await checkProducts(scope, revisions))];
   if (faults.length > 0) return refuseRows(faults);
   await upsert(db, 'product', ['id'], changedRecords<Product>(revisions));
-  const newIds = revisions.flatMap(({ before, after }) => (before ? [] : after.id));
-  await joinRecalls(scope, newIds);
+  const added = revisions.flatMap(({ before, after }) => (before ? [] : after));
+  await joinRecalls(scope, added);
   return storedAs(rows, revisions);
 }

@@ -21,5 +21,5 @@ export const recallHandlers = {
   previewRecall,
   returnRecalledUnits,
 };
-export { watchRecalls } from './watch-recalls';
+export { watchRecalls, watchRecallsOfReported } from './watch-recalls';
 export { underOpenRecalls } from './reach';

@@ -3,7 +3,7 @@ import type { UnitStatus } from '@iol/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope } from '../../scope';
 
-// The unit that the supplier names on settling a report fills in what the code left out.
+// The unit that the supplier names on settling a report fills in what the code left out, and ends the guessing.
 const reportedBoxes = sql`(
   select box_id as id, reading, implant_id, implant.status, label.client_id, product.id as product_id, unit.id as unit_id,
     coalesce(label.serial, unit.serial) as serial, coalesce(label.lot, unit.lot) as lot,
@@ -11,7 +11,10 @@ const reportedBoxes = sql`(
   from reported_label label
     join product on product.gtin = label.gtin
     join implant on implant.id = implant_id
-    left join stock_item unit on unit.id in (lens_item_id, injector_item_id) and unit.product_id = product.id)`;
+    left join stock_item unit on unit.id in (lens_item_id, injector_item_id) and unit.product_id = product.id
+  where not is_guess or product.kind <> scanned_as
+    or case scanned_as when 'lens' then lens_item_id else injector_item_id end is null
+    or upper(coalesce(unit.serial, unit.lot)) = upper(case when unit.serial is null then label.lot else label.serial end))`;
 
 type RecallId = string | Expression<unknown>;
 

@@ -98,6 +98,49 @@ describe('a reported injector that took no unit is traced by its lot', () => {
   });
 });
 
+test('a report that is settled as a recalled lens of the shelf is mailed, since a patient now has it', async () => {
+  const lens = await clinic.stock();
+  await recall(lens);
+  const { id } = await reportedImplant(clinic, 'BORROSA');
+
+  await admin.call('settleReport', { id, withNote: false, lensItemId: lens.id });
+
+  expect((await takeMail(server, clinic.manager.email, /Usadas en cirugía/)).text).toContain('cirugía: 1');
+});
+
+test('so is a reported lens whose product joins a recall of its lot', async () => {
+  const product = { gtin: exampleGtin(9), kind: 'lens', model: 'Tardía', dioptre: '20', preloaded: true };
+  await recall({}, { gtins: [], lots: ['LATE'] });
+  await reportedImplant(clinic, codeOf(product, { lot: 'LATE' }));
+
+  await admin.call('createProduct', product);
+
+  expect((await takeMail(server, clinic.manager.email, /Usadas en cirugía/)).text).toContain('cirugía: 1');
+});
+
+test('half a label stands for every box that it fits, until the supplier names one', async () => {
+  const [used, onShelf] = await Promise.all(
+    [1, 2].map(() => clinic.stock(undefined, { lot: 'HALF', expiry: '2040-05-31' })),
+  );
+  const { id } = await reportedImplant(clinic, '1740053110HALF');
+  const opened = await recall(onShelf, { serials: [onShelf.serial] });
+  expect(await surgeriesIn(opened)).toHaveLength(1);
+
+  await admin.call('settleReport', { id, withNote: false, lensItemId: used.id });
+
+  expect(await surgeriesIn(opened)).toEqual([]);
+});
+
+test('a lens reported by its serial follows a correction of its lot', async () => {
+  const lens = await clinic.stock(undefined, { lot: 'WRONG' });
+  await reportedImplant(clinic, lens.serial);
+
+  await admin.call('correctUnit', { id: lens.id, lot: 'RIGHT', reason: 'Errata' });
+
+  expect(await surgeriesIn(recall(lens, { lots: ['WRONG'] }))).toEqual([]);
+  expect(await surgeriesIn(recall(lens, { lots: ['RIGHT'] }))).toHaveLength(1);
+});
+
 test('a clinic with no module sees its own units and returns them in one step', async () => {
   const bare = await buildClinic(server, { modules: [] });
   const [cartridge, othersUnit] = [clinic.injectorProduct, await clinic.stock(clinic.injectorProduct)];

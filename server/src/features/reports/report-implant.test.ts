@@ -1,6 +1,8 @@
 import { plusDays, writeElementString } from '@iol/domain';
+import { sql } from 'kysely';
 import { exampleGtin } from '../../../../dev/seed/records';
 import { buildAdministrator, buildClinic } from '../../../../test/support/clinic';
+import { rowsSeenBy } from '../../../../test/support/database-roles';
 import { confirmedImplant, reportedImplant, usagesOf } from '../../../../test/support/implants';
 import { takeMail } from '../../../../test/support/mail';
 import { serverForFile } from '../../../../test/support/server';
@@ -53,6 +55,8 @@ test.each(['1034567', '2134567', '40345675'])(
     await reportedImplant(clinic, code);
 
     expect(await waiting()).toMatchObject([{ lens: { gtin: null, serial: null, lot: null } }]);
+    const labels = sql`select gtin from reported_label where client_id = ${clinic.id}`;
+    expect(await rowsSeenBy(server, 'iol_supplier', supplier, labels)).toEqual([]);
   },
 );
 

@@ -72,7 +72,7 @@ export async function reportImplant(scope: ClientScope, input: Given<'reportImpl
     replaced: replaced?.value,
     report: { reportReason: failed.reason, reportAbout: failed.about, reportStatus: 'waiting' },
   });
-  await keepScans(scope, implantId, input, labels);
+  await keepScans(scope, implantId, input, { labels, taken: { lens, injector } });
   await keepTypedReason(scope, { implantId, kind: 'report', text: input.reason });
 
   if (lens && (input.restock ?? scope.client.autoRestock))
