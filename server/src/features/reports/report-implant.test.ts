@@ -49,7 +49,7 @@ test('an unknown product keeps its label, while free text and unreadable codes s
   expect(JSON.stringify(reports)).not.toContain('ANARUIZ');
 });
 
-test.each(['1034567', '2134567', '40345675'])(
+test.each(['1034567', '2134567', '40345673'])(
   "the patient's number %s stays in the clinic, though it reads as part of a label",
   async (code) => {
     await reportedImplant(clinic, code);
