@@ -5,9 +5,12 @@ import { takeMail } from '../support/mail';
 
 const { server, open, openBackOffice } = browserForFile();
 
-/** Gives the page a fingerprint reader of Chromium's own making. */
+let devTools;
+afterEach(() => devTools.detach());
+
+/** Gives the page a fingerprint reader of Chromium's own making, until the test ends. */
 async function plugInAuthenticator(page) {
-  const devTools = await page.context().newCDPSession(page);
+  devTools = await page.context().newCDPSession(page);
   await devTools.send('WebAuthn.enable');
   const abilities = { hasResidentKey: true, hasUserVerification: true, isUserVerified: true };
   const { authenticatorId } = await devTools.send('WebAuthn.addVirtualAuthenticator', {

@@ -6,6 +6,9 @@ import { now, profile, tokens } from '../stand-ins/answers';
 import { standInPhone } from '../stand-ins/phone';
 import { scriptedBackend } from '../stand-ins/scripted-backend';
 
+// React takes a stack trace for each element that it makes, and Jest would have each be 100 calls long.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] }));
 
 export const see = (text) => screen.findByText(text);

@@ -6,10 +6,8 @@ import { launchChromium } from './chromium';
 export const camera = fileCamera({ height: 272, framesPerSecond: 6, folder: process.env.TEST_FOLDER });
 
 const thrift = [
-  // A new page joins the process that has its scripts compiled already.
-  '--process-per-site',
-  // No page lives long enough to repay V8's optimising compilers.
-  '--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode',
+  // Few pages live long enough to repay V8's optimising compilers.
+  '--js-flags=--invocation-count-for-maglev=4000 --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode',
   // These are for Chromium's own window. Playwright gives each page its size and its preferences.
   '--screen-info={64x64}',
   '--force-prefers-reduced-motion',
@@ -35,8 +33,7 @@ let launching;
 export const workerChromium = () => (launching ??= launchUnreferenced());
 
 /** Even headless, Chromium draws and animates its tabs and address bar, at more cost than the page. */
-export async function hideToolbars(page) {
-  const devTools = await page.context().newCDPSession(page);
+export async function hideToolbars(devTools) {
   const { windowId } = await devTools.send('Browser.getWindowForTarget');
   await devTools.send('Browser.setWindowBounds', { windowId, bounds: { windowState: 'fullscreen' } });
 }
