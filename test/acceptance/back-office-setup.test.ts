@@ -1,12 +1,10 @@
-import { choose, dialogOf, fill, follow, submit } from '../support/back-office';
+import { choose, dialogOf, fill, follow, rowOf, submit } from '../support/back-office';
 import { browserForFile, screenshot, tap } from '../support/browser';
 import { buildAdministrator, buildClinic } from '../support/clinic';
 import { takeMail } from '../support/mail';
 import { clientRowOf, injectorRowOf, lensRowOf } from '../support/set-up';
 
 const { server, open, openBackOffice } = browserForFile();
-
-const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
 
 test('the only administrator stays until there is another', async () => {
   await server.db.updateTable('appUser').set({ isAdministrator: false }).execute();
