@@ -17,7 +17,11 @@ async function newProfile(options, viewport) {
 
 async function wipe({ options, context, page, devTools }) {
   const quietly = { behavior: 'ignoreErrors' };
-  await Promise.all([page.removeAllListeners(undefined, quietly), page.unrouteAll(quietly), context.unrouteAll(quietly)]);
+  await Promise.all([
+    page.removeAllListeners(undefined, quietly),
+    page.unrouteAll(quietly),
+    context.unrouteAll(quietly),
+  ]);
   await Promise.all([context.clearPermissions(), context.setOffline(false)]);
   // A file of the same site, so that its process stays.
   await page.goto('/icon.svg');

@@ -5,11 +5,13 @@ import { launchChromium } from './chromium';
 // No taller or faster than the tests need, since the decoder searches every frame.
 export const camera = fileCamera({ height: 272, framesPerSecond: 6, folder: process.env.TEST_FOLDER });
 
+// Each page must fit it: in full screen, the wheel does nothing beyond its edge.
+const SCREEN = '--screen-info={1280x900}';
+
 const thrift = [
   // Few pages live long enough to repay V8's optimising compilers.
   '--js-flags=--invocation-count-for-maglev=4000 --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode',
-  // These are for Chromium's own window. Playwright gives each page its size and its preferences.
-  '--screen-info={64x64}',
+  // These are for Chromium's own window. Playwright tells each page what it prefers.
   '--force-prefers-reduced-motion',
   '--animation-duration-scale=0',
 ];
@@ -21,7 +23,7 @@ async function launchUnreferenced() {
   const children = [];
   const note = ({ process: child }) => children.push(child);
   subscribe('child_process', note);
-  const browser = await launchChromium([...camera.flags, ...thrift], featuresOff);
+  const browser = await launchChromium([...camera.flags, SCREEN, ...thrift], featuresOff);
   unsubscribe('child_process', note);
   for (const handle of children.flatMap((child) => [child, ...child.stdio])) handle?.unref();
   return browser;
