@@ -12,7 +12,7 @@ export function walker(page: Page, basePath = '/'): (place: Place) => Promise<vo
 
   async function isIdle(): Promise<boolean> {
     await page.evaluate(() => new Promise(requestAnimationFrame));
-    return !(await page.locator('[role=progressbar]:visible').count()) && unanswered.size === 0;
+    return !(await page.locator(':is([role=progressbar], [aria-busy=true]):visible').count()) && unanswered.size === 0;
   }
   // Twice, as one answer may start the next read.
   const settle = (): Promise<unknown> => eventually(async () => (await isIdle()) && isIdle());

@@ -76,7 +76,7 @@ const RowContent = memo(({ draw, item, index }: Row) => draw(item as never, inde
 const UnhurriedRow = memo(({ draw, item, index, height }: Row & { height: number }) => {
   const row = useMemo(() => ({ draw, item, index }), [draw, item, index]);
   const drawn = useDeferredValue<Row | null>(row, null);
-  if (!drawn) return <View style={{ height }} />;
+  if (!drawn) return <View aria-busy style={{ height }} />;
   return (
     <Scrolling>
       <RowContent {...(drawn.index === index && drawn.item !== item ? drawn : row)} />
@@ -131,6 +131,7 @@ export function LongList<Item>({ items, rowHeight, gap = 's', joined, read, chil
   // A screen under another measures zero in a browser, which must not count as a new size.
   return (
     <View
+      aria-busy={width === 0}
       style={[styles.list, joined && styles.rounded]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >

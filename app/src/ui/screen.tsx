@@ -71,7 +71,7 @@ export function Screen({ read, pinned, footer, lesserActions, fixed, children, .
           </ScrollArea>
         )}
         {footer || lesserActions ? (
-          <View style={[styles.column, styles.footer]}>
+          <View style={[styles.column, styles.footer, !isCramped && Boolean(lesserActions) && styles.ruled]}>
             <Bar>
               {!isCramped && lesserActions}
               {footer}
@@ -89,4 +89,6 @@ const useStyles = themed((colours) => ({
   pinned: { gap: space.m, paddingBottom: space.m - space.hair },
   body: { flexGrow: 1, gap: space.m, paddingTop: space.hair, paddingBottom: space.m },
   footer: { gap: space.s, paddingTop: space.s, paddingBottom: space.l },
+  // Its links would otherwise run into those that scroll out of view above it.
+  ruled: { borderTopWidth: 1, borderTopColor: colours.line },
 }));

@@ -1,7 +1,7 @@
 import { countWords } from '@iol/domain';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useStrings, useWords } from '../../i18n';
 import { DocumentIconButton, IconButton, Screen, useAppNavigation, type ScreenProps } from '../../ui';
 import { IncomingCard } from '../receiving';
@@ -15,7 +15,8 @@ export function InventoryScreen({ view }: ScreenProps<'Inventory'>): ReactNode {
   const { counts } = useStrings(countWords);
   const navigation = useAppNavigation();
   const views = useStockViews(view);
-  const openUnit = (id: string): void => navigation.navigate('Unit', { id });
+  // The same function each time, or every refresh would draw every row again.
+  const openUnit = useCallback((id: string) => navigation.navigate('Unit', { id }), [navigation]);
 
   return (
     <Screen

@@ -1,7 +1,7 @@
 import { countWords } from '@iol/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useClient } from '../../api';
 import { useStrings } from '../../i18n';
 import { Button, IconButton, ResumePile, Screen, useAppNavigation, type ScreenProps } from '../../ui';
@@ -14,7 +14,10 @@ export function ClientStockScreen({ clientId }: ScreenProps<'ClientStock'>): Rea
   const navigation = useAppNavigation();
   const views = useStockViews();
   const transfer = (): void => navigation.navigate('ScanTransfer', { clientId });
-  const openUnit = (id: string): void => navigation.navigate('RepUnit', { clientId, id });
+  const openUnit = useCallback(
+    (id: string) => navigation.navigate('RepUnit', { clientId, id }),
+    [navigation, clientId],
+  );
 
   return (
     <Screen
