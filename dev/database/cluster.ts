@@ -31,7 +31,11 @@ export async function inCluster(statement: string, values: unknown[] = []): Prom
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await inCluster(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // `with (force)` is refused to any but a superuser while autovacuum is at work there. A plain drop stops it.
+  await inCluster('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user', [
+    name,
+  ]);
+  await inCluster(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 export async function createDatabase(name: string, template = 'template0'): Promise<string> {
