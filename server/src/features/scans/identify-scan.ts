@@ -27,16 +27,19 @@ async function unitsBySerial({ db, client }: ClientScope, label: Label): Promise
 /** For readings with no serial: the boxes to offer, and one unit for each lot of those that have no serial. */
 async function unitsByProductOrLot(scope: ClientScope, label: Label, offered: readonly UnitStatus[]): Promise<Unit[]> {
   const partial = label.readings.filter((reading) => !reading.serial);
-  if (label.freeForm) partial.push({ lot: label.text, guessed: true });
   const gtins = partial.flatMap(({ gtin }) => gtin ?? []);
   const lots = partial.flatMap(({ gtin, lot }) => (lot && !gtin ? [lot, lot.toUpperCase()] : []));
-  if (gtins.length + lots.length === 0) return [];
+  const ways = [
+    gtins.length > 0 && sql`product_id = any(array(select id from product where gtin = any(${gtins})))`,
+    lots.length > 0 && sql`lot = any(${lots})`,
+    label.freeForm && sql`serial is null and lot = ${label.text.toUpperCase()}`,
+  ].filter((way) => way !== false);
+  if (ways.length === 0) return [];
 
-  const ofProduct = sql`product_id = any(array(select id from product where gtin = any(${gtins})))`;
   const ids = sql<string>`any(array(
     select distinct on (product_id, lot, expiry, serial) id from stock_item
     where client_id = ${scope.client.id} and (serial is null or status = any(${offered}))
-      and (${lots.length > 0 ? sql`${ofProduct} or lot = any(${lots})` : ofProduct})
+      and (${sql.join(ways, sql` or `)})
     order by product_id, lot, expiry, serial, status))`;
   return selectUnits(scope).where('unit.id', '=', ids).execute();
 }
